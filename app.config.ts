@@ -1,0 +1,107 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { hasFirebaseServiceFiles, FIREBASE_SERVICE_FILES } from './firebase.config';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const APPLICATION_ID = 'app.kinloop.mobile';
+const ACCENT_COLOR = '#0066CC';
+
+const cameraPermission = 'Kinloop uses the camera for the photos and videos that you share.';
+const microphonePermission = 'Kinloop uses the microphone for your voice notes and videos.';
+const photosPermission = 'Kinloop uses your library so that you can share photos and videos.';
+const locationPermission = 'Kinloop uses your location only when you choose to send it in a chat.';
+
+if (process.env.STORE_BUILD === 'true') {
+  if (!hasFirebaseServiceFiles) {
+    const fileNames = Object.values(FIREBASE_SERVICE_FILES).join(' and ');
+    throw new Error(`STORE_BUILD=true requires the Firebase service files ${fileNames}`);
+  }
+  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error('STORE_BUILD=true requires EXPO_PUBLIC_API_URL to be an https:// URL');
+  }
+}
+
+const firebasePlugins: Plugins = hasFirebaseServiceFiles
+  ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  : [];
+
+const permissionPlugins: Plugins = [
+  ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+  ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
+  ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: locationPermission,
+      locationAlwaysPermission: false,
+      locationAlwaysAndWhenInUsePermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: ACCENT_COLOR }],
+];
+
+const config: ExpoConfig = {
+  name: 'Kinloop',
+  slug: 'kinloop',
+  scheme: 'kinloop',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.ios : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.android : undefined,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+    // A backup would copy the message cache off the device.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-asset',
+    'expo-font',
+    'expo-image',
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-video',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/brand/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0B0B0D' },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Notifee ships its core library in a local Maven repository, relative to android/app.
+          extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+        },
+        ios: hasFirebaseServiceFiles
+          ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+          : {},
+      },
+    ],
+    // The Android map view requires a key in the manifest even when it shows only bundled tiles.
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ...permissionPlugins,
+    ...firebasePlugins,
+  ],
+};
+
+export default config;

@@ -1,0 +1,9 @@
+const { hasFirebaseServiceFiles } = require('./firebase.config');
+
+const UNLINKED = { platforms: { android: null, ios: null } };
+
+module.exports = {
+  dependencies: hasFirebaseServiceFiles
+    ? {}
+    : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+};
