@@ -1,0 +1,24 @@
+import { find } from 'linkifyjs';
+
+export interface TextSegment {
+  text: string;
+  /** Set when the segment is a link. */
+  url?: string;
+}
+
+const ALLOWED_URL_PATTERN = /^(https?|mailto):/i;
+
+/** Splits `text` into plain segments and web or email links. Other schemes stay plain text. */
+export function splitLinks(text: string): TextSegment[] {
+  const links = find(text, { defaultProtocol: 'https' }).filter((link) =>
+    ALLOWED_URL_PATTERN.test(link.href),
+  );
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const link of links) {
+    segments.push({ text: text.slice(offset, link.start) }, { text: link.value, url: link.href });
+    offset = link.end;
+  }
+  segments.push({ text: text.slice(offset) });
+  return segments.filter((segment) => segment.text !== '');
+}
