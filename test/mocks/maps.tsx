@@ -1,0 +1,10 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+export const Marker = 'Marker';
+export const UrlTile = 'UrlTile';
+
+export default function MapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ animateCamera: jest.fn(), animateToRegion: jest.fn() }));
+  return <View {...props} />;
+}

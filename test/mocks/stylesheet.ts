@@ -1,0 +1,2 @@
+// Metro compiles stylesheets; under Jest they have no effect.
+export {};

@@ -1,0 +1,46 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { AppState, ScrollView, View } from 'react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+  setUserId: jest.fn(),
+}));
+jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
+jest.mock('expo-audio', () => require('../mocks/audio'));
+jest.mock('expo-camera', () => require('../mocks/camera'));
+jest.mock('expo-video', () => require('../mocks/video'));
+jest.mock('react-native-maps', () => require('../mocks/maps'));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+AppState.currentState = 'active';
+
+// LegendList renders rows only after it has measured its scroll view, and then each row.
+const SCROLL_VIEW_SIZE = [390, 2000];
+const ROW_SIZE = [390, 60];
+ScrollView.prototype.measure = (callback) => callback(0, 0, ...SCROLL_VIEW_SIZE, 0, 0);
+View.prototype.measure = (callback) => callback(0, 0, ...ROW_SIZE, 0, 0);
