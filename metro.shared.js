@@ -1,7 +1,7 @@
 const { withNativeWind } = require('nativewind/metro');
 const path = require('node:path');
 
-const IGNORED_DIRECTORIES = ['server', '.cache', 'screenshots', 'test-results'];
+const IGNORED_DIRECTORIES = ['server', '.cache', 'assets/map-tiles', 'screenshots', 'test-results'];
 
 /** Applies the Metro settings that the release project and the dev project have in common. */
 function withKinloop(config) {
