@@ -1,0 +1,19 @@
+"""Demo data. It goes through the public API, so it obeys every rule that real data does."""
+
+from sqlalchemy import exists, select
+
+from dev.api_client import run_local_server
+from dev.demo.people import create_people
+from kinloop.adapters import Adapters
+from kinloop.config import Settings
+from kinloop.models.users import User
+
+
+async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
+    """Fill the database, unless it has a user."""
+    settings = settings.model_copy(update={"bcrypt_rounds": 4})
+    async with run_local_server(settings, adapters) as server:
+        async with server.app.state.runtime.open_unit_of_work() as work:
+            if await work.session.scalar(select(exists().select_from(User))):
+                return
+        await create_people(server)

@@ -1,0 +1,21 @@
+"""Connections to systems outside the database. An entry point creates them and hands them in."""
+
+from dataclasses import dataclass
+
+from kinloop.adapters.email import EmailSender, SmtpEmailSender
+from kinloop.adapters.rate_limiter import RateLimiter
+from kinloop.config import Settings
+
+
+@dataclass(frozen=True)
+class Adapters:
+    email_sender: EmailSender
+    rate_limiter: RateLimiter
+
+
+def create_adapters(settings: Settings) -> Adapters:
+    """Create the real adapters. None of them opens a connection before its first use."""
+    return Adapters(
+        email_sender=SmtpEmailSender(settings),
+        rate_limiter=RateLimiter(settings),
+    )

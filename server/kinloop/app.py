@@ -1,0 +1,61 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from starlette.types import ASGIApp
+
+from kinloop.adapters import Adapters
+from kinloop.config import Settings
+from kinloop.database import create_database_engine
+from kinloop.error_handlers import register_error_handlers
+from kinloop.jobs import run_scheduler
+from kinloop.middleware import RequestContextMiddleware
+from kinloop.realtime.gateway import create_socket_server, run_gateway
+from kinloop.realtime.publisher import SocketEventPublisher
+from kinloop.routers import list_routers
+from kinloop.schemas.common import ErrorResponse
+from kinloop.services.unit_of_work import Runtime
+
+
+def create_api() -> FastAPI:
+    """Create the HTTP routes alone, which is enough to write the OpenAPI document."""
+    api = FastAPI(
+        title="Kinloop API",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=run_background_services,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request is refused"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    for router in list_routers():
+        api.include_router(router)
+    register_error_handlers(api)
+    api.add_middleware(RequestContextMiddleware)
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    """Create the server: the HTTP routes, with Socket.IO mounted at its default path."""
+    socket_server = create_socket_server(settings)
+    app = create_api()
+    app.state.socket_server = socket_server
+    app.state.runtime = Runtime(
+        settings=settings,
+        adapters=adapters,
+        engine=create_database_engine(settings.database_url),
+        events=SocketEventPublisher(socket_server),
+    )
+    socket_app: ASGIApp = socketio.ASGIApp(socket_server)
+    app.router.add_websocket_route("/socket.io/", socket_app)  # type: ignore[arg-type]
+    return app
+
+
+@asynccontextmanager
+async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(runtime.engine.dispose)
+        await stack.enter_async_context(run_gateway(app.state.socket_server, runtime))
+        await stack.enter_async_context(run_scheduler(runtime))
+        yield

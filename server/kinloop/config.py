@@ -1,0 +1,58 @@
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import (
+    AnyUrl,
+    Field,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations need."""
+
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+    database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
+    """The server's settings, read from environment variables of the same names."""
+
+    jwt_secret: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    smtp_url: SmtpUrl
+    mail_from: str
+    media_directory: Path
+    host: str = "127.0.0.1"
+    port: int = 8000
+    redis_url: RedisDsn | None = None
+    rate_limits_enabled: bool = True
+    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, url: HttpUrl) -> HttpUrl:
+        if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+            raise ValueError(f"PUBLIC_URL must use https unless its host is loopback, got {url}")
+        return url
+
+    def build_public_url(self, path: str) -> str:
+        """Return the absolute URL of `path`, which starts with a slash."""
+        return str(self.public_url).rstrip("/") + path
+
+    def get_allowed_origins(self) -> list[str]:
+        """Return the accepted Origin values. React Native derives one from the socket URL."""
+        return ["/".join(str(self.public_url).split("/")[:3])]

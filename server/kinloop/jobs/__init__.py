@@ -1,0 +1,53 @@
+"""Scheduled entry points. A job is idempotent, and calls a service as a route does."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import UTC
+
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.cron import CronTrigger
+
+from kinloop.repositories.locks import try_advisory_lock
+from kinloop.services.unit_of_work import Runtime, UnitOfWork
+
+MISFIRE_GRACE_SECONDS = 600
+
+logger = structlog.get_logger(__name__)
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    crontab: str
+    run: Callable[[UnitOfWork], Awaitable[object]]
+
+
+JOBS: list[Job] = []
+
+
+async def run_job(job: Job, runtime: Runtime) -> None:
+    """Run `job` unless another process is running it."""
+    # The lock has its own transaction, so that the job can commit in steps.
+    async with runtime.open_unit_of_work() as lock_work:
+        if await try_advisory_lock(lock_work.session, job.name):
+            async with runtime.open_unit_of_work() as work:
+                await job.run(work)
+            logger.info("job_finished", job=job.name)
+
+
+@asynccontextmanager
+async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    for job in JOBS:
+        scheduler.add_job(
+            run_job,
+            CronTrigger.from_crontab(job.crontab, timezone=UTC),
+            args=[job, runtime],
+            name=job.name,
+            misfire_grace_time=MISFIRE_GRACE_SECONDS,
+        )
+    scheduler.start()
+    yield
+    scheduler.shutdown(wait=False)

@@ -1,0 +1,7 @@
+"""SQLAlchemy tables. Importing this package registers every module's tables on `Base`."""
+
+import importlib
+import pkgutil
+
+for module in pkgutil.iter_modules(__path__):
+    importlib.import_module(f"{__name__}.{module.name}")

@@ -1,0 +1,42 @@
+from enum import StrEnum
+
+from sqlalchemy import SmallInteger
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
+
+
+class MediaKind(StrEnum):
+    IMAGE = "image"
+    VIDEO = "video"
+    VOICE = "voice"
+    FILE = "file"
+
+
+class MediaState(StrEnum):
+    UPLOADING = "uploading"
+    READY = "ready"
+    FAILED = "failed"
+
+
+class MediaObject(Base):
+    __tablename__ = "media_objects"
+
+    id: Mapped[PrimaryId]
+    owner_id: Mapped[UserId] = mapped_column(index=True)
+    kind: Mapped[MediaKind]
+    state: Mapped[MediaState] = mapped_column(default=MediaState.UPLOADING)
+    # Forwarded copies share one key. The file is deleted with its last row.
+    storage_key: Mapped[str] = mapped_column(index=True)
+    mime: Mapped[str]
+    bytes: Mapped[int]
+    file_name: Mapped[str | None]
+    duration_sec: Mapped[int | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    # A tiny blurred preview that is shown before any download.
+    placeholder: Mapped[str | None]
+    # The loudness of equal parts of a voice note, from 0 to 100.
+    waveform: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
+    created_at: Mapped[CreationTime]

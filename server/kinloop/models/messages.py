@@ -1,0 +1,79 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, Uuid, false, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
+
+
+class MessageKind(StrEnum):
+    TEXT = "text"
+    IMAGE = "image"
+    VIDEO = "video"
+    FILE = "file"
+    LOCATION = "location"
+    VOICE = "voice"
+    STICKER = "sticker"
+    SYSTEM = "system"
+
+
+class Message(Base):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("conversation_id", "sequence_number"),
+        Index(None, "conversation_id", "change_sequence"),
+        Index(None, "media_id", postgresql_where=text("media_id IS NOT NULL")),
+    )
+
+    id: Mapped[PrimaryId]
+    conversation_id: Mapped[UUID] = mapped_column(
+        ForeignKey("conversations.id", ondelete="CASCADE")
+    )
+    sender_id: Mapped[UserId]
+    kind: Mapped[MessageKind]
+    # The conversation's counter at the insert, and at the latest change.
+    sequence_number: Mapped[int] = mapped_column(BigInteger)
+    change_sequence: Mapped[int] = mapped_column(BigInteger)
+    body: Mapped[str | None]
+    media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media_objects.id", ondelete="SET NULL")
+    )
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    sticker_id: Mapped[UUID | None] = mapped_column(ForeignKey("stickers.id"))
+    reply_to_id: Mapped[UUID | None]
+    # No foreign key: the id outlives the story, and the app then shows the quote as expired.
+    story_id: Mapped[UUID | None]
+    mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    system_event: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    is_forwarded: Mapped[bool] = mapped_column(server_default=false())
+    created_at: Mapped[CreationTime]
+    edited_at: Mapped[datetime | None]
+    pinned_at: Mapped[datetime | None]
+    deleted_for_all: Mapped[bool] = mapped_column(server_default=false())
+
+
+class HiddenMessage(Base):
+    """A message that `user_id` deleted for themselves."""
+
+    __tablename__ = "hidden_messages"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+
+
+class MessageReaction(Base):
+    __tablename__ = "message_reactions"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    emoji: Mapped[str]
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,93 @@
+from collections.abc import Collection, Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, case, delete, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kinloop.clock import get_current_time
+from kinloop.models.friendships import Friendship, FriendshipState
+from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.visibility import can_interact
+from kinloop.schemas.friendships import FriendshipFilter, FriendshipQuery
+
+DECLINE_COOLDOWN = timedelta(days=7)
+
+
+async def insert_friendship(
+    session: AsyncSession, requester_id: UUID, addressee_id: UUID
+) -> Friendship:
+    friendship = Friendship(requester_id=requester_id, addressee_id=addressee_id)
+    session.add(friendship)
+    await session.flush()
+    return friendship
+
+
+async def find_friendship_between(
+    session: AsyncSession, first_id: UUID, second_id: UUID
+) -> Friendship | None:
+    """Return the pair's row in any state, whether or not its users can see it."""
+    return await session.scalar(select(Friendship).where(_is_between(first_id, [second_id])))
+
+
+async def delete_friendship_between(
+    session: AsyncSession, first_id: UUID, second_id: UUID
+) -> UUID | None:
+    statement = delete(Friendship).where(_is_between(first_id, [second_id]))
+    return await session.scalar(statement.returning(Friendship.id))
+
+
+async def lock_visible_friendship(
+    session: AsyncSession, friendship_id: UUID, viewer_id: UUID
+) -> Friendship | None:
+    statement = _select_visible_friendships(viewer_id).where(Friendship.id == friendship_id)
+    return await session.scalar(statement.with_for_update(of=Friendship))
+
+
+async def list_friendships_with(
+    session: AsyncSession, viewer_id: UUID, other_ids: Collection[UUID]
+) -> Sequence[Friendship]:
+    statement = _select_visible_friendships(viewer_id).where(_is_between(viewer_id, other_ids))
+    return (await session.scalars(statement)).all()
+
+
+async def list_friendships(
+    session: AsyncSession, viewer_id: UUID, query: FriendshipQuery
+) -> RecordPage[Friendship]:
+    is_accepted = Friendship.state == FriendshipState.ACCEPTED
+    conditions = {
+        FriendshipFilter.FRIENDS: is_accepted,
+        FriendshipFilter.RECEIVED: and_(~is_accepted, Friendship.addressee_id == viewer_id),
+        FriendshipFilter.SENT: and_(~is_accepted, Friendship.requester_id == viewer_id),
+    }
+    statement = _select_visible_friendships(viewer_id)
+    if query.filter:
+        statement = statement.where(conditions[query.filter])
+    return await fetch_page(
+        session, statement, query, time_column=Friendship.created_at, id_column=Friendship.id
+    )
+
+
+def _select_visible_friendships(viewer_id: UUID) -> Select[Friendship]:
+    """A declined request stays visible to its requester alone, until the cooldown ends."""
+    is_requester = Friendship.requester_id == viewer_id
+    other_id = case((is_requester, Friendship.addressee_id), else_=Friendship.requester_id)
+    return select(Friendship).where(
+        or_(is_requester, Friendship.addressee_id == viewer_id),
+        or_(
+            Friendship.state != FriendshipState.DECLINED,
+            and_(
+                is_requester,
+                ~Friendship.is_cancelled,
+                Friendship.declined_at > get_current_time() - DECLINE_COOLDOWN,
+            ),
+        ),
+        can_interact(viewer_id, other_id),
+    )
+
+
+def _is_between(user_id: UUID, other_ids: Collection[UUID]) -> ColumnElement[bool]:
+    return or_(
+        and_(Friendship.requester_id == user_id, Friendship.addressee_id.in_(other_ids)),
+        and_(Friendship.addressee_id == user_id, Friendship.requester_id.in_(other_ids)),
+    )

@@ -1,0 +1,50 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Annotated, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kinloop.schemas.pagination import PageQuery, encode_cursor
+
+Record = TypeVar("Record")
+
+CursorTime = Annotated[
+    AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+]
+TIME_AND_ID = TypeAdapter(tuple[CursorTime, UUID])
+
+
+@dataclass(frozen=True)
+class RecordPage(Generic[Record]):
+    records: Sequence[Record]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[Record],
+    page: PageQuery,
+    *,
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
+    is_newest_first: bool = True,
+) -> RecordPage[Record]:
+    """Fetch one page of the single entity or column of `statement`, ordered by time and id."""
+    last_key = page.decode_cursor(TIME_AND_ID)
+    if last_key:
+        sort_key = tuple_(time_column, id_column)
+        statement = statement.where(sort_key < last_key if is_newest_first else sort_key > last_key)
+    order = (time_column.desc(), id_column.desc()) if is_newest_first else (time_column, id_column)
+    result = await session.execute(
+        statement.add_columns(time_column, id_column).order_by(*order).limit(page.limit + 1)
+    )
+    rows = result.all()
+    has_next_page = len(rows) > page.limit
+    return RecordPage(
+        records=[row[0] for row in rows[: page.limit]],
+        next_cursor=encode_cursor(tuple(rows[page.limit - 1][1:])) if has_next_page else None,
+    )

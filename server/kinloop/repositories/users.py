@@ -1,0 +1,118 @@
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, union
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from kinloop.models.conversations import Membership
+from kinloop.models.notifications import NotificationPreferences
+from kinloop.models.users import PrivacySettings, User, Visibility
+from kinloop.repositories.visibility import can_interact, can_view_profile, select_friend_ids
+
+
+@dataclass(frozen=True)
+class ViewedUser:
+    user: User
+    is_profile_visible: bool
+
+
+async def insert_user(
+    session: AsyncSession, *, email: str, handle: str, display_name: str, password_hash: str | None
+) -> User | None:
+    """Insert a user with default settings. Return None if `email` or `handle` is taken."""
+    user = await session.scalar(
+        insert(User)
+        .values(email=email, handle=handle, display_name=display_name, password_hash=password_hash)
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if user:
+        session.add_all(
+            [PrivacySettings(user_id=user.id), NotificationPreferences(user_id=user.id)]
+        )
+    return user
+
+
+async def get_user(session: AsyncSession, user_id: UUID) -> User:
+    return await session.get_one(User, user_id)
+
+
+async def get_privacy_settings(session: AsyncSession, user_id: UUID) -> PrivacySettings:
+    return await session.get_one(PrivacySettings, user_id)
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == email))
+
+
+async def is_handle_taken(session: AsyncSession, handle: str) -> bool:
+    return bool(await session.scalar(select(exists().where(User.handle == handle))))
+
+
+async def find_visible_user(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> User | None:
+    return await session.scalar(select(User).where(User.id == user_id, can_view_profile(viewer_id)))
+
+
+async def lock_users(session: AsyncSession, user_ids: Collection[UUID]) -> Sequence[User]:
+    """Lock the rows in id order, which serializes changes to the relation between the users."""
+    statement = select(User).where(User.id.in_(user_ids)).order_by(User.id)
+    return (await session.scalars(statement.with_for_update(key_share=True))).all()
+
+
+async def list_viewed_users(
+    session: AsyncSession, user_ids: Collection[UUID], viewer_id: UUID
+) -> list[ViewedUser]:
+    statement = _select_viewed_users(viewer_id).where(User.id.in_(user_ids))
+    return [ViewedUser(*row) for row in await session.execute(statement)]
+
+
+async def search_users(
+    session: AsyncSession, *, prefix: str, viewer_id: UUID, after_handle: str | None, limit: int
+) -> list[ViewedUser]:
+    statement = (
+        _select_viewed_users(viewer_id)
+        .where(
+            # "~" sorts after every handle character, and a range needs no LIKE escaping.
+            User.handle >= prefix,
+            User.handle < prefix + "~",
+            User.handle > (after_handle or ""),
+            User.id != viewer_id,
+            or_(can_view_profile(viewer_id), and_(User.handle == prefix, _is_findable(viewer_id))),
+        )
+        .order_by(User.handle)
+        .limit(limit)
+    )
+    return [ViewedUser(*row) for row in await session.execute(statement)]
+
+
+async def is_user_findable(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> bool:
+    """Return whether a search for the exact handle of `user_id` finds it."""
+    statement = select(exists().where(User.id == user_id, _is_findable(viewer_id)))
+    return bool(await session.scalar(statement))
+
+
+async def list_contact_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
+    """Return the friends of `user_id` and everyone who shares a conversation with it."""
+    own_membership = aliased(Membership)
+    member_ids = select(Membership.user_id).join(
+        own_membership,
+        and_(
+            own_membership.conversation_id == Membership.conversation_id,
+            own_membership.user_id == user_id,
+        ),
+    )
+    return (await session.scalars(union(select_friend_ids(user_id), member_ids))).all()
+
+
+def _select_viewed_users(viewer_id: UUID) -> Select[User, bool]:
+    return select(User, can_view_profile(viewer_id).label("is_profile_visible"))
+
+
+def _is_findable(viewer_id: UUID) -> ColumnElement[bool]:
+    is_listed = exists().where(
+        PrivacySettings.user_id == User.id, PrivacySettings.profile_vis != Visibility.ONLY_ME
+    )
+    return and_(is_listed, can_interact(viewer_id, User.id))

@@ -1,0 +1,152 @@
+"""The SQL predicates that decide who sees what. Every read, event and notification uses them.
+
+A user id argument is a value or a column, so one predicate serves both "what may this viewer
+see" and "which of these users may see it".
+"""
+
+from typing import TypeAlias
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    and_,
+    exists,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.orm import InstrumentedAttribute, aliased
+
+from kinloop.clock import get_current_time
+from kinloop.models.conversations import Membership
+from kinloop.models.friendships import Block, Friendship, FriendshipState
+from kinloop.models.messages import Message
+from kinloop.models.posts import Post
+from kinloop.models.stories import Story, StoryAudience
+from kinloop.models.users import PrivacySettings, User, UserStatus, Visibility
+
+IdExpression: TypeAlias = UUID | SQLColumnExpression[UUID]
+
+# The aliases keep the subqueries independent of the tables in the enclosing statement.
+_block = aliased(Block, name="visibility_block")
+_friendship = aliased(Friendship, name="visibility_friendship")
+_membership = aliased(Membership, name="visibility_membership")
+_privacy = aliased(PrivacySettings, name="visibility_privacy")
+_user = aliased(User, name="visibility_user")
+
+
+def has_blocked(blocker_id: IdExpression, blocked_id: IdExpression) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(_block.blocker_id == blocker_id, _block.blocked_id == blocked_id)
+        .correlate_except(_block)
+    )
+
+
+def is_blocked_between(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
+    return or_(has_blocked(first_id, second_id), has_blocked(second_id, first_id))
+
+
+def are_friends(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(
+            _friendship.state == FriendshipState.ACCEPTED,
+            or_(
+                and_(_friendship.requester_id == first_id, _friendship.addressee_id == second_id),
+                and_(_friendship.requester_id == second_id, _friendship.addressee_id == first_id),
+            ),
+        )
+        .correlate_except(_friendship)
+    )
+
+
+def select_friend_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
+    accepted = _friendship.state == FriendshipState.ACCEPTED
+    return union_all(
+        select(_friendship.addressee_id.label("id"))
+        .where(accepted, _friendship.requester_id == user_id)
+        .correlate_except(_friendship),
+        select(_friendship.requester_id.label("id"))
+        .where(accepted, _friendship.addressee_id == user_id)
+        .correlate_except(_friendship),
+    )
+
+
+def can_interact(viewer_id: IdExpression, other_id: IdExpression) -> ColumnElement[bool]:
+    """The other account is active and no block separates the two.
+
+    This alone decides whether a viewer sees the other's comments, likes, reactions and views.
+    """
+    is_active = (
+        exists()
+        .where(_user.id == other_id, _user.status == UserStatus.ACTIVE)
+        .correlate_except(_user)
+    )
+    return and_(is_active, ~is_blocked_between(viewer_id, other_id))
+
+
+def can_view_owner_content(
+    viewer_id: IdExpression,
+    owner_id: SQLColumnExpression[UUID],
+    setting: InstrumentedAttribute[Visibility],
+) -> ColumnElement[bool]:
+    """The viewer may see what `setting`, a column of PrivacySettings, governs for the owner."""
+    visibility = getattr(_privacy, setting.key)
+    is_allowed = (
+        exists()
+        .where(
+            _privacy.user_id == owner_id,
+            or_(
+                visibility == Visibility.EVERYONE,
+                and_(visibility == Visibility.FRIENDS, are_friends(viewer_id, _privacy.user_id)),
+            ),
+        )
+        .correlate_except(_privacy)
+    )
+    return or_(owner_id == viewer_id, and_(is_allowed, can_interact(viewer_id, owner_id)))
+
+
+def can_view_profile(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """Applies to the User row of the enclosing statement."""
+    return can_view_owner_content(viewer_id, User.id, PrivacySettings.profile_vis)
+
+
+def can_view_post(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """Applies to the Post row of the enclosing statement."""
+    return and_(
+        Post.deleted_at.is_(None),
+        can_view_owner_content(viewer_id, Post.author_id, PrivacySettings.timeline_vis),
+    )
+
+
+def can_view_story(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """Applies to the Story row of the enclosing statement, at the current time."""
+    return and_(
+        Story.expires_at > get_current_time(),
+        or_(
+            Story.author_id == viewer_id,
+            Story.audience == StoryAudience.EVERYONE,
+            are_friends(viewer_id, Story.author_id),
+        ),
+        can_view_owner_content(viewer_id, Story.author_id, PrivacySettings.stories_vis),
+    )
+
+
+def can_read_message(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """The Message row of the enclosing statement lies in the viewer's membership range."""
+    return (
+        exists()
+        .where(
+            _membership.conversation_id == Message.conversation_id,
+            _membership.user_id == viewer_id,
+            Message.sequence_number > _membership.joined_sequence,
+            or_(
+                _membership.left_sequence.is_(None),
+                Message.sequence_number <= _membership.left_sequence,
+            ),
+        )
+        .correlate_except(_membership)
+    )
