@@ -1,0 +1,20 @@
+import { splitLinks } from './links';
+
+test('keeps the text around a link', () => {
+  expect(splitLinks('(https://example.org/A_(b)).')).toEqual([
+    { text: '(' },
+    { text: 'https://example.org/A_(b)', url: 'https://example.org/A_(b)' },
+    { text: ').' },
+  ]);
+});
+
+test('links a bare domain over HTTPS', () => {
+  expect(splitLinks('example.org')).toEqual([{ text: 'example.org', url: 'https://example.org' }]);
+});
+
+test.each(['file:///photo.jpg', 'ftp://example.org', 'javascript:alert(1)'])(
+  'leaves %s as plain text',
+  (text) => {
+    expect(splitLinks(text)).toEqual([{ text }]);
+  },
+);
