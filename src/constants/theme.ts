@@ -13,6 +13,9 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
 
 export const BRAND_GRADIENT_COLORS = ['#0066CC', '#7B4DFF', '#FF5C8A'] as const;
 
+/** The brand gradient without its lightest part, so that `onFill` text stays readable. */
+export const BANNER_GRADIENT_COLORS = ['#0066CC', '#7B4DFF', '#B745B8'] as const;
+
 /** Backgrounds for `onFill` initials, in both schemes. */
 export const AVATAR_COLORS = [
   '#C2410C',

@@ -2,16 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { clsx } from 'clsx';
 
-import { BRAND_GRADIENT_COLORS } from '@/constants/theme';
+import { BANNER_GRADIENT_COLORS, BRAND_GRADIENT_COLORS } from '@/constants/theme';
 
-const GRADIENT_AXES = {
-  ring: { start: { x: 0, y: 1 }, end: { x: 1, y: 0 } },
-  // The end point lies outside the view, so text never sits on the lightest colour.
-  banner: { start: { x: 0, y: 0.3 }, end: { x: 1.25, y: 0.9 } },
+const VARIANTS = {
+  ring: { colors: BRAND_GRADIENT_COLORS, start: { x: 0, y: 1 }, end: { x: 1, y: 0 } },
+  banner: { colors: BANNER_GRADIENT_COLORS, start: { x: 0, y: 0.2 }, end: { x: 1, y: 0.8 } },
 } as const;
 
 interface BrandGradientProps extends ViewProps {
-  variant?: keyof typeof GRADIENT_AXES;
+  variant?: keyof typeof VARIANTS;
 }
 
 /** A `View` whose background is the brand gradient. */
@@ -23,11 +22,7 @@ export function BrandGradient({
 }: BrandGradientProps) {
   return (
     <View className={clsx('overflow-hidden', className)} {...viewProps}>
-      <LinearGradient
-        colors={BRAND_GRADIENT_COLORS}
-        {...GRADIENT_AXES[variant]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient {...VARIANTS[variant]} style={StyleSheet.absoluteFill} />
       {children}
     </View>
   );

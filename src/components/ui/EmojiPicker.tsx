@@ -4,7 +4,7 @@ import { FONT_FAMILIES } from '@/constants/fonts';
 import { useThemeColors } from '@/hooks/useTheme';
 
 const PICKER_STYLES = {
-  container: { borderRadius: 24 },
+  container: { borderRadius: 24, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { fontFamily: FONT_FAMILIES.semibold, opacity: 1 },
   searchBar: { text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 } },
 };

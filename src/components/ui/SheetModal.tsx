@@ -92,6 +92,9 @@ export function SheetModal({
                 accessibilityLabel={null}
                 animatedIndex={animatedIndex}
                 animationConfigs={ANIMATION_CONFIG}
+                // Without `detached`, the container clips, and focusing a field scrolls it out of position.
+                detached
+                enableOverDrag={false}
                 enablePanDownToClose
                 enableDynamicSizing={variant === 'fit'}
                 snapPoints={variant === 'tall' ? TALL_SNAP_POINTS : undefined}

@@ -29,7 +29,7 @@ export function UnderlineTabs<Key extends string>({
             aria-label={count > 0 ? t('common.labelWithValue', { label, value: count }) : label}
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
-            className="min-h-11 flex-auto flex-row items-center justify-center gap-1.5 px-2 active:opacity-60"
+            className="min-h-11 shrink grow flex-row items-center justify-center gap-1.5 px-2 active:opacity-60"
           >
             <Text
               variant="subhead"
