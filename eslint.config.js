@@ -32,6 +32,7 @@ const reactImports = {
 
 module.exports = defineConfig([
   globalIgnores([
+    'dev/dist/',
     '{.cache,android,dist,ios,playwright-report,screenshots,server,test-results}/',
     '**/.expo/',
     '**/*.generated.ts',

@@ -1,7 +1,14 @@
 const { withNativeWind } = require('nativewind/metro');
 const path = require('node:path');
 
-const IGNORED_DIRECTORIES = ['server', '.cache', 'assets/map-tiles', 'screenshots', 'test-results'];
+const IGNORED_DIRECTORIES = [
+  'server',
+  '.cache',
+  'assets/map-tiles',
+  'dev/dist',
+  'screenshots',
+  'test-results',
+];
 
 /** Applies the Metro settings that the release project and the dev project have in common. */
 function withKinloop(config) {
@@ -11,11 +18,19 @@ function withKinloop(config) {
   });
   config.resolver.blockList = [config.resolver.blockList, ignoredPaths].flat();
 
-  return withNativeWind(config, {
+  const styledConfig = withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });
+
+  // This path is part of Metro's cache key. A relative one lets checkouts share the cache.
+  const { transformer, transformerPath } = styledConfig;
+  transformer.cssInterop_transformerPath = path.relative(
+    path.dirname(transformerPath),
+    transformer.cssInterop_transformerPath,
+  );
+  return styledConfig;
 }
 
 module.exports = { withKinloop };

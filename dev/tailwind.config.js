@@ -1,6 +1,1 @@
-const path = require('node:path');
-
-module.exports = {
-  ...require('../tailwind.config'),
-  content: ['../src/**/*.{ts,tsx}', './**/*.tsx'].map((glob) => path.join(__dirname, glob)),
-};
+module.exports = require('../tailwind.config');

@@ -27,6 +27,12 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
 jest.mock('expo-audio', () => require('../mocks/audio'));
 jest.mock('expo-camera', () => require('../mocks/camera'));
+jest.mock('expo-notifications', () => ({
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-push-token' })),
+  addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 jest.mock('expo-video', () => require('../mocks/video'));
 jest.mock('react-native-maps', () => require('../mocks/maps'));
 jest.mock('expo-font', () => ({

@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+import type { HarnessOptions } from './e2e/fixtures';
+
+const chromiumPath = execSync('command -v chromium || echo', { encoding: 'utf8' }).trim();
+
+export default defineConfig<object, HarnessOptions>({
+  globalSetup: './e2e/harness/exportPreview.ts',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      // Without `chromium` on PATH, Playwright uses the browser from `playwright install`.
+      executablePath: chromiumPath || undefined,
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--use-fake-device-for-media-stream',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: './e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: './e2e/screenshots',
+      testMatch: '*.screens.ts',
+      timeout: 300_000,
+      use: { hasDemoData: true, hasSafeAreaInsets: true, deviceScaleFactor: 2 },
+    },
+  ],
+});
