@@ -39,7 +39,8 @@ async function startDevServers(): Promise<void> {
   }
 
   loadEnvironmentFile();
-  const { PORT: apiPort = '8000', METRO_PORT: metroPort = '8081' } = process.env;
+  const apiPort = process.env.PORT ?? '8000';
+  const metroPort = process.env.METRO_PORT ?? '8081';
   const hostname = isLan ? findLanAddress() : 'localhost';
   const apiUrl = `http://${hostname}:${apiPort}`;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
