@@ -24,7 +24,10 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
   setUserId: jest.fn(),
 }));
-jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-audio', () => require('../mocks/audio'));
 jest.mock('expo-camera', () => require('../mocks/camera'));
 jest.mock('expo-notifications', () => ({
