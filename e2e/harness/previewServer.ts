@@ -4,7 +4,10 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
+import { REPOSITORY_ROOT } from '../../scripts/paths';
 import { PREVIEW_DIRECTORY } from './exportPreview';
+
+const ASSETS_DIRECTORY = path.join(REPOSITORY_ROOT, 'assets');
 
 // Browsers detect the type of images, fonts and media from their content.
 const CONTENT_TYPES: Record<string, string> = {
@@ -14,10 +17,11 @@ const CONTENT_TYPES: Record<string, string> = {
   '.svg': 'image/svg+xml',
 };
 
-/** Returns the exported file for `url`, or index.html for a route of the app. */
+/** Returns the exported file or map tile for `url`, or index.html for a route of the app. */
 export function resolvePreviewFile(url: string): string {
   const { pathname } = new URL(url, 'http://127.0.0.1');
-  const filePath = path.join(PREVIEW_DIRECTORY, path.normalize(decodeURIComponent(pathname)));
+  const rootDirectory = pathname.startsWith('/map-tiles/') ? ASSETS_DIRECTORY : PREVIEW_DIRECTORY;
+  const filePath = path.join(rootDirectory, path.normalize(decodeURIComponent(pathname)));
   const isFile = statSync(filePath, { throwIfNoEntry: false })?.isFile();
   return isFile ? filePath : path.join(PREVIEW_DIRECTORY, 'index.html');
 }
