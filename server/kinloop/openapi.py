@@ -4,14 +4,28 @@ from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
 from kinloop import limits
-from kinloop.schemas.events import ClientEvents, ServerEvents
+from kinloop.schemas import conversations, messages, presence
+from kinloop.schemas.events import ClientEventAcknowledgements, ClientEvents, ServerEvents
 
 
 def build_openapi_document(api: FastAPI) -> dict[str, Any]:
     """Return the OpenAPI document, with the Socket.IO event bodies and the shared limits."""
     document = api.openapi()
     _, event_schemas = models_json_schema(
-        [(ClientEvents, "validation"), (ServerEvents, "serialization")],
+        [
+            (ClientEvents, "validation"),
+            (ClientEventAcknowledgements, "serialization"),
+            (ServerEvents, "serialization"),
+            (conversations.ConversationResponse, "serialization"),
+            (conversations.ConversationDetail, "serialization"),
+            (conversations.SyncState, "serialization"),
+            (conversations.ConversationRequest, "validation"),
+            (conversations.ChatSettingsUpdate, "validation"),
+            (messages.HistoryPage, "serialization"),
+            (messages.ChangesPage, "serialization"),
+            (messages.MessageEdit, "validation"),
+            (presence.PresenceList, "serialization"),
+        ],
         ref_template="#/components/schemas/{model}",
     )
     schemas = event_schemas["$defs"] | document["components"]["schemas"]
