@@ -14,6 +14,8 @@ const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePa
 const commonOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   clearMocks: true,
+  globalSetup: '<rootDir>/test/setup/startServer.ts',
+  globalTeardown: '<rootDir>/test/setup/stopServer.ts',
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/mocks/stylesheet.ts',
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -51,6 +51,7 @@ class UserSearchResult(UserSummary):
 
 
 class ProfileFields(UserSummary):
+    handle: str
     bio: str
     background_media_id: UUID | None
     created_at: datetime

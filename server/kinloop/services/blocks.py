@@ -45,5 +45,4 @@ class BlockService(Service):
             self.work.publish_event(
                 "conversation:updated", IdEvent(id=conversation_id), [first_id, second_id]
             )
-        self.work.publish_event("user:updated", IdEvent(id=first_id), [second_id])
-        self.work.publish_event("user:updated", IdEvent(id=second_id), [first_id])
+        UserService(self.work).publish_pair_update(first_id, second_id)

@@ -13,7 +13,12 @@ from kinloop.schemas.friendships import FriendshipQuery, FriendshipResponse
 from kinloop.schemas.pagination import Page
 from kinloop.schemas.users import RelationState
 from kinloop.services.unit_of_work import Service
-from kinloop.services.users import create_user_summary, get_other_user_id, get_relation_state
+from kinloop.services.users import (
+    UserService,
+    create_user_summary,
+    get_other_user_id,
+    get_relation_state,
+)
 
 FRIEND_REQUEST_LIMIT = RateLimit("friend requests", parse("300/hour"))
 
@@ -78,6 +83,7 @@ class FriendshipService(Service):
         deleted_id = await friendships.delete_friendship_between(self.session, first_id, second_id)
         if deleted_id:
             self._publish_update(deleted_id, [first_id, second_id])
+            UserService(self.work).publish_pair_update(first_id, second_id)
 
     async def _accept(self, friendship: Friendship, actor_id: UUID) -> FriendshipResponse:
         friendship.state = FriendshipState.ACCEPTED

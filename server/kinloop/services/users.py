@@ -123,3 +123,8 @@ class UserService(Service):
         """Tell the user's contacts and own devices to fetch again what they show of the user."""
         contact_ids = await users.list_contact_ids(self.session, user_id)
         self.work.publish_event("user:updated", IdEvent(id=user_id), {user_id, *contact_ids})
+
+    def publish_pair_update(self, first_id: UUID, second_id: UUID) -> None:
+        """Tell two users to fetch again what they show of each other."""
+        self.work.publish_event("user:updated", IdEvent(id=first_id), [second_id])
+        self.work.publish_event("user:updated", IdEvent(id=second_id), [first_id])

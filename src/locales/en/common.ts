@@ -1,5 +1,9 @@
 export const common = {
   appName: 'Kinloop',
+  chats: 'Chats',
+  feed: 'Feed',
+  stories: 'Stories',
+  profile: 'Profile',
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',

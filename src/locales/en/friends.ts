@@ -1,1 +1,32 @@
-export const friends = {} as const;
+export const friends = {
+  title: 'Friends',
+  tabs: { friends: 'Friends', requests: 'Requests', find: 'Find' },
+  findFriends: 'Find friends',
+  addFriend: 'Add friend',
+  relation: { none: 'Add', requestSent: 'Pending', requestReceived: 'Accept', friends: 'Friends' },
+  emptyTitle: 'No friends yet',
+  emptyMessage: 'Add the people you know to chat and see their stories.',
+  received: 'Received',
+  sent: 'Sent',
+  declineUser: 'Decline, {{name}}',
+  unfriendUser: 'Unfriend {{name}}',
+  noRequestsTitle: 'No requests',
+  noRequestsMessage: 'Friend requests that you send or receive appear here.',
+  searchPlaceholder: 'Search by handle',
+  searchTitle: 'Find people by handle',
+  searchMessage: 'Ask a friend for theirs. Yours is @{{handle}}.',
+  noResultsTitle: 'Nobody found',
+  noResultsMessage: 'Check the spelling. Some people can be found only by their full handle.',
+  unfriend: {
+    title: 'Unfriend {{name}}?',
+    message: "You'll stop seeing what they share with friends. Your chat stays.",
+    confirm: 'Unfriend',
+    keep: 'Stay friends',
+  },
+  cancelRequest: {
+    title: 'Cancel your request?',
+    message: '{{name}} will no longer see it.',
+    confirm: 'Cancel request',
+    keep: 'Keep waiting',
+  },
+} as const;

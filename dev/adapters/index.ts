@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+
+import type { Adapters } from '@/adapters';
+
+import { browserNetwork } from './browserNetwork';
+import { browserSessionStorage } from './browserSessionStorage';
+
+function createBrowserAdapters(): Adapters {
+  return {
+    network: browserNetwork,
+    sessionStorage: browserSessionStorage,
+  };
+}
+
+function createPhoneAdapters(): Adapters {
+  // Some native modules throw when a browser evaluates them, so they load only on a phone.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const native: typeof import('@/adapters/native') = require('@/adapters/native');
+  return native.createNativeAdapters();
+}
+
+export function createDevAdapters(): Adapters {
+  return Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters();
+}

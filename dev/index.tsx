@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { createDevAdapters } from './adapters';
+import { DemoSignIn } from './DemoSignIn';
+import { getApiUrl } from './getApiUrl';
+
+const adapters = createDevAdapters();
+// The end-to-end tests and screenshots show only what ships.
+const isAutomated = globalThis.KINLOOP_API_URL !== undefined;
+
+registerRootComponent(() => (
+  <App adapters={adapters} apiUrl={getApiUrl()}>
+    {!isAutomated && <DemoSignIn />}
+  </App>
+));

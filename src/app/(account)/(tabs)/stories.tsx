@@ -1,0 +1,1 @@
+export { StoriesScreen as default } from '@/components/story/StoriesScreen';

@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+
+import { AccountScopeContext } from '@/hooks/useAccountScope';
+import { useSession } from '@/hooks/useAppEnvironment';
+import { useStackOptions } from '@/hooks/useStackOptions';
+
+/** The stack of every screen that needs a signed-in account. */
+export function AccountLayout() {
+  const scope = useSession((session) => session.scope);
+  const stackOptions = useStackOptions();
+
+  if (!scope) return null;
+  return (
+    <AccountScopeContext key={scope.userId} value={scope}>
+      <QueryClientProvider client={scope.queryClient}>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </QueryClientProvider>
+    </AccountScopeContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createFriendship, createUser } from '@test/factories';
+import { renderApp, UNREACHABLE_API_URL } from '@test/renderApp';
+
+test('Add becomes Pending after a request is sent', async () => {
+  const [user, other] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
+  await renderApp({ user, path: '/friends?tab=find' });
+  await userEvent.paste(await screen.findByPlaceholderText('Search by handle'), other.handle);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Add, Maya' }));
+
+  expect(await screen.findByRole('button', { name: 'Pending, Maya' })).toBeOnTheScreen();
+});
+
+test('a request arrives while the inbox is open', async () => {
+  const [user, other] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
+  await renderApp({ user, path: '/friends?tab=requests' });
+  await screen.findByText('No requests');
+
+  await other.api.post('/friendships', { addresseeId: user.id });
+
+  expect(await screen.findByRole('button', { name: 'Accept, Maya' })).toBeOnTheScreen();
+});
+
+test('unfriending removes the row', async () => {
+  const [user, other] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
+  await createFriendship(user, other);
+  await renderApp({ user, path: '/friends' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Unfriend Maya' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Unfriend' }));
+
+  expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
+});
+
+test('a first load without a network offers Retry', async () => {
+  const user = await createUser();
+
+  await renderApp({ user, path: '/friends', apiUrl: UNREACHABLE_API_URL });
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

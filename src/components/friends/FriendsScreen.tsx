@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useFriendships } from '@/hooks/friends/useFriendships';
+
+import { FindFriends } from './FindFriends';
+import { FriendList } from './FriendList';
+import { FriendRequestList } from './FriendRequestList';
+
+const TAB_KEYS = ['friends', 'requests', 'find'] as const;
+
+export function FriendsScreen() {
+  const { t } = useTranslation();
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const [selectedKey, setSelectedKey] = useState(TAB_KEYS.find((key) => key === tab) ?? 'friends');
+  const { receivedRequests } = useFriendships();
+  const tabs = TAB_KEYS.map((key) => ({
+    key,
+    label: t(`friends.tabs.${key}`),
+    count: key === 'requests' ? receivedRequests.length : 0,
+  }));
+  const handleFindFriends = () => setSelectedKey('find');
+
+  return (
+    <Screen>
+      <Header title={t('friends.title')} />
+      <UnderlineTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      <ConnectionBanner />
+      {selectedKey === 'friends' && <FriendList onFindFriends={handleFindFriends} />}
+      {selectedKey === 'requests' && <FriendRequestList onFindFriends={handleFindFriends} />}
+      {selectedKey === 'find' && <FindFriends />}
+    </Screen>
+  );
+}

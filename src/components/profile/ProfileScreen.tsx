@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { LargeHeader } from '@/components/ui/LargeHeader';
+import { Screen } from '@/components/ui/Screen';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen edges={['top']}>
+      <LargeHeader title={t('common.profile')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Adapters } from '@/adapters';
+import { createHttpClient, type Credentials } from '@/services/http';
+import { RealtimeClient } from '@/services/realtime';
+import { PrefixedStorage } from '@/sync/storage';
+
+import type { AccountCore, CloseReason } from './accountCore';
+import { createConnectionStore, startConnection } from './connection';
+import { createQueryClient, keepQueriesCurrent } from './queryClient';
+import { persistQueries } from './queryPersistence';
+
+/** Everything that belongs to the signed-in account. No other account can reach it. */
+export interface AccountScope extends AccountCore {
+  close: (reason: CloseReason) => Promise<void>;
+}
+
+interface AccountScopeOptions {
+  userId: string;
+  apiUrl: string;
+  adapters: Adapters;
+  credentials: Credentials;
+}
+
+/** Restores the account's local data and starts connecting. It waits for no request. */
+export async function openAccountScope({
+  userId,
+  apiUrl,
+  adapters,
+  credentials,
+}: AccountScopeOptions): Promise<AccountScope> {
+  const cleanups: ((reason: CloseReason) => unknown)[] = [];
+  const storage = new PrefixedStorage(`kinloop.${userId}.data.`);
+  const cacheStorage = new PrefixedStorage(`kinloop.${userId}.cache.`);
+  const core: AccountCore = {
+    userId,
+    apiUrl,
+    adapters,
+    getAccessToken: credentials.getAccessToken,
+    http: createHttpClient(apiUrl, credentials),
+    realtime: new RealtimeClient(apiUrl, credentials),
+    connection: createConnectionStore(),
+    queryClient: createQueryClient(),
+    storage,
+    cacheStorage,
+    addCleanup: (cleanup) => void cleanups.unshift(cleanup),
+  };
+
+  core.addCleanup(() => core.queryClient.clear());
+  core.addCleanup(await persistQueries(core.queryClient, cacheStorage));
+  core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection, userId));
+
+  const scope: AccountScope = {
+    ...core,
+    async close(reason) {
+      await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
+      if (reason !== 'unmount') await cacheStorage.eraseValues();
+      if (reason === 'signOut') await storage.eraseValues();
+    },
+  };
+
+  // The socket opens last, so that every domain has subscribed before the first event.
+  core.addCleanup(startConnection(core.connection, core.realtime, adapters.network));
+  return scope;
+}

@@ -1,0 +1,72 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from '@/services/http';
+import type { RealtimeClient } from '@/services/realtime';
+import { getErrorText } from '@/utils/errors';
+
+import type { ConnectionStore } from './connection';
+import { showToast } from './toast';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** A transient query, such as a search, is not stored for offline use. */
+    queryMeta: { isTransient?: boolean };
+    /** Set `isErrorInline` when the screen shows the error itself, in place of a toast. */
+    mutationMeta: { isErrorInline?: boolean };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // A request is always tried and fails at once; `keepQueriesCurrent` repeats the reads.
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: Infinity },
+    },
+    queryCache: new QueryCache({
+      onError(error, query) {
+        // The row is deleted or no longer visible, so its cached copy must not be shown.
+        if (hasErrorCode(error, 'not_found')) query.setState({ data: undefined });
+      },
+    }),
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, mutation) {
+        if (!mutation.meta?.isErrorInline) showToast(getErrorText(error));
+      },
+    }),
+  });
+}
+
+/** Refetches the displayed queries, and drops the others that hold anything of `userId`. */
+export function invalidateUserQueries(queryClient: QueryClient, userId: string): Promise<void> {
+  queryClient.removeQueries({
+    predicate: (query) =>
+      query.getObserversCount() === 0 &&
+      JSON.stringify([query.queryKey, query.state.data]).includes(userId),
+  });
+  return queryClient.invalidateQueries();
+}
+
+/** Refetches when events may have been missed, and when what the account may see changes. */
+export function keepQueriesCurrent(
+  queryClient: QueryClient,
+  realtime: RealtimeClient,
+  connection: ConnectionStore,
+  ownUserId: string,
+): () => void {
+  const unsubscribeCallbacks = [
+    connection.subscribe((state, previous) => {
+      const hasConnected =
+        state.realtimeStatus === 'connected' && previous.realtimeStatus !== 'connected';
+      if (hasConnected || (state.isForeground && !previous.isForeground)) {
+        void queryClient.invalidateQueries();
+      }
+    }),
+    realtime.subscribe('friendship:updated', () => void queryClient.invalidateQueries()),
+    realtime.subscribe('user:updated', ({ id }) => {
+      if (id === ownUserId) void queryClient.invalidateQueries();
+      else void invalidateUserQueries(queryClient, id);
+    }),
+  ];
+  return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+}

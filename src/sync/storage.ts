@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** JSON values on the device. Android cannot read a value over about 2 MB. */
+export interface KeyValueStorage {
+  readValue<Value>(key: string): Promise<Value | null>;
+  writeValue(key: string, value: unknown): Promise<void>;
+  removeValues(keys: string[]): Promise<void>;
+  listKeys(): Promise<string[]>;
+}
+
+/** The keys that start with `prefix`. */
+export class PrefixedStorage implements KeyValueStorage {
+  private isErased = false;
+
+  constructor(private readonly prefix: string) {}
+
+  async readValue<Value>(key: string): Promise<Value | null> {
+    const json = await AsyncStorage.getItem(this.prefix + key);
+    return json === null ? null : JSON.parse(json);
+  }
+
+  async writeValue(key: string, value: unknown): Promise<void> {
+    if (!this.isErased) await AsyncStorage.setItem(this.prefix + key, JSON.stringify(value));
+  }
+
+  async removeValues(keys: string[]): Promise<void> {
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => this.prefix + key));
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  /** Removes every value and ignores later writes, which a request in flight could still make. */
+  async eraseValues(): Promise<void> {
+    this.isErased = true;
+    await this.removeValues(await this.listKeys());
+  }
+}
+
+/** Values that belong to the installation and to no account. */
+export const deviceStorage: KeyValueStorage = new PrefixedStorage('kinloop.');

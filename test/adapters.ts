@@ -1,0 +1,36 @@
+import type { Adapters } from '@/adapters';
+import type { NetworkMonitor, NetworkType } from '@/adapters/network';
+import type { SessionStorage, StoredSession } from '@/adapters/sessionStorage';
+
+export class FakeNetwork implements NetworkMonitor {
+  private listeners = new Set<(type: NetworkType) => void>();
+
+  constructor(private type: NetworkType = 'wifi') {}
+
+  subscribeToNetworkType(listener: (type: NetworkType) => void) {
+    this.listeners.add(listener);
+    listener(this.type);
+    return () => void this.listeners.delete(listener);
+  }
+
+  setNetworkType(type: NetworkType) {
+    this.type = type;
+    this.listeners.forEach((listener) => listener(type));
+  }
+}
+
+export class FakeSessionStorage implements SessionStorage {
+  constructor(public session: StoredSession | null = null) {}
+
+  readSession = async () => this.session;
+  writeSession = async (session: StoredSession) => void (this.session = session);
+  removeSession = async () => void (this.session = null);
+}
+
+export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
+  return {
+    network: new FakeNetwork(),
+    sessionStorage: new FakeSessionStorage(),
+    ...overrides,
+  };
+}

@@ -1,0 +1,14 @@
+import { buildCredentials, type Credentials, signUp, type TestUser } from '../e2e/harness/users';
+
+export {
+  createDirectConversation,
+  createFriendship,
+  sendMessage,
+  type TestUser,
+} from '../e2e/harness/users';
+
+export const API_URL = process.env.TEST_API_URL!;
+
+export function createUser(overrides?: Partial<Credentials>): Promise<TestUser> {
+  return signUp(API_URL, buildCredentials(overrides));
+}
