@@ -57,5 +57,6 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     async with AsyncExitStack() as stack:
         stack.push_async_callback(runtime.engine.dispose)
         await stack.enter_async_context(run_gateway(app.state.socket_server, runtime))
-        await stack.enter_async_context(run_scheduler(runtime))
+        if runtime.settings.scheduler_enabled:
+            await stack.enter_async_context(run_scheduler(runtime))
         yield

@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     port: int = 8000
     redis_url: RedisDsn | None = None
     rate_limits_enabled: bool = True
+    scheduler_enabled: bool = True
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
 
     @field_validator("public_url")

@@ -48,9 +48,11 @@ class InvalidInputError(ApiError):
         super().__init__("invalid_input", f"{field}: {reason}", field=field)
 
 
-class RateLimitedError(ApiError):
+class TooManyRequestsError(ApiError):
     status_code = 429
 
+
+class RateLimitedError(TooManyRequestsError):
     def __init__(self, rule_name: str) -> None:
         super().__init__("rate_limited", f"The rate limit for {rule_name} is exceeded")
 

@@ -35,6 +35,7 @@ async def settings(tmp_path_factory):
             media_directory=tmp_path_factory.mktemp("media"),
             redis_url=None,
             rate_limits_enabled=False,
+            scheduler_enabled=False,
             bcrypt_rounds=4,
         )
 

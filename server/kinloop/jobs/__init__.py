@@ -3,13 +3,16 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import UTC
+from datetime import UTC, timedelta
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.cron import CronTrigger
+from apscheduler.triggers.interval import IntervalTrigger
 
 from kinloop.repositories.locks import try_advisory_lock
+from kinloop.services.codes import CodeService
+from kinloop.services.sessions import SessionService
 from kinloop.services.unit_of_work import Runtime, UnitOfWork
 
 MISFIRE_GRACE_SECONDS = 600
@@ -20,11 +23,19 @@ logger = structlog.get_logger(__name__)
 @dataclass(frozen=True)
 class Job:
     name: str
-    crontab: str
+    # A crontab expression in UTC, or an interval.
+    schedule: str | timedelta
     run: Callable[[UnitOfWork], Awaitable[object]]
 
 
-JOBS: list[Job] = []
+JOBS: list[Job] = [
+    Job(
+        "revoke_invalid_sessions",
+        timedelta(seconds=30),
+        lambda work: SessionService(work).revoke_invalid_sessions(),
+    ),
+    Job("delete_expired_codes", "5 * * * *", lambda work: CodeService(work).delete_expired_codes()),
+]
 
 
 async def run_job(job: Job, runtime: Runtime) -> None:
@@ -37,13 +48,19 @@ async def run_job(job: Job, runtime: Runtime) -> None:
             logger.info("job_finished", job=job.name)
 
 
+def create_trigger(schedule: str | timedelta) -> CronTrigger | IntervalTrigger:
+    if isinstance(schedule, str):
+        return CronTrigger.from_crontab(schedule, timezone=UTC)
+    return IntervalTrigger(seconds=schedule.total_seconds(), timezone=UTC)
+
+
 @asynccontextmanager
 async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job in JOBS:
         scheduler.add_job(
             run_job,
-            CronTrigger.from_crontab(job.crontab, timezone=UTC),
+            create_trigger(job.schedule),
             args=[job, runtime],
             name=job.name,
             misfire_grace_time=MISFIRE_GRACE_SECONDS,

@@ -1,12 +1,15 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
 from kinloop.models.sessions import DeviceSession
 from kinloop.models.users import User, UserStatus
+from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.schemas.pagination import PageQuery
 
 
 async def insert_device_session(
@@ -29,11 +32,59 @@ async def find_active_session(session: AsyncSession, session_id: UUID) -> Device
     )
 
 
-async def delete_device_sessions(
-    session: AsyncSession, user_id: UUID, *, session_id: UUID | None = None
+async def update_refresh_time(session: AsyncSession, session_id: UUID) -> bool:
+    """Return whether the session exists."""
+    statement = (
+        update(DeviceSession)
+        .where(DeviceSession.id == session_id)
+        .values(refreshed_at=get_current_time())
+    )
+    return bool(await session.scalar(statement.returning(DeviceSession.id)))
+
+
+async def list_device_sessions(
+    session: AsyncSession, user_id: UUID, page: PageQuery
+) -> RecordPage[DeviceSession]:
+    statement = select(DeviceSession).where(DeviceSession.user_id == user_id)
+    return await fetch_page(
+        session, statement, page, time_column=DeviceSession.created_at, id_column=DeviceSession.id
+    )
+
+
+async def delete_device_session(
+    session: AsyncSession, user_id: UUID, session_id: UUID
 ) -> Sequence[UUID]:
-    """Delete one session of `user_id`, or all of them, and return the deleted ids."""
-    statement = delete(DeviceSession).where(DeviceSession.user_id == user_id)
-    if session_id:
-        statement = statement.where(DeviceSession.id == session_id)
-    return (await session.scalars(statement.returning(DeviceSession.id))).all()
+    return await _delete_sessions(
+        session, DeviceSession.user_id == user_id, DeviceSession.id == session_id
+    )
+
+
+async def delete_device_sessions(
+    session: AsyncSession, user_id: UUID, *, kept_session_id: UUID | None
+) -> Sequence[UUID]:
+    return await _delete_sessions(
+        session,
+        DeviceSession.user_id == user_id,
+        DeviceSession.id.is_distinct_from(kept_session_id),
+    )
+
+
+async def delete_invalid_sessions(
+    session: AsyncSession, *, refreshed_before: datetime
+) -> Sequence[UUID]:
+    """Delete the sessions of suspended users, and those whose last token has expired."""
+    suspended_ids = select(User.id).where(User.status == UserStatus.SUSPENDED)
+    return await _delete_sessions(
+        session,
+        or_(
+            DeviceSession.user_id.in_(suspended_ids), DeviceSession.refreshed_at < refreshed_before
+        ),
+    )
+
+
+async def _delete_sessions(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> Sequence[UUID]:
+    """Return the ids of the deleted rows."""
+    statement = delete(DeviceSession).where(*conditions).returning(DeviceSession.id)
+    return (await session.scalars(statement)).all()

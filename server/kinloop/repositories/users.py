@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -46,6 +47,28 @@ async def get_privacy_settings(session: AsyncSession, user_id: UUID) -> PrivacyS
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email))
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the row and read it again, which serializes changes to the account's credentials."""
+    return await session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_user_by_email(session: AsyncSession, email: str) -> User | None:
+    statement = select(User).where(User.email == email).with_for_update(key_share=True)
+    return await session.scalar(statement.execution_options(populate_existing=True))
+
+
+async def update_email(session: AsyncSession, user: User, email: str) -> bool:
+    """Return False, and change nothing, if another account has `email`."""
+    try:
+        async with session.begin_nested():
+            user.email = email
+    except IntegrityError:
+        return False
+    return True
 
 
 async def is_handle_taken(session: AsyncSession, handle: str) -> bool:
