@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from kinloop.adapters.email import EmailSender, SmtpEmailSender
+from kinloop.adapters.media_storage import MediaStorage
 from kinloop.adapters.rate_limiter import RateLimiter
 from kinloop.config import Settings
 
@@ -10,6 +11,7 @@ from kinloop.config import Settings
 @dataclass(frozen=True)
 class Adapters:
     email_sender: EmailSender
+    media_storage: MediaStorage
     rate_limiter: RateLimiter
 
 
@@ -17,5 +19,6 @@ def create_adapters(settings: Settings) -> Adapters:
     """Create the real adapters. None of them opens a connection before its first use."""
     return Adapters(
         email_sender=SmtpEmailSender(settings),
+        media_storage=MediaStorage(settings),
         rate_limiter=RateLimiter(settings),
     )

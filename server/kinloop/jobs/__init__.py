@@ -12,6 +12,7 @@ from apscheduler.triggers.interval import IntervalTrigger
 
 from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.codes import CodeService
+from kinloop.services.media import MediaService
 from kinloop.services.sessions import SessionService
 from kinloop.services.unit_of_work import Runtime, UnitOfWork
 
@@ -35,6 +36,7 @@ JOBS: list[Job] = [
         lambda work: SessionService(work).revoke_invalid_sessions(),
     ),
     Job("delete_expired_codes", "5 * * * *", lambda work: CodeService(work).delete_expired_codes()),
+    Job("delete_unused_media", "20 * * * *", lambda work: MediaService(work).delete_unused_media()),
 ]
 
 

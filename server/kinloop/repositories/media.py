@@ -1,0 +1,149 @@
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, true, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kinloop.models.conversations import Conversation, Membership
+from kinloop.models.media import MediaObject, MediaState
+from kinloop.models.messages import HiddenMessage, Message
+from kinloop.models.posts import Post, PostPhoto
+from kinloop.models.stories import Story
+from kinloop.models.users import User
+from kinloop.repositories.visibility import (
+    can_read_message,
+    can_view_post,
+    can_view_profile,
+    can_view_story,
+)
+
+
+async def insert_media(session: AsyncSession, media: MediaObject) -> MediaObject:
+    session.add(media)
+    await session.flush()
+    return media
+
+
+async def list_media(session: AsyncSession, media_ids: Collection[UUID]) -> Sequence[MediaObject]:
+    return (await session.scalars(select(MediaObject).where(MediaObject.id.in_(media_ids)))).all()
+
+
+async def lock_own_media(
+    session: AsyncSession, media_id: UUID, owner_id: UUID
+) -> MediaObject | None:
+    statement = select(MediaObject).filter_by(id=media_id, owner_id=owner_id).with_for_update()
+    return await session.scalar(statement.execution_options(populate_existing=True))
+
+
+async def lock_ready_media(
+    session: AsyncSession, media_ids: Collection[UUID]
+) -> Sequence[MediaObject]:
+    """Return the ready rows, which cannot be deleted until the transaction ends."""
+    statement = (
+        select(MediaObject)
+        .where(MediaObject.id.in_(media_ids), MediaObject.state == MediaState.READY)
+        .order_by(MediaObject.id)
+        .with_for_update(read=True, key_share=True)
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def find_visible_media(
+    session: AsyncSession, media_id: UUID, viewer_id: UUID
+) -> MediaObject | None:
+    is_visible = or_(MediaObject.owner_id == viewer_id, _has_visible_use(media_id, viewer_id))
+    return await session.scalar(select(MediaObject).where(MediaObject.id == media_id, is_visible))
+
+
+async def mark_upload_failed(session: AsyncSession, media_id: UUID) -> None:
+    statement = update(MediaObject).filter_by(id=media_id, state=MediaState.UPLOADING)
+    await session.execute(statement.values(state=MediaState.FAILED))
+
+
+async def list_unused_media_ids(
+    session: AsyncSession, *, created_before: datetime
+) -> Sequence[UUID]:
+    """Return unreferenced media that is old, or that belongs to removed content."""
+    belongs_to_removed_content = or_(
+        exists().where(Message.media_id == MediaObject.id),
+        exists().where(PostPhoto.media_id == MediaObject.id),
+        exists().where(Post.link_media_id == MediaObject.id),
+    )
+    statement = select(MediaObject.id).where(
+        _is_unreferenced(), or_(MediaObject.created_at < created_before, belongs_to_removed_content)
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def delete_unreferenced_media(
+    session: AsyncSession, media_ids: Collection[UUID]
+) -> Sequence[str]:
+    """Return the storage keys of the deleted rows."""
+    is_selected = MediaObject.id.in_(media_ids)
+    # The lock waits for transactions that are attaching the media; the DELETE then sees their rows.
+    await session.execute(
+        select(MediaObject.id).where(is_selected).order_by(MediaObject.id).with_for_update()
+    )
+    statement = delete(MediaObject).where(is_selected, _is_unreferenced())
+    return (await session.scalars(statement.returning(MediaObject.storage_key))).all()
+
+
+async def list_used_storage_keys(
+    session: AsyncSession, storage_keys: Collection[str]
+) -> Sequence[str]:
+    statement = select(MediaObject.storage_key).where(MediaObject.storage_key.in_(storage_keys))
+    return (await session.scalars(statement)).all()
+
+
+def _list_uses(
+    media_id: UUID | ColumnElement[UUID],
+    *,
+    profile: ColumnElement[bool],
+    group: ColumnElement[bool],
+    message: ColumnElement[bool],
+    story: ColumnElement[bool],
+    post: ColumnElement[bool],
+) -> list[ColumnElement[bool]]:
+    """Return one EXISTS clause for each column that refers to media, under the given condition."""
+    return [
+        exists().where(User.avatar_media_id == media_id, profile),
+        exists().where(User.background_media_id == media_id, profile),
+        exists().where(Conversation.photo_media_id == media_id, group),
+        exists().where(Message.media_id == media_id, ~Message.deleted_for_all, message),
+        exists().where(Story.media_id == media_id, story),
+        exists().where(PostPhoto.media_id == media_id, Post.id == PostPhoto.post_id, post),
+        exists().where(Post.link_media_id == media_id, post),
+    ]
+
+
+def _has_visible_use(media_id: UUID, viewer_id: UUID) -> ColumnElement[bool]:
+    is_member = exists().where(
+        Membership.conversation_id == Conversation.id,
+        Membership.user_id == viewer_id,
+        Membership.left_sequence.is_(None),
+    )
+    is_hidden = exists().where(
+        HiddenMessage.message_id == Message.id, HiddenMessage.user_id == viewer_id
+    )
+    uses = _list_uses(
+        media_id,
+        profile=can_view_profile(viewer_id),
+        group=is_member,
+        message=and_(can_read_message(viewer_id), ~is_hidden),
+        story=can_view_story(viewer_id),
+        post=can_view_post(viewer_id),
+    )
+    return or_(*uses)
+
+
+def _is_unreferenced() -> ColumnElement[bool]:
+    uses = _list_uses(
+        MediaObject.id.expression,
+        profile=true(),
+        group=true(),
+        message=true(),
+        story=true(),
+        post=Post.deleted_at.is_(None),
+    )
+    return and_(*(~use for use in uses))
