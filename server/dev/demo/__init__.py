@@ -4,6 +4,8 @@ from sqlalchemy import exists, select
 
 from dev.api_client import run_local_server
 from dev.demo.people import create_people
+from dev.demo.profiles import fill_profiles
+from dev.demo.stories import create_stories
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.models.users import User
@@ -16,4 +18,6 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         async with server.app.state.runtime.open_unit_of_work() as work:
             if await work.session.scalar(select(exists().select_from(User))):
                 return
-        await create_people(server)
+        people = await create_people(server)
+        await fill_profiles(people)
+        await create_stories(people)

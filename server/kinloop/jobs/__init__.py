@@ -14,6 +14,7 @@ from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.codes import CodeService
 from kinloop.services.media import MediaService
 from kinloop.services.sessions import SessionService
+from kinloop.services.stories import StoryService
 from kinloop.services.unit_of_work import Runtime, UnitOfWork
 
 MISFIRE_GRACE_SECONDS = 600
@@ -36,6 +37,11 @@ JOBS: list[Job] = [
         lambda work: SessionService(work).revoke_invalid_sessions(),
     ),
     Job("delete_expired_codes", "5 * * * *", lambda work: CodeService(work).delete_expired_codes()),
+    Job(
+        "delete_expired_stories",
+        "0 * * * *",
+        lambda work: StoryService(work).delete_expired_stories(),
+    ),
     Job("delete_unused_media", "20 * * * *", lambda work: MediaService(work).delete_unused_media()),
 ]
 

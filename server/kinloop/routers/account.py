@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter
 
 from kinloop.dependencies import CurrentUser, inject_service
-from kinloop.schemas.account import Privacy, PrivacyUpdate
+from kinloop.schemas.account import Privacy, PrivacyUpdate, ProfileUpdate
 from kinloop.schemas.users import Account
 from kinloop.services.account import AccountService
 
@@ -14,6 +14,13 @@ AccountServiceDependency = Annotated[AccountService, inject_service(AccountServi
 @router.get("")
 async def get_account(user: CurrentUser, service: AccountServiceDependency) -> Account:
     return await service.get_account(user.id)
+
+
+@router.patch("")
+async def update_profile(
+    update: ProfileUpdate, user: CurrentUser, service: AccountServiceDependency
+) -> Account:
+    return await service.update_profile(user.id, update)
 
 
 @router.get("/privacy")

@@ -8,6 +8,7 @@ from kinloop.schemas.common import IdEvent, Schema
 from kinloop.schemas.messages import ForwardMessageRequest, MessageResponse, SendMessageRequest
 from kinloop.schemas.presence import Presence, PresenceRequest, TypingEvent, TypingRequest
 from kinloop.schemas.read_positions import SeenEvent, SeenRequest
+from kinloop.schemas.stories import StoryEvent
 
 ServerEventName = Literal[
     "conversation:updated",
@@ -17,6 +18,8 @@ ServerEventName = Literal[
     "message:seen",
     "message:updated",
     "presence",
+    "story:new",
+    "story:updated",
     "typing",
     "user:updated",
 ]
@@ -30,6 +33,9 @@ class ServerEvents(BaseModel):
     message_seen: SeenEvent = Field(alias="message:seen")
     message_updated: MessageResponse = Field(alias="message:updated")
     presence: Presence
+    story_new: StoryEvent = Field(alias="story:new")
+    # The story was deleted or, for its author, viewed.
+    story_updated: StoryEvent = Field(alias="story:updated")
     typing: TypingEvent
     # What the recipient may see of this user changed: profile, privacy, block or status.
     user_updated: IdEvent = Field(alias="user:updated")
