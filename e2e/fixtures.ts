@@ -134,7 +134,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await context.addInitScript((apiUrl) => {
         globalThis.KINLOOP_API_URL = apiUrl;
       }, server.url);
-      await installNetworkControl(context, previewUrl);
+      await installNetworkControl(context, server.url);
 
       const page = await context.newPage();
       if (hasSafeAreaInsets) {

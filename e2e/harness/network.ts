@@ -1,38 +1,39 @@
+/**
+ * Flight mode for one browser context. Playwright's `setOffline` does not fit: it leaves an open
+ * WebSocket connected, and it also blocks the app's own files, which a phone has locally.
+ */
 import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
 
-import { resolvePreviewFile } from './previewServer';
-
 interface NetworkState {
-  isOffline: boolean;
-  previewUrlPattern: string;
+  apiUrl: string;
+  isOnline: boolean;
   socketRoutes: WebSocketRoute[];
 }
 
 const networkStates = new WeakMap<BrowserContext, NetworkState>();
 
-/**
- * Prepares `context` for `goOffline`. `setOffline` alone leaves an open WebSocket connected, and its
- * effect on `navigator.onLine` is lost on reload.
- */
-export async function installNetworkControl(context: BrowserContext, previewUrl: string) {
-  const state: NetworkState = {
-    isOffline: false,
-    previewUrlPattern: `${previewUrl}/**`,
-    socketRoutes: [],
-  };
+export async function installNetworkControl(context: BrowserContext, apiUrl: string) {
+  const state: NetworkState = { apiUrl, isOnline: true, socketRoutes: [] };
   networkStates.set(context, state);
 
+  await context.routeWebSocket(/\/socket\.io\//, (route) => {
+    state.socketRoutes.push(route, route.connectToServer());
+  });
   await context.addInitScript(() => {
     const get = () => sessionStorage.getItem('e2e.isOnline') !== 'false';
     Object.defineProperty(navigator, 'onLine', { get });
-  });
-  await context.routeWebSocket(/\/socket\.io\//, async (route) => {
-    if (state.isOffline) await route.close();
-    else state.socketRoutes.push(route, route.connectToServer());
+
+    // The preview server refuses the handshake, which raises the same `error` as a missing network.
+    window.WebSocket = class extends WebSocket {
+      constructor(url: string | URL, protocols?: string | string[]) {
+        super(navigator.onLine ? url : `ws://${location.host}`, protocols);
+      }
+    };
   });
 }
 
-async function reportOnlineState(page: Page, isOnline: boolean): Promise<void> {
+async function setOnlineState(page: Page, isOnline: boolean): Promise<void> {
+  networkStates.get(page.context())!.isOnline = isOnline;
   await page.evaluate((value) => {
     sessionStorage.setItem('e2e.isOnline', String(value));
     const { connection } = navigator as Navigator & { connection: EventTarget };
@@ -43,21 +44,14 @@ async function reportOnlineState(page: Page, isOnline: boolean): Promise<void> {
 
 /** Fails every request to the server and closes the socket. `page.reload()` still starts the app. */
 export async function goOffline(page: Page): Promise<void> {
-  const context = page.context();
-  const state = networkStates.get(context)!;
-  state.isOffline = true;
-  await context.route(state.previewUrlPattern, (route) =>
-    route.fulfill({ path: resolvePreviewFile(route.request().url()) }),
+  const state = networkStates.get(page.context())!;
+  await page.route(`${state.apiUrl}/**`, (route) =>
+    state.isOnline ? route.fallback() : route.abort('internetdisconnected'),
   );
-  await context.setOffline(true);
-  await reportOnlineState(page, false);
+  await setOnlineState(page, false);
   await Promise.all(state.socketRoutes.splice(0).map((route) => route.close()));
 }
 
 export async function goOnline(page: Page): Promise<void> {
-  const context = page.context();
-  const state = networkStates.get(context)!;
-  state.isOffline = false;
-  await context.setOffline(false);
-  await reportOnlineState(page, true);
+  await setOnlineState(page, true);
 }

@@ -18,7 +18,7 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 /** Returns the exported file or map tile for `url`, or index.html for a route of the app. */
-export function resolvePreviewFile(url: string): string {
+function resolvePreviewFile(url: string): string {
   const { pathname } = new URL(url, 'http://127.0.0.1');
   const rootDirectory = pathname.startsWith('/map-tiles/') ? ASSETS_DIRECTORY : PREVIEW_DIRECTORY;
   const filePath = path.join(rootDirectory, path.normalize(decodeURIComponent(pathname)));
