@@ -41,6 +41,8 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn | None = None
     rate_limits_enabled: bool = True
     scheduler_enabled: bool = True
+    # How often the sessions of open sockets are checked against the database.
+    session_check_seconds: float = Field(default=30, gt=0, le=60)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
 
     @field_validator("public_url")

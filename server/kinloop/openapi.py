@@ -4,7 +4,6 @@ from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
 from kinloop import limits
-from kinloop.schemas import conversations, messages, presence
 from kinloop.schemas.events import ClientEventAcknowledgements, ClientEvents, ServerEvents
 
 
@@ -16,15 +15,6 @@ def build_openapi_document(api: FastAPI) -> dict[str, Any]:
             (ClientEvents, "validation"),
             (ClientEventAcknowledgements, "serialization"),
             (ServerEvents, "serialization"),
-            (conversations.ConversationResponse, "serialization"),
-            (conversations.ConversationDetail, "serialization"),
-            (conversations.SyncState, "serialization"),
-            (conversations.ConversationRequest, "validation"),
-            (conversations.ChatSettingsUpdate, "validation"),
-            (messages.HistoryPage, "serialization"),
-            (messages.ChangesPage, "serialization"),
-            (messages.MessageEdit, "validation"),
-            (presence.PresenceList, "serialization"),
         ],
         ref_template="#/components/schemas/{model}",
     )

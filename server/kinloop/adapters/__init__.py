@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from kinloop.adapters.email import EmailSender, SmtpEmailSender
 from kinloop.adapters.media_storage import MediaStorage
+from kinloop.adapters.presence import MemoryPresenceStore, PresenceStore
 from kinloop.adapters.rate_limiter import RateLimiter
 from kinloop.config import Settings
 
@@ -12,6 +13,7 @@ from kinloop.config import Settings
 class Adapters:
     email_sender: EmailSender
     media_storage: MediaStorage
+    presence_store: PresenceStore
     rate_limiter: RateLimiter
 
 
@@ -20,5 +22,6 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         email_sender=SmtpEmailSender(settings),
         media_storage=MediaStorage(settings),
+        presence_store=MemoryPresenceStore(),
         rate_limiter=RateLimiter(settings),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
@@ -35,6 +35,8 @@ class Conversation(Base):
     invite_token: Mapped[str | None] = mapped_column(unique=True)
     # The counter that each message insert or update increments.
     change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The counter at the latest system message, which every change to the members has.
+    system_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[CreationTime]
     last_message_at: Mapped[CreationTime]
 
@@ -63,3 +65,5 @@ class Membership(Base):
     pinned_at: Mapped[datetime | None]
     is_archived: Mapped[bool] = mapped_column(default=False)
     has_seen_rules: Mapped[bool] = mapped_column(default=False)
+    # False for the peer of a new direct conversation, whose list omits it while it is empty.
+    has_opened: Mapped[bool] = mapped_column(server_default=true())

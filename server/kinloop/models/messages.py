@@ -4,10 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, Uuid, false, text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
+
+# The largest integer that JavaScript represents exactly.
+MAX_SEQUENCE = 2**53 - 1
 
 
 class MessageKind(StrEnum):
@@ -22,11 +25,32 @@ class MessageKind(StrEnum):
 
 
 class Message(Base):
+    """A trigger advances `change_sequence` on every update, and empties a deleted message."""
+
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence_number"),
-        Index(None, "conversation_id", "change_sequence"),
         Index(None, "media_id", postgresql_where=text("media_id IS NOT NULL")),
+        Index(
+            "ix_messages_attachments",
+            "conversation_id",
+            "sequence_number",
+            postgresql_where=text("media_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_messages_pinned",
+            "conversation_id",
+            "pinned_at",
+            postgresql_where=text("pinned_at IS NOT NULL"),
+        ),
+        # Only updated messages, so that an insert does not write to this index.
+        Index(
+            "ix_messages_updated",
+            "conversation_id",
+            "change_sequence",
+            postgresql_where=text("change_sequence > sequence_number"),
+        ),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryId]
@@ -39,6 +63,7 @@ class Message(Base):
     sequence_number: Mapped[int] = mapped_column(BigInteger)
     change_sequence: Mapped[int] = mapped_column(BigInteger)
     body: Mapped[str | None]
+    search_vector: Mapped[str | None] = mapped_column(TSVECTOR, deferred=True)
     media_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media_objects.id", ondelete="SET NULL")
     )

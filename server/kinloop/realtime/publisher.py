@@ -20,12 +20,19 @@ class SocketEventPublisher:
         self._server = server
 
     async def publish_event(
-        self, name: ServerEventName, body: Schema, user_ids: Collection[UUID]
+        self,
+        name: ServerEventName,
+        body: Schema,
+        user_ids: Collection[UUID],
+        *,
+        skipped_connection_id: str | None = None,
     ) -> None:
         if not user_ids:
             return  # python-socketio broadcasts to every client when `to` is empty.
         rooms = [get_user_room(user_id) for user_id in user_ids]
-        await self._server.emit(name, body.model_dump(mode="json"), to=rooms)
+        await self._server.emit(
+            name, body.model_dump(mode="json"), to=rooms, skip_sid=skipped_connection_id
+        )
 
     async def close_sessions(self, session_ids: Collection[UUID]) -> None:
         for session_id in session_ids:

@@ -2,13 +2,24 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, delete, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    case,
+    delete,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
 from kinloop.models.friendships import Friendship, FriendshipState
 from kinloop.repositories.pagination import RecordPage, fetch_page
-from kinloop.repositories.visibility import can_interact
+from kinloop.repositories.visibility import IdExpression, can_interact
 from kinloop.schemas.friendships import FriendshipFilter, FriendshipQuery
 
 DECLINE_COOLDOWN = timedelta(days=7)
@@ -68,6 +79,17 @@ async def list_friendships(
     )
 
 
+def select_relation_key(viewer_id: UUID, other_id: SQLColumnExpression[UUID]) -> ScalarSelect[str]:
+    """A value that changes exactly when the viewer's relation to the other user does."""
+    return (
+        _select_visible_friendships(viewer_id)
+        .with_only_columns(func.concat(Friendship.id, Friendship.state == FriendshipState.ACCEPTED))
+        .where(_is_between(viewer_id, [other_id]))
+        .correlate_except(Friendship)
+        .scalar_subquery()
+    )
+
+
 def _select_visible_friendships(viewer_id: UUID) -> Select[Friendship]:
     """A declined request stays visible to its requester alone, until the cooldown ends."""
     is_requester = Friendship.requester_id == viewer_id
@@ -86,7 +108,7 @@ def _select_visible_friendships(viewer_id: UUID) -> Select[Friendship]:
     )
 
 
-def _is_between(user_id: UUID, other_ids: Collection[UUID]) -> ColumnElement[bool]:
+def _is_between(user_id: UUID, other_ids: Collection[IdExpression]) -> ColumnElement[bool]:
     return or_(
         and_(Friendship.requester_id == user_id, Friendship.addressee_id.in_(other_ids)),
         and_(Friendship.addressee_id == user_id, Friendship.requester_id.in_(other_ids)),

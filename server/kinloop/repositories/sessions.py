@@ -1,8 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, or_, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
@@ -57,6 +57,18 @@ async def delete_device_session(
     return await _delete_sessions(
         session, DeviceSession.user_id == user_id, DeviceSession.id == session_id
     )
+
+
+async def list_active_session_ids(
+    session: AsyncSession, session_ids: Collection[UUID]
+) -> Sequence[UUID]:
+    """Return those of `session_ids` that `find_active_session` finds."""
+    # One array parameter, because a process has more sockets than a statement has parameters.
+    is_listed = DeviceSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
+    statement = (
+        select(DeviceSession.id).join(User).where(is_listed, User.status == UserStatus.ACTIVE)
+    )
+    return (await session.scalars(statement)).all()
 
 
 async def delete_device_sessions(

@@ -11,7 +11,12 @@ from sqlalchemy.orm import aliased
 from kinloop.models.conversations import Membership
 from kinloop.models.notifications import NotificationPreferences
 from kinloop.models.users import PrivacySettings, User, Visibility
-from kinloop.repositories.visibility import can_interact, can_view_profile, select_friend_ids
+from kinloop.repositories.visibility import (
+    are_friends,
+    can_interact,
+    can_view_profile,
+    select_friend_ids,
+)
 
 
 @dataclass(frozen=True)
@@ -115,6 +120,15 @@ async def is_user_findable(session: AsyncSession, user_id: UUID, viewer_id: UUID
     """Return whether a search for the exact handle of `user_id` finds it."""
     statement = select(exists().where(User.id == user_id, _is_findable(viewer_id)))
     return bool(await session.scalar(statement))
+
+
+async def can_start_conversation(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> bool:
+    """Return whether `user_id` is an active friend of the viewer, or has a visible profile."""
+    is_friend = and_(are_friends(viewer_id, User.id), can_interact(viewer_id, User.id))
+    statement = select(User.id).where(
+        User.id == user_id, or_(is_friend, can_view_profile(viewer_id))
+    )
+    return await session.scalar(statement) is not None
 
 
 async def list_contact_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:

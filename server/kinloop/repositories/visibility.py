@@ -4,6 +4,7 @@ A user id argument is a value or a column, so one predicate serves both "what ma
 see" and "which of these users may see it".
 """
 
+from datetime import datetime
 from typing import TypeAlias
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     and_,
     exists,
+    func,
     or_,
     select,
     union_all,
@@ -22,7 +24,7 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 from kinloop.clock import get_current_time
 from kinloop.models.conversations import Membership
 from kinloop.models.friendships import Block, Friendship, FriendshipState
-from kinloop.models.messages import Message
+from kinloop.models.messages import MAX_SEQUENCE, Message
 from kinloop.models.posts import Post
 from kinloop.models.stories import Story, StoryAudience
 from kinloop.models.users import PrivacySettings, User, UserStatus, Visibility
@@ -47,6 +49,14 @@ def has_blocked(blocker_id: IdExpression, blocked_id: IdExpression) -> ColumnEle
 
 def is_blocked_between(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
     return or_(has_blocked(first_id, second_id), has_blocked(second_id, first_id))
+
+
+def select_blocked_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
+    """The users for whom `is_blocked_between` holds."""
+    return union_all(
+        select(_block.blocked_id).where(_block.blocker_id == user_id).correlate_except(_block),
+        select(_block.blocker_id).where(_block.blocked_id == user_id).correlate_except(_block),
+    )
 
 
 def are_friends(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
@@ -122,16 +132,26 @@ def can_view_post(viewer_id: IdExpression) -> ColumnElement[bool]:
     )
 
 
-def can_view_story(viewer_id: IdExpression) -> ColumnElement[bool]:
-    """Applies to the Story row of the enclosing statement, at the current time."""
+def can_view_story(
+    viewer_id: IdExpression, time: SQLColumnExpression[datetime] | None = None
+) -> ColumnElement[bool]:
+    """Applies to the Story row of the enclosing statement, at `time` or the current time."""
     return and_(
-        Story.expires_at > get_current_time(),
+        Story.expires_at > (get_current_time() if time is None else time),
         or_(
             Story.author_id == viewer_id,
             Story.audience == StoryAudience.EVERYONE,
             are_friends(viewer_id, Story.author_id),
         ),
         can_view_owner_content(viewer_id, Story.author_id, PrivacySettings.stories_vis),
+    )
+
+
+def is_in_membership_range(membership: type[Membership]) -> ColumnElement[bool]:
+    """Applies to the Message row of the enclosing statement. Both bounds can use an index."""
+    return and_(
+        Message.sequence_number > membership.joined_sequence,
+        Message.sequence_number <= func.coalesce(membership.left_sequence, MAX_SEQUENCE),
     )
 
 
@@ -142,11 +162,7 @@ def can_read_message(viewer_id: IdExpression) -> ColumnElement[bool]:
         .where(
             _membership.conversation_id == Message.conversation_id,
             _membership.user_id == viewer_id,
-            Message.sequence_number > _membership.joined_sequence,
-            or_(
-                _membership.left_sequence.is_(None),
-                Message.sequence_number <= _membership.left_sequence,
-            ),
+            is_in_membership_range(_membership),
         )
         .correlate_except(_membership)
     )

@@ -8,7 +8,7 @@ from pydantic.alias_generators import to_camel
 
 from kinloop import limits
 from kinloop.exceptions import InvalidInputError
-from kinloop.models.messages import MessageKind
+from kinloop.models.messages import MAX_SEQUENCE, MessageKind
 from kinloop.schemas.common import Schema
 from kinloop.schemas.fields import Emoji, limit_text
 from kinloop.schemas.media import Media
@@ -16,7 +16,6 @@ from kinloop.schemas.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from kinloop.schemas.system_events import SystemEvent
 
 MAX_SEARCH_QUERY_LENGTH = 200
-MAX_SEQUENCE = 2**53 - 1
 
 SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 MentionedUserIds = Annotated[list[UUID], Field(max_length=limits.MAX_GROUP_MEMBER_COUNT)]

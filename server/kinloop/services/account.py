@@ -6,6 +6,7 @@ from kinloop.repositories import users
 from kinloop.schemas.account import Privacy, PrivacyUpdate, ProfileUpdate
 from kinloop.schemas.users import Account, ProfileFields
 from kinloop.services.media import MediaService
+from kinloop.services.presence import PresenceService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -45,10 +46,14 @@ class AccountService(Service):
 
     async def update_privacy(self, user_id: UUID, update: PrivacyUpdate) -> Privacy:
         privacy = await users.get_privacy_settings(self.session, user_id)
+        previous_visibility = privacy.profile_vis
         privacy.profile_vis = update.profile_vis or privacy.profile_vis
         privacy.timeline_vis = update.timeline_vis or privacy.timeline_vis
         privacy.stories_vis = update.stories_vis or privacy.stories_vis
         await UserService(self.work).publish_user_update(user_id)
+        await PresenceService(self.work).apply_visibility_change(
+            user_id, previous_visibility, privacy.profile_vis
+        )
         return Privacy.model_validate(privacy)
 
     async def _check_image(self, media_id: UUID | None, owner_id: UUID, field: str) -> None:

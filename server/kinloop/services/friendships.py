@@ -12,6 +12,7 @@ from kinloop.schemas.common import IdEvent
 from kinloop.schemas.friendships import FriendshipQuery, FriendshipResponse
 from kinloop.schemas.pagination import Page
 from kinloop.schemas.users import RelationState
+from kinloop.services.presence import PresenceService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import (
     UserService,
@@ -83,12 +84,16 @@ class FriendshipService(Service):
         deleted_id = await friendships.delete_friendship_between(self.session, first_id, second_id)
         if deleted_id:
             self._publish_update(deleted_id, [first_id, second_id])
+            PresenceService(self.work).hide_presence_between(first_id, second_id)
             UserService(self.work).publish_pair_update(first_id, second_id)
 
     async def _accept(self, friendship: Friendship, actor_id: UUID) -> FriendshipResponse:
         friendship.state = FriendshipState.ACCEPTED
         friendship.declined_at = None
         self._publish_update(friendship.id, [friendship.requester_id, friendship.addressee_id])
+        await PresenceService(self.work).show_presence_between(
+            friendship.requester_id, friendship.addressee_id
+        )
         return (await self._create_responses([friendship], actor_id))[0]
 
     async def _lock_friendship(self, friendship_id: UUID, actor_id: UUID) -> Friendship:

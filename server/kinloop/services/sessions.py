@@ -78,6 +78,11 @@ class SessionService(Service):
             await sessions.delete_invalid_sessions(self.session, refreshed_before=cutoff_time)
         )
 
+    async def close_inactive_sessions(self, session_ids: set[UUID]) -> None:
+        """Close the sockets of those sessions that are revoked or whose account is not active."""
+        active_ids = await sessions.list_active_session_ids(self.session, session_ids)
+        self._close_sockets(session_ids.difference(active_ids))
+
     async def _get_active_session(self, session_id: UUID) -> DeviceSession:
         device_session = await sessions.find_active_session(self.session, session_id)
         if device_session is None:

@@ -1,8 +1,8 @@
 """What a service works with: one transaction, the adapters, and effects that follow the commit."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable, Collection
+from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Sequence
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Protocol
 from uuid import UUID
 
@@ -13,18 +13,42 @@ from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.schemas.common import Schema
 from kinloop.schemas.events import ServerEventName
+from kinloop.schemas.messages import MessageResponse
 
 logger = structlog.get_logger(__name__)
 
 
 class EventPublisher(Protocol):
     async def publish_event(
-        self, name: ServerEventName, body: Schema, user_ids: Collection[UUID]
+        self,
+        name: ServerEventName,
+        body: Schema,
+        user_ids: Collection[UUID],
+        *,
+        skipped_connection_id: str | None = None,
     ) -> None:
-        """Send the event to every connected device of `user_ids`."""
+        """Send the event to every connected device of `user_ids`, but the skipped one."""
 
     async def close_sessions(self, session_ids: Collection[UUID]) -> None:
         """Disconnect the sockets of `session_ids`."""
+
+
+@dataclass(frozen=True)
+class MessageDelivery:
+    """A message, and the members whom its event concerns. They can include its sender."""
+
+    message: MessageResponse
+    recipient_ids: Collection[UUID]
+
+
+class MessageObserver(Protocol):
+    """Is called after the commit, on the delivery path: it only queues work, and never raises."""
+
+    def observe_stored(self, deliveries: Sequence[MessageDelivery]) -> None:
+        """Receive one batch of new messages, without repeated sends and system messages."""
+
+    def observe_deleted(self, delivery: MessageDelivery) -> None:
+        """Receive a tombstone, with the users for whom the message is now deleted."""
 
 
 @dataclass(frozen=True)
@@ -35,6 +59,7 @@ class Runtime:
     adapters: Adapters
     engine: AsyncEngine
     events: EventPublisher
+    message_observers: list[MessageObserver] = field(default_factory=list)
 
     @asynccontextmanager
     async def open_unit_of_work(self) -> AsyncIterator["UnitOfWork"]:

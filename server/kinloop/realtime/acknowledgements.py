@@ -1,0 +1,45 @@
+"""Answers every client event, because python-socketio sends nothing when a handler raises."""
+
+from collections.abc import Awaitable
+from http import HTTPStatus
+from typing import Any
+
+import structlog
+from pydantic import ValidationError
+
+from kinloop.error_handlers import convert_validation_errors
+from kinloop.exceptions import ApiError
+from kinloop.schemas.common import Schema
+from kinloop.schemas.events import EmptyAcknowledgement, ErrorAcknowledgement, EventError
+
+# After `unauthorized`, the same user can sign in again and send the same message.
+RETRYABLE_STATUSES = {
+    HTTPStatus.UNAUTHORIZED,
+    HTTPStatus.TOO_MANY_REQUESTS,
+    HTTPStatus.SERVICE_UNAVAILABLE,
+}
+INTERNAL_ERROR = EventError(code="internal_error", message="The server failed", retryable=True)
+
+logger = structlog.get_logger(__name__)
+
+
+async def acknowledge_event(handling: Awaitable[Schema | None]) -> dict[str, Any]:
+    try:
+        acknowledgement = await handling or EmptyAcknowledgement()
+    except ValidationError as error:
+        acknowledgement = _acknowledge_refusal(convert_validation_errors(error.errors()))
+    except ApiError as error:
+        acknowledgement = _acknowledge_refusal(error)
+    except Exception:
+        logger.exception("event_failed")
+        acknowledgement = ErrorAcknowledgement(error=INTERNAL_ERROR)
+    return acknowledgement.model_dump(mode="json")
+
+
+def _acknowledge_refusal(error: ApiError) -> ErrorAcknowledgement:
+    is_retryable = error.status_code in RETRYABLE_STATUSES
+    return ErrorAcknowledgement(
+        error=EventError(
+            code=error.code, message=error.message, retryable=is_retryable, field=error.field
+        )
+    )

@@ -1,0 +1,252 @@
+"""The SQL that presents conversations to a viewer, whose row is Membership."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from typing import Any, TypeAlias
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Text,
+    and_,
+    case,
+    cast,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from kinloop.clock import get_current_time
+from kinloop.limits import MAX_UNREAD_COUNT
+from kinloop.models.conversations import Conversation, Membership
+from kinloop.models.messages import Message, MessageKind
+from kinloop.models.users import User
+from kinloop.repositories.conversations import MEMBER_COUNTER
+from kinloop.repositories.friendships import select_relation_key
+from kinloop.repositories.message_views import is_collapsed_for, is_hidden_from
+from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.send_permissions import (
+    IS_PEER_MEMBERSHIP,
+    SEND_RESTRICTION,
+    peer_membership,
+)
+from kinloop.repositories.visibility import (
+    can_view_profile,
+    is_blocked_between,
+    is_in_membership_range,
+)
+from kinloop.schemas.conversations import MembershipState
+from kinloop.schemas.pagination import PageQuery
+
+# A row whose columns are named after the fields of a schema.
+FieldRow: TypeAlias = Row[*tuple[Any, ...]]
+
+_participant = aliased(Membership, name="participant")
+
+IS_ACTIVE = Membership.left_sequence.is_(None)
+IS_LISTED = or_(Membership.has_opened, Conversation.change_sequence > 0)
+RULES = case((IS_ACTIVE, Conversation.rules))
+# The participant's membership overlaps the viewer's.
+IS_PARTICIPANT = and_(
+    _participant.conversation_id == Membership.conversation_id,
+    or_(IS_ACTIVE, _participant.joined_sequence < Membership.left_sequence),
+    or_(
+        _participant.left_sequence.is_(None),
+        _participant.left_sequence > Membership.joined_sequence,
+    ),
+)
+
+
+def _select_messages_in_range(column: SQLColumnExpression[Any]) -> Select[Any]:
+    return (
+        select(column)
+        .where(
+            Message.conversation_id == Membership.conversation_id,
+            is_in_membership_range(Membership),
+        )
+        .correlate_except(Message)
+    )
+
+
+def _select_newest(column: SQLColumnExpression[Any]) -> Select[Any]:
+    return _select_messages_in_range(column).order_by(Message.sequence_number.desc()).limit(1)
+
+
+LAST_MESSAGE_AT: ColumnElement[datetime] = case(
+    (IS_ACTIVE, Conversation.last_message_at),
+    else_=func.coalesce(_select_newest(Message.created_at).scalar_subquery(), Membership.joined_at),
+)
+
+
+async def list_sync_states(session: AsyncSession, viewer_id: UUID) -> Sequence[FieldRow]:
+    """Return rows with the fields of ConversationSyncState."""
+    return (await session.execute(_select_sync_states(viewer_id).where(IS_LISTED))).all()
+
+
+async def list_conversation_ids(
+    session: AsyncSession, viewer_id: UUID, query: PageQuery
+) -> RecordPage[UUID]:
+    statement = (
+        select(Conversation.id).join(Membership).where(Membership.user_id == viewer_id, IS_LISTED)
+    )
+    return await fetch_page(
+        session, statement, query, time_column=LAST_MESSAGE_AT, id_column=Conversation.id
+    )
+
+
+async def list_conversation_rows(
+    session: AsyncSession, conversation_ids: Collection[UUID], viewer_id: UUID
+) -> Sequence[FieldRow]:
+    """Return, from one snapshot, the fields of ConversationResponse and the ids that it embeds."""
+    unread_messages = (
+        _select_messages_in_range(Message.id)
+        .where(
+            Message.sequence_number > Membership.last_read_sequence,
+            Message.sender_id != viewer_id,
+            Message.kind != MessageKind.SYSTEM,
+            ~Message.deleted_for_all,
+            ~is_hidden_from(viewer_id),
+            ~is_collapsed_for(viewer_id),
+        )
+        .limit(MAX_UNREAD_COUNT)
+        .subquery()
+    )
+    last_message_id = _select_newest(Message.id).where(~is_hidden_from(viewer_id))
+    statement = _select_sync_states(viewer_id).add_columns(
+        Conversation.type,
+        Conversation.created_at,
+        Membership.role,
+        Membership.last_read_message_id,
+        peer_membership.user_id.label("peer_id"),
+        *_list_setting_columns(),
+        LAST_MESSAGE_AT.label("last_message_at"),
+        last_message_id.scalar_subquery().label("last_message_id"),
+        select(func.count()).select_from(unread_messages).scalar_subquery().label("unread_count"),
+        *(
+            literal_column(f"participants.{name}").label(name)
+            for name in ("member_count", "others_read_sequence", "others_read_at")
+        ),
+    )
+    return (await session.execute(statement.where(Conversation.id.in_(conversation_ids)))).all()
+
+
+async def list_participant_rows(
+    session: AsyncSession, conversation_id: UUID, viewer_id: UUID
+) -> Sequence[FieldRow]:
+    """Return rows with the fields of Participant, and `user_id` in place of `user`."""
+    is_read_position_shown = or_(_participant.user_id == viewer_id, _is_other_reader(viewer_id))
+    result = await session.execute(
+        select(
+            _participant.user_id,
+            _participant.role,
+            _get_membership_state(_participant).label("membership_state"),
+            is_blocked_between(viewer_id, _participant.user_id).label("is_blocked"),
+            _participant.joined_at,
+            _participant.joined_sequence,
+            case((is_read_position_shown, _participant.last_read_sequence), else_=0).label(
+                "last_read_sequence"
+            ),
+            case((is_read_position_shown, _participant.last_read_at)).label("last_read_at"),
+        )
+        .join_from(Membership, _participant, IS_PARTICIPANT)
+        .where(Membership.conversation_id == conversation_id, Membership.user_id == viewer_id)
+        .order_by(_participant.joined_at, _participant.user_id)
+    )
+    return result.all()
+
+
+def _select_sync_states(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+    participants = _summarize_participants(viewer_id).lateral("participants")
+    fingerprint = _hash_values(
+        participants.c.digest,
+        select_relation_key(viewer_id, peer_membership.user_id),
+        *_list_setting_columns(),
+    )
+    return (
+        select(
+            Conversation.id,
+            MEMBER_COUNTER.label("change_sequence"),
+            Membership.last_read_sequence,
+            _get_membership_state(Membership).label("membership_state"),
+            Membership.cache_version,
+            cast(fingerprint, Text).label("fingerprint"),
+        )
+        .join_from(Conversation, Membership)
+        .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
+        .join(participants, true())
+        .where(Membership.user_id == viewer_id)
+    )
+
+
+def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
+    """The fields that the fingerprint covers directly."""
+    is_muted = func.coalesce(Membership.muted_until > get_current_time(), False)
+    return [
+        Conversation.name,
+        Conversation.photo_media_id,
+        Conversation.only_admins_send,
+        RULES.label("rules"),
+        SEND_RESTRICTION.label("send_restriction"),
+        Membership.has_seen_rules,
+        Membership.pinned_at,
+        Membership.is_archived,
+        Membership.muted_until,
+        is_muted.label("muted"),
+    ]
+
+
+def _summarize_participants(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+    is_other_reader = _is_other_reader(viewer_id)
+    read_sequence = case((is_other_reader, _participant.last_read_sequence), else_=0)
+    participant_hash = _hash_values(
+        _participant.user_id,
+        _participant.role,
+        _participant.joined_sequence,
+        _participant.left_sequence,
+        read_sequence,
+        User.display_name,
+        User.handle.is_(None),
+        case((can_view_profile(viewer_id), func.concat(User.handle, User.avatar_media_id))),
+    )
+    has_read = and_(is_other_reader, _participant.last_read_sequence > _participant.joined_sequence)
+    return (
+        select(
+            func.bit_xor(participant_hash).label("digest"),
+            func.count().filter(_participant.left_sequence.is_(None)).label("member_count"),
+            func.coalesce(func.max(_participant.last_read_sequence).filter(has_read), 0).label(
+                "others_read_sequence"
+            ),
+            func.max(_participant.last_read_at).filter(has_read).label("others_read_at"),
+        )
+        .join_from(_participant, User, User.id == _participant.user_id)
+        .where(IS_PARTICIPANT)
+        .correlate(Membership)
+    )
+
+
+def _is_other_reader(viewer_id: UUID) -> ColumnElement[bool]:
+    """The participant is another user, whose read position the viewer may see."""
+    return and_(
+        IS_ACTIVE,
+        _participant.user_id != viewer_id,
+        ~is_blocked_between(viewer_id, _participant.user_id),
+    )
+
+
+def _get_membership_state(membership: type[Membership]) -> ColumnElement[str]:
+    return case(
+        (membership.left_sequence.is_(None), MembershipState.ACTIVE.value),
+        (membership.was_removed, MembershipState.REMOVED.value),
+        else_=MembershipState.LEFT.value,
+    )
+
+
+def _hash_values(*values: SQLColumnExpression[Any]) -> ColumnElement[int]:
+    return func.hash_record_extended(func.row(*values), 0)

@@ -1,0 +1,136 @@
+"""Conversations and memberships as rows. conversation_views.py presents them to a viewer."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kinloop.models.conversations import Conversation, ConversationType, Membership
+from kinloop.models.messages import Message
+from kinloop.repositories.message_reads import IS_UPDATED
+from kinloop.repositories.send_permissions import (
+    IS_PEER_MEMBERSHIP,
+    SEND_RESTRICTION,
+    peer_membership,
+)
+from kinloop.repositories.visibility import is_blocked_between, is_in_membership_range
+from kinloop.schemas.conversations import SendRestriction
+
+_latest_update = (
+    select(func.max(Message.change_sequence))
+    .where(
+        Message.conversation_id == Membership.conversation_id,
+        IS_UPDATED,
+        Message.change_sequence > Membership.left_sequence,
+        is_in_membership_range(Membership),
+    )
+    .correlate_except(Message)
+    .scalar_subquery()
+)
+# A former member's counter advances only when a message that they can read changes.
+MEMBER_COUNTER: ColumnElement[int] = case(
+    (Membership.left_sequence.is_(None), Conversation.change_sequence),
+    else_=func.coalesce(_latest_update, Membership.left_sequence),
+)
+
+
+@dataclass(frozen=True)
+class ConversationAccess:
+    """A current or former member's standing in a conversation."""
+
+    conversation: Conversation
+    membership: Membership
+    counter: int
+    send_restriction: SendRestriction | None
+
+
+async def find_access(
+    session: AsyncSession, conversation_id: UUID, user_id: UUID
+) -> ConversationAccess | None:
+    result = await session.execute(
+        select(Conversation, Membership, MEMBER_COUNTER, SEND_RESTRICTION)
+        .join_from(Conversation, Membership)
+        .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
+        .where(Conversation.id == conversation_id, Membership.user_id == user_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        return None
+    conversation, membership, counter, restriction = row
+    send_restriction = SendRestriction(restriction) if restriction else None
+    return ConversationAccess(conversation, membership, counter, send_restriction)
+
+
+async def lock_conversation(session: AsyncSession, conversation_id: UUID) -> Conversation | None:
+    """Serialize changes to the conversation, its members and its messages, until the commit."""
+    return await session.scalar(
+        select(Conversation)
+        .where(Conversation.id == conversation_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+async def lock_membership(
+    session: AsyncSession, conversation_id: UUID, user_id: UUID
+) -> Membership | None:
+    return await session.get(
+        Membership, (conversation_id, user_id), with_for_update={"key_share": True}
+    )
+
+
+async def find_direct_conversation_id(
+    session: AsyncSession, first_id: UUID, second_id: UUID
+) -> UUID | None:
+    direct_key = _build_direct_key(first_id, second_id)
+    return await session.scalar(
+        select(Conversation.id).where(Conversation.direct_key == direct_key)
+    )
+
+
+async def insert_direct_conversation(
+    session: AsyncSession, creator_id: UUID, peer_id: UUID
+) -> UUID:
+    conversation = Conversation(
+        type=ConversationType.DIRECT, direct_key=_build_direct_key(creator_id, peer_id)
+    )
+    session.add(conversation)
+    await session.flush()
+    await session.execute(
+        insert(Membership).values(conversation_id=conversation.id),
+        [{"user_id": creator_id, "has_opened": True}, {"user_id": peer_id, "has_opened": False}],
+    )
+    return conversation.id
+
+
+async def list_member_ids(session: AsyncSession, conversation_id: UUID) -> Sequence[UUID]:
+    statement = select(Membership.user_id).where(
+        Membership.conversation_id == conversation_id, Membership.left_sequence.is_(None)
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def list_newly_read_sender_ids(
+    session: AsyncSession, reader: Membership, last_sequence: int
+) -> Sequence[UUID]:
+    """Return the unblocked members who sent what `reader` reads by moving to `last_sequence`."""
+    has_sent = exists().where(
+        Message.conversation_id == reader.conversation_id,
+        Message.sender_id == Membership.user_id,
+        Message.sequence_number > max(reader.last_read_sequence, reader.joined_sequence),
+        Message.sequence_number <= last_sequence,
+    )
+    statement = select(Membership.user_id).where(
+        Membership.conversation_id == reader.conversation_id,
+        Membership.left_sequence.is_(None),
+        has_sent,
+        ~is_blocked_between(reader.user_id, Membership.user_id),
+    )
+    return (await session.scalars(statement)).all()
+
+
+def _build_direct_key(first_id: UUID, second_id: UUID) -> str:
+    return ":".join(sorted([str(first_id), str(second_id)]))

@@ -1,0 +1,207 @@
+"""Reads of messages. Each is restricted to the viewer's membership range."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, cast, func, literal, or_, select, true
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kinloop.models.conversations import Membership
+from kinloop.models.messages import Message, MessageKind
+from kinloop.repositories.message_views import (
+    SHARED_COLUMNS,
+    is_collapsed_for,
+    is_hidden_from,
+    list_viewer_columns,
+    parse_message,
+    select_readable_messages,
+)
+from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.search_terms import build_search_query
+from kinloop.repositories.visibility import can_read_message, is_in_membership_range
+from kinloop.schemas.messages import MessageResponse, MessageSearchQuery
+from kinloop.schemas.pagination import Page, PageQuery
+
+IS_UPDATED = Message.change_sequence > Message.sequence_number
+
+
+@dataclass(frozen=True)
+class MessageVariant:
+    """A message as `viewer_ids` all see it."""
+
+    message: MessageResponse
+    viewer_ids: list[UUID]
+
+
+async def find_message(
+    session: AsyncSession, message_id: UUID, viewer_id: UUID
+) -> MessageResponse | None:
+    messages = await load_messages(session, [message_id], viewer_id)
+    return messages.get(message_id)
+
+
+async def load_messages(
+    session: AsyncSession, message_ids: Collection[UUID], viewer_id: UUID
+) -> dict[UUID, MessageResponse]:
+    statement = select_readable_messages(viewer_id).where(Message.id.in_(message_ids))
+    return {message.id: message for message in await _fetch_messages(session, statement)}
+
+
+async def find_sent_message(
+    session: AsyncSession, message_id: UUID, sender_id: UUID
+) -> MessageResponse | None:
+    """Return the sender's own message, even if rejoining has moved it out of their range."""
+    statement = select(*SHARED_COLUMNS, *list_viewer_columns(sender_id)).where(
+        Message.id == message_id, Message.sender_id == sender_id
+    )
+    return next(iter(await _fetch_messages(session, statement)), None)
+
+
+async def list_history(
+    session: AsyncSession,
+    conversation_id: UUID,
+    viewer_id: UUID,
+    *,
+    first_sequence: int,
+    last_sequence: int,
+    limit: int,
+    is_newest_first: bool,
+) -> list[MessageResponse]:
+    """Return messages between the two sequence numbers, inclusive, from one end."""
+    statement = (
+        select_readable_messages(viewer_id)
+        .where(
+            Message.conversation_id == conversation_id,
+            Message.sequence_number.between(first_sequence, last_sequence),
+            ~is_hidden_from(viewer_id),
+        )
+        .order_by(Message.sequence_number.desc() if is_newest_first else Message.sequence_number)
+        .limit(limit)
+    )
+    return await _fetch_messages(session, statement)
+
+
+async def list_changes(
+    session: AsyncSession,
+    conversation_id: UUID,
+    viewer_id: UUID,
+    *,
+    first_sequence: int,
+    last_sequence: int,
+    limit: int,
+) -> list[MessageResponse]:
+    """Return the messages whose latest change lies between the two sequences, inclusive."""
+    # The two sequences are equal until a message is updated, and each case has its own index.
+    is_inserted = and_(~IS_UPDATED, Message.sequence_number.between(first_sequence, last_sequence))
+    is_updated = and_(IS_UPDATED, Message.change_sequence.between(first_sequence, last_sequence))
+    statement = (
+        select_readable_messages(viewer_id)
+        .where(Message.conversation_id == conversation_id, or_(is_inserted, is_updated))
+        .order_by(Message.change_sequence)
+        .limit(limit)
+    )
+    return await _fetch_messages(session, statement)
+
+
+async def list_message_variants(
+    session: AsyncSession, message_id: UUID, actor_id: UUID
+) -> list[MessageVariant]:
+    """Group the message's readers, among the current members and the actor, by what they see."""
+    readers = (
+        select(Membership.user_id, *list_viewer_columns(Membership.user_id))
+        .join_from(Message, Membership, Membership.conversation_id == Message.conversation_id)
+        .where(
+            Message.id == message_id,
+            is_in_membership_range(Membership),
+            or_(Membership.left_sequence.is_(None), Membership.user_id == actor_id),
+        )
+        .subquery()
+    )
+    user_id, *viewer_columns = readers.c
+    variants = (
+        select(func.array_agg(user_id).label("viewer_ids"), *viewer_columns)
+        .group_by(*viewer_columns)
+        .subquery()
+    )
+    result = await session.execute(
+        select(*SHARED_COLUMNS, variants)
+        .join_from(Message, variants, true())
+        .where(Message.id == message_id)
+    )
+    return [MessageVariant(parse_message(row), row.viewer_ids) for row in result]
+
+
+async def search_messages(
+    session: AsyncSession, query: MessageSearchQuery, viewer_id: UUID
+) -> Page[MessageResponse]:
+    terms = cast(literal(build_search_query(query.query)), TSQUERY)
+    statement = _select_listed_ids(viewer_id, Message.search_vector.bool_op("@@")(terms))
+    if query.conversation_id:
+        statement = statement.where(Message.conversation_id == query.conversation_id)
+    page = await fetch_page(
+        session, statement, query, time_column=Message.created_at, id_column=Message.id
+    )
+    return await _load_page(session, page, viewer_id)
+
+
+async def list_attachments(
+    session: AsyncSession,
+    conversation_id: UUID,
+    viewer_id: UUID,
+    *,
+    kinds: Collection[MessageKind],
+    query: PageQuery,
+) -> Page[MessageResponse]:
+    statement = _select_listed_ids(
+        viewer_id,
+        Message.conversation_id == conversation_id,
+        Message.media_id.is_not(None),
+        Message.kind.in_(kinds),
+    )
+    page = await fetch_page(
+        session, statement, query, time_column=Message.created_at, id_column=Message.id
+    )
+    return await _load_page(session, page, viewer_id)
+
+
+async def list_pinned_messages(
+    session: AsyncSession, conversation_id: UUID, viewer_id: UUID, query: PageQuery
+) -> Page[MessageResponse]:
+    statement = _select_listed_ids(
+        viewer_id, Message.conversation_id == conversation_id, Message.pinned_at.is_not(None)
+    )
+    page = await fetch_page(
+        session,
+        statement,
+        query,
+        time_column=func.coalesce(Message.pinned_at, Message.created_at),
+        id_column=Message.id,
+    )
+    return await _load_page(session, page, viewer_id)
+
+
+def _select_listed_ids(viewer_id: UUID, *conditions: ColumnElement[bool]) -> Select[UUID]:
+    """A list other than the history omits hidden and collapsed messages."""
+    return select(Message.id).where(
+        *conditions,
+        can_read_message(viewer_id),
+        ~is_hidden_from(viewer_id),
+        ~is_collapsed_for(viewer_id),
+    )
+
+
+async def _load_page(
+    session: AsyncSession, page: RecordPage[UUID], viewer_id: UUID
+) -> Page[MessageResponse]:
+    messages = await load_messages(session, page.records, viewer_id)
+    items = [messages[message_id] for message_id in page.records if message_id in messages]
+    return Page(items=items, next_cursor=page.next_cursor)
+
+
+async def _fetch_messages(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+) -> list[MessageResponse]:
+    return [parse_message(row) for row in await session.execute(statement)]
