@@ -100,6 +100,7 @@ const config: ExpoConfig = {
     // The Android map view requires a key in the manifest even when it shows only bundled tiles.
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     './plugins/with-map-tiles',
+    './plugins/with-storage-size',
     ...permissionPlugins,
     ...firebasePlugins,
   ],

@@ -1,15 +1,19 @@
 import type { Adapters } from '@/adapters';
-import { createHttpClient, type Credentials } from '@/services/http';
+import { ApiError, createHttpClient, type Credentials } from '@/services/http';
 import { RealtimeClient } from '@/services/realtime';
 import { PrefixedStorage } from '@/sync/storage';
 
 import type { AccountCore, CloseReason } from './accountCore';
+import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
+import { openPresence, type PresenceScope } from './presence';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
 
 /** Everything that belongs to the signed-in account. No other account can reach it. */
 export interface AccountScope extends AccountCore {
+  chats: Chats;
+  presence: PresenceScope;
   close: (reason: CloseReason) => Promise<void>;
 }
 
@@ -48,8 +52,18 @@ export async function openAccountScope({
   core.addCleanup(await persistQueries(core.queryClient, cacheStorage));
   core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection, userId));
 
+  const chats = await openChats(core, {
+    uploader: {
+      uploadAttachment: () => Promise.reject(new ApiError('upload_failed', 400)),
+      releaseAttachment: () => Promise.resolve(),
+    },
+    shouldPrefetch: () => true,
+  });
+
   const scope: AccountScope = {
     ...core,
+    chats,
+    presence: openPresence(core),
     async close(reason) {
       await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
       if (reason !== 'unmount') await cacheStorage.eraseValues();

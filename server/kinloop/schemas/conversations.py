@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from kinloop import limits
+from kinloop.clock import get_current_time
 from kinloop.models.conversations import ConversationType, MemberRole
 from kinloop.schemas.common import Schema
 from kinloop.schemas.fields import limit_text
@@ -46,6 +47,7 @@ class ConversationSyncState(Schema):
 
 class SyncState(Schema):
     items: list[ConversationSyncState]
+    server_time: datetime = Field(default_factory=get_current_time)
 
 
 class ConversationResponse(ConversationSyncState):

@@ -1,0 +1,38 @@
+import type { Schemas } from '@/types/api';
+
+import { fetchAllPages, type HttpClient } from './http';
+
+export type Conversation = Schemas['ConversationResponse'];
+export type ConversationDetail = Schemas['ConversationDetail'];
+export type ConversationSyncState = Schemas['ConversationSyncState'];
+export type Participant = Schemas['Participant'];
+export type ChatSettingsUpdate = Schemas['ChatSettingsUpdate'];
+export type MutePeriod = Schemas['MutePeriod'];
+
+export function fetchConversations(http: HttpClient): Promise<Conversation[]> {
+  return fetchAllPages(http, '/conversations');
+}
+
+export async function fetchSyncState(http: HttpClient): Promise<Schemas['SyncState']> {
+  return (await http.get('/conversations/sync-state')).data;
+}
+
+export async function fetchConversation(http: HttpClient, id: string): Promise<ConversationDetail> {
+  return (await http.get(`/conversations/${encodeURIComponent(id)}`)).data;
+}
+
+/** For `type: 'direct'`, returns the pair's existing conversation if it has one. */
+export async function createConversation(
+  http: HttpClient,
+  request: Schemas['ConversationRequest'],
+): Promise<ConversationDetail> {
+  return (await http.post('/conversations', request)).data;
+}
+
+export async function updateChatSettings(
+  http: HttpClient,
+  id: string,
+  update: ChatSettingsUpdate,
+): Promise<ConversationDetail> {
+  return (await http.patch(`/conversations/${id}/settings`, update)).data;
+}
