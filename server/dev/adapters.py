@@ -3,6 +3,7 @@
 import json
 from dataclasses import replace
 
+from dev.link_previews import SampleLinkPreviewFetcher
 from kinloop.adapters import Adapters, create_adapters
 from kinloop.adapters.email import Email
 from kinloop.config import Settings
@@ -20,4 +21,8 @@ class ConsoleEmailSender:
 
 
 def create_dev_adapters(settings: Settings) -> Adapters:
-    return replace(create_adapters(settings), email_sender=ConsoleEmailSender())
+    return replace(
+        create_adapters(settings),
+        email_sender=ConsoleEmailSender(),
+        link_preview_fetcher=SampleLinkPreviewFetcher(),
+    )

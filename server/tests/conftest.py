@@ -12,9 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.api_client import run_local_server, sign_up_user
 from dev.config import DevSettings
 from dev.database import create_temporary_database
-from kinloop.adapters import create_adapters
 from kinloop.config import Settings
 from kinloop.models.base import Base
+from tests.support.adapters import create_test_adapters
 from tests.support.sockets import SocketClient
 
 # A failing test shows the server's whole traceback, which release logs omit.
@@ -42,7 +42,7 @@ async def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def shared_server(settings):
-    async with run_local_server(settings, create_adapters(settings)) as server:
+    async with run_local_server(settings, create_test_adapters(settings)) as server:
         yield server
 
 
@@ -66,7 +66,7 @@ async def start_server(settings, empty_tables):
 
         async def start(adapter_overrides=None, **setting_overrides):
             server_settings = Settings(**{**dict(settings), **setting_overrides})
-            adapters = replace(create_adapters(server_settings), **(adapter_overrides or {}))
+            adapters = replace(create_test_adapters(server_settings), **(adapter_overrides or {}))
             return await stack.enter_async_context(run_local_server(server_settings, adapters))
 
         yield start

@@ -6,6 +6,7 @@ from dev.api_client import run_local_server
 from dev.demo.people import create_people
 from dev.demo.profiles import fill_profiles
 from dev.demo.stories import create_stories
+from dev.demo.posts import create_posts
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.models.users import User
@@ -21,3 +22,4 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         people = await create_people(server)
         await fill_profiles(people)
         await create_stories(people)
+        await create_posts(server, people)

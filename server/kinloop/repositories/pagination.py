@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kinloop.schemas.pagination import PageQuery, encode_cursor
 
 Record = TypeVar("Record")
+Columns = TypeVarTuple("Columns")
 
 CursorTime = Annotated[
     AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
@@ -24,6 +25,23 @@ class RecordPage(Generic[Record]):
     next_cursor: str | None
 
 
+def limit_to_page(
+    statement: Select[*Columns],
+    page: PageQuery,
+    *,
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
+    is_newest_first: bool = True,
+) -> Select[*Columns]:
+    """Restrict `statement` to the rows of `page`, plus one that shows whether a page follows."""
+    last_key = page.decode_cursor(TIME_AND_ID)
+    if last_key:
+        sort_key = tuple_(time_column, id_column)
+        statement = statement.where(sort_key < last_key if is_newest_first else sort_key > last_key)
+    order = (time_column.desc(), id_column.desc()) if is_newest_first else (time_column, id_column)
+    return statement.order_by(*order).limit(page.limit + 1)
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[Record],
@@ -34,14 +52,14 @@ async def fetch_page(
     is_newest_first: bool = True,
 ) -> RecordPage[Record]:
     """Fetch one page of the single entity or column of `statement`, ordered by time and id."""
-    last_key = page.decode_cursor(TIME_AND_ID)
-    if last_key:
-        sort_key = tuple_(time_column, id_column)
-        statement = statement.where(sort_key < last_key if is_newest_first else sort_key > last_key)
-    order = (time_column.desc(), id_column.desc()) if is_newest_first else (time_column, id_column)
-    result = await session.execute(
-        statement.add_columns(time_column, id_column).order_by(*order).limit(page.limit + 1)
+    statement = limit_to_page(
+        statement,
+        page,
+        time_column=time_column,
+        id_column=id_column,
+        is_newest_first=is_newest_first,
     )
+    result = await session.execute(statement.add_columns(time_column, id_column))
     rows = result.all()
     has_next_page = len(rows) > page.limit
     return RecordPage(

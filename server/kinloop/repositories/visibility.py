@@ -25,7 +25,7 @@ from kinloop.clock import get_current_time
 from kinloop.models.conversations import Membership
 from kinloop.models.friendships import Block, Friendship, FriendshipState
 from kinloop.models.messages import MAX_SEQUENCE, Message
-from kinloop.models.posts import Post
+from kinloop.models.posts import Comment, Post
 from kinloop.models.stories import Story, StoryAudience
 from kinloop.models.users import PrivacySettings, User, UserStatus, Visibility
 
@@ -130,6 +130,11 @@ def can_view_post(viewer_id: IdExpression) -> ColumnElement[bool]:
         Post.deleted_at.is_(None),
         can_view_owner_content(viewer_id, Post.author_id, PrivacySettings.timeline_vis),
     )
+
+
+def can_view_comment(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """Applies to the Comment row of the enclosing statement, under a post that is visible."""
+    return and_(Comment.deleted_at.is_(None), can_interact(viewer_id, Comment.author_id))
 
 
 def can_view_story(

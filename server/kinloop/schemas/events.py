@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field
 
 from kinloop.schemas.common import IdEvent, Schema
 from kinloop.schemas.messages import ForwardMessageRequest, MessageResponse, SendMessageRequest
+from kinloop.schemas.posts import PostEvent
 from kinloop.schemas.presence import Presence, PresenceRequest, TypingEvent, TypingRequest
 from kinloop.schemas.read_positions import SeenEvent, SeenRequest
 from kinloop.schemas.stories import StoryEvent
@@ -17,6 +18,9 @@ ServerEventName = Literal[
     "message:new",
     "message:seen",
     "message:updated",
+    "post:deleted",
+    "post:new",
+    "post:updated",
     "presence",
     "story:new",
     "story:updated",
@@ -32,6 +36,10 @@ class ServerEvents(BaseModel):
     message_new: MessageResponse = Field(alias="message:new")
     message_seen: SeenEvent = Field(alias="message:seen")
     message_updated: MessageResponse = Field(alias="message:updated")
+    post_deleted: IdEvent = Field(alias="post:deleted")
+    post_new: PostEvent = Field(alias="post:new")
+    # The post's likes or comments changed.
+    post_updated: IdEvent = Field(alias="post:updated")
     presence: Presence
     story_new: StoryEvent = Field(alias="story:new")
     # The story was deleted or, for its author, viewed.

@@ -5,8 +5,8 @@ from dataclasses import replace
 import pytest
 
 from dev.api_client import read_json, run_local_server
-from kinloop.adapters import create_adapters
 from kinloop.config import Settings
+from tests.support.adapters import create_test_adapters
 from tests.support.smtp import request_code, run_smtp_server
 
 
@@ -19,7 +19,7 @@ async def smtp_mailbox():
 @pytest.fixture(scope="package")
 async def smtp_connected_server(settings, smtp_mailbox):
     smtp_settings = Settings(**{**dict(settings), "smtp_url": smtp_mailbox.url})
-    async with run_local_server(smtp_settings, create_adapters(smtp_settings)) as server:
+    async with run_local_server(smtp_settings, create_test_adapters(smtp_settings)) as server:
         yield server
 
 
