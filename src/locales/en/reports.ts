@@ -1,1 +1,26 @@
-export const reports = {} as const;
+export const reports = {
+  titles: {
+    user: 'Report account',
+    group: 'Report group',
+    message: 'Report message',
+    post: 'Report post',
+    comment: 'Report comment',
+    story: 'Report story',
+  },
+  prompt: "What's wrong? Nobody is told who made the report.",
+  reasons: {
+    spam: 'Spam or scam',
+    harassment: 'Bullying or harassment',
+    hate: 'Hate speech',
+    violence: 'Violence or threats',
+    sexual: 'Nudity or sexual content',
+    selfHarm: 'Suicide or self-harm',
+    impersonation: 'Pretending to be someone else',
+    other: 'Something else',
+  },
+  detailsLabel: 'Details (optional)',
+  detailsPlaceholder: 'Anything that helps our moderators',
+  changeReason: 'Choose another reason',
+  submit: 'Send report',
+  sent: 'Thanks. Our moderators will take a look.',
+} as const;
