@@ -4,9 +4,9 @@ from sqlalchemy import exists, select
 
 from dev.api_client import run_local_server
 from dev.demo.people import create_people
+from dev.demo.posts import create_posts
 from dev.demo.profiles import fill_profiles
 from dev.demo.stories import create_stories
-from dev.demo.posts import create_posts
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.models.users import User
