@@ -6,6 +6,12 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'app.kinloop.mobile';
 const ACCENT_COLOR = '#0066CC';
+const STORE_BUILD_URL_NAMES = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_TERMS_URL',
+  'EXPO_PUBLIC_PRIVACY_URL',
+  'EXPO_PUBLIC_SUPPORT_URL',
+];
 
 const cameraPermission = 'Kinloop uses the camera for the photos and videos that you share.';
 const microphonePermission = 'Kinloop uses the microphone for your voice notes and videos.';
@@ -17,8 +23,10 @@ if (process.env.STORE_BUILD === 'true') {
     const fileNames = Object.values(FIREBASE_SERVICE_FILES).join(' and ');
     throw new Error(`STORE_BUILD=true requires the Firebase service files ${fileNames}`);
   }
-  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-    throw new Error('STORE_BUILD=true requires EXPO_PUBLIC_API_URL to be an https:// URL');
+  for (const name of STORE_BUILD_URL_NAMES) {
+    if (!process.env[name]?.startsWith('https://')) {
+      throw new Error(`STORE_BUILD=true requires ${name} to be an https:// URL`);
+    }
   }
 }
 
@@ -52,6 +60,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
+  extra: { isFirebaseLinked: hasFirebaseServiceFiles },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.ios : undefined,

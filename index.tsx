@@ -3,12 +3,23 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createNativeAdapters } from '@/adapters/native';
 import { App } from '@/App';
+import { SecureApiGuard } from '@/components/app/SecureApiGuard';
 
 // RootLayout hides the splash screen when the first screen can render.
 void preventAutoHideAsync();
 
 const adapters = createNativeAdapters();
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const links = {
+  termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+  privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  supportUrl: process.env.EXPO_PUBLIC_SUPPORT_URL,
+};
+
+adapters.crashReporter.startReporting();
 
 registerRootComponent(() => (
-  <App adapters={adapters} apiUrl={process.env.EXPO_PUBLIC_API_URL ?? ''} />
+  <SecureApiGuard apiUrl={apiUrl}>
+    <App adapters={adapters} apiUrl={apiUrl} links={links} />
+  </SecureApiGuard>
 ));

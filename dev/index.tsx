@@ -8,12 +8,18 @@ import { createDevAdapters } from './adapters';
 import { DemoSignIn } from './DemoSignIn';
 import { getApiUrl } from './getApiUrl';
 
+const EXAMPLE_LINKS = {
+  termsUrl: 'https://kinloop.example/terms',
+  privacyUrl: 'https://kinloop.example/privacy',
+  supportUrl: 'https://kinloop.example/support',
+};
+
 const adapters = createDevAdapters();
 // The end-to-end tests and screenshots show only what ships.
 const isAutomated = globalThis.KINLOOP_API_URL !== undefined;
 
 registerRootComponent(() => (
-  <App adapters={adapters} apiUrl={getApiUrl()}>
+  <App adapters={adapters} apiUrl={getApiUrl()} links={EXAMPLE_LINKS}>
     {!isAutomated && <DemoSignIn />}
   </App>
 ));

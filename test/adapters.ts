@@ -20,15 +20,20 @@ export class FakeNetwork implements NetworkMonitor {
 }
 
 export class FakeSessionStorage implements SessionStorage {
+  signedOutTokens: string[] = [];
+
   constructor(public session: StoredSession | null = null) {}
 
   readSession = async () => this.session;
   writeSession = async (session: StoredSession) => void (this.session = session);
   removeSession = async () => void (this.session = null);
+  readSignedOutTokens = async () => this.signedOutTokens;
+  writeSignedOutTokens = async (tokens: string[]) => void (this.signedOutTokens = tokens);
 }
 
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
+    crashReporter: { startReporting: jest.fn(), setUserId: jest.fn(), recordCrash: jest.fn() },
     network: new FakeNetwork(),
     sessionStorage: new FakeSessionStorage(),
     ...overrides,

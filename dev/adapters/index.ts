@@ -4,9 +4,11 @@ import type { Adapters } from '@/adapters';
 
 import { browserNetwork } from './browserNetwork';
 import { browserSessionStorage } from './browserSessionStorage';
+import { consoleCrashReporter } from './consoleCrashReporter';
 
 function createBrowserAdapters(): Adapters {
   return {
+    crashReporter: consoleCrashReporter,
     network: browserNetwork,
     sessionStorage: browserSessionStorage,
   };
@@ -16,7 +18,7 @@ function createPhoneAdapters(): Adapters {
   // Some native modules throw when a browser evaluates them, so they load only on a phone.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const native: typeof import('@/adapters/native') = require('@/adapters/native');
-  return native.createNativeAdapters();
+  return { ...native.createNativeAdapters(), crashReporter: consoleCrashReporter };
 }
 
 export function createDevAdapters(): Adapters {

@@ -1,8 +1,10 @@
+import type { CrashReporter } from './crashReporter';
 import type { NetworkMonitor } from './network';
 import type { SessionStorage } from './sessionStorage';
 
 /** The device features that an entry point hands to the app. */
 export interface Adapters {
+  crashReporter: CrashReporter;
   network: NetworkMonitor;
   sessionStorage: SessionStorage;
 }

@@ -13,10 +13,12 @@ function getNetworkType(state: NetInfoState): NetworkType {
   return state.type === 'wifi' || state.type === 'ethernet' ? 'wifi' : 'cellular';
 }
 
+// The library's reachability check would poll a third party's server. Configuring removes every
+// listener, so it happens once.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const nativeNetwork: NetworkMonitor = {
   subscribeToNetworkType(listener) {
-    // The library's reachability check would poll a third party's server.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener((state) => listener(getNetworkType(state)));
   },
 };

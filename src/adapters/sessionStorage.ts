@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
 const SESSION_KEY = 'kinloop.session';
+const SIGNED_OUT_TOKENS_KEY = 'kinloop.signedOutTokens';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export interface StoredSession {
@@ -12,6 +13,9 @@ export interface SessionStorage {
   readSession(): Promise<StoredSession | null>;
   writeSession(session: StoredSession): Promise<void>;
   removeSession(): Promise<void>;
+  /** Returns the tokens of sessions that ended on this device and not yet on the server. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 export const nativeSessionStorage: SessionStorage = {
@@ -22,4 +26,8 @@ export const nativeSessionStorage: SessionStorage = {
   writeSession: (session) =>
     SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS),
   removeSession: () => SecureStore.deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
+  readSignedOutTokens: async () =>
+    JSON.parse((await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY, KEYCHAIN_OPTIONS)) ?? '[]'),
+  writeSignedOutTokens: (tokens) =>
+    SecureStore.setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
 };

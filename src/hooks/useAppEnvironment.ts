@@ -3,14 +3,24 @@ import { useStore } from 'zustand';
 
 import type { Adapters } from '@/adapters';
 import type { HttpClient } from '@/services/http';
+import type { AppearanceStore } from '@/store/appearance';
 import type { SessionState, SessionStore } from '@/store/session';
+
+/** The operator's web pages. A link without a URL is not shown. */
+export interface AppLinks {
+  termsUrl?: string;
+  privacyUrl?: string;
+  supportUrl?: string;
+}
 
 /** What lives as long as the app, signed in or not. */
 export interface AppEnvironment {
   adapters: Adapters;
+  links: AppLinks;
   /** Sends no token. */
   publicHttp: HttpClient;
   sessionStore: SessionStore;
+  appearanceStore: AppearanceStore;
 }
 
 export const AppEnvironmentContext = createContext<AppEnvironment | null>(null);

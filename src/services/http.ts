@@ -23,6 +23,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns whether no response arrived, in which case the server may have applied the request. */
+export function isUnanswered(error: unknown): boolean {
+  return hasErrorCode(error, 'network') || hasErrorCode(error, 'timeout');
+}
+
 function convertAxiosError(error: AxiosError<Partial<Schemas['ErrorResponse']>>): ApiError {
   if (error.response) {
     const { data, status } = error.response;

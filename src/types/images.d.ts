@@ -8,3 +8,8 @@ declare module '*.webp' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
 import { AccountScopeContext } from '@/hooks/useAccountScope';
+import { useEntryRoutes } from '@/hooks/auth/useEntryRoutes';
 import { useSession } from '@/hooks/useAppEnvironment';
 import { useStackOptions } from '@/hooks/useStackOptions';
 
@@ -9,6 +10,7 @@ import { useStackOptions } from '@/hooks/useStackOptions';
 export function AccountLayout() {
   const scope = useSession((session) => session.scope);
   const stackOptions = useStackOptions();
+  useEntryRoutes();
 
   if (!scope) return null;
   return (

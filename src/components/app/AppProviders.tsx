@@ -1,56 +1,57 @@
-import '@/global.css';
-import '@/locales';
-
-import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Adapters } from '@/adapters';
-import { ThemeProvider } from '@/components/ui/ThemeProvider';
-import { ToastHost } from '@/components/ui/ToastHost';
-import { FONT_ASSETS } from '@/constants/fonts';
-import { AppEnvironmentContext, type AppEnvironment } from '@/hooks/useAppEnvironment';
+import {
+  AppEnvironmentContext,
+  type AppEnvironment,
+  type AppLinks,
+} from '@/hooks/useAppEnvironment';
 import { createHttpClient } from '@/services/http';
+import { createAppearanceStore } from '@/store/appearance';
 import { createSessionStore } from '@/store/session';
+
+import { UiProviders } from './UiProviders';
 
 export interface AppProvidersProps {
   adapters: Adapters;
   apiUrl: string;
+  links?: AppLinks;
   children?: ReactNode;
 }
 
-/** Renders `children` once the fonts and the stored session have loaded. */
-export function AppProviders({ adapters, apiUrl, children }: AppProvidersProps) {
+/** Renders `children` once the stored session and theme preference have loaded. */
+export function AppProviders({ adapters, apiUrl, links = {}, children }: AppProvidersProps) {
   const [environment] = useState<AppEnvironment>(() => ({
     adapters,
+    links,
     publicHttp: createHttpClient(apiUrl),
     sessionStore: createSessionStore(adapters, apiUrl),
+    appearanceStore: createAppearanceStore(),
   }));
-  const { sessionStore } = environment;
+  const { sessionStore, appearanceStore } = environment;
   const isSessionRestored = useStore(sessionStore, (session) => session.isRestored);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const appearance = useStore(appearanceStore);
 
   useEffect(() => {
+    void appearanceStore.getState().restorePreference();
     void sessionStore.getState().restoreSession();
     return () => void sessionStore.getState().scope?.close('unmount');
-  }, [sessionStore]);
+  }, [appearanceStore, sessionStore]);
 
-  if (!isSessionRestored || !(areFontsLoaded || fontError)) return null;
+  useEffect(
+    () =>
+      adapters.network.subscribeToNetworkType((networkType) => {
+        if (networkType !== 'none') void sessionStore.getState().retrySignOuts();
+      }),
+    [adapters.network, sessionStore],
+  );
+
   return (
     <AppEnvironmentContext value={environment}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
-            <ThemeProvider preference="system">
-              {children}
-              <ToastHost />
-            </ThemeProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <UiProviders themePreference={appearance.preference}>
+        {isSessionRestored && appearance.isRestored && children}
+      </UiProviders>
     </AppEnvironmentContext>
   );
 }

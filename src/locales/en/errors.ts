@@ -21,5 +21,19 @@ export const errors = {
   story_unavailable: 'This story is no longer available',
   upload_failed: "Couldn't upload this file",
 
+  handle_taken: 'Handle taken',
+  email_taken: 'This email already has an account',
+  email_refused: "We can't deliver to this email. Check it for typos.",
+  email_unavailable: "We couldn't send the email. Please try again in a moment.",
+  email_already_confirmed: 'Your email is already confirmed',
+  wrong_credentials: 'Wrong email or password',
+  wrong_password: 'Wrong password',
+  wrong_code: "That code isn't right. Check it and try again.",
+  code_expired: 'That code has expired. Ask for a new one.',
+  code_attempts_exceeded: 'Too many wrong tries. Ask for a new code.',
+  signup_token_expired: 'This took too long. Go back and ask for a new code.',
+  account_not_found: 'No account uses this email',
+  account_suspended: 'This account is suspended. Contact support if you think this is a mistake.',
+
   already_friends: "You're already friends",
 } as const;

@@ -1,0 +1,1 @@
+export { RequestCodeScreen as default } from '@/components/auth/RequestCodeScreen';

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useAuthActions } from '@/hooks/auth/useAuthActions';
+import { navigateBack } from '@/utils/navigation';
+
+import { CodeStep } from './CodeStep';
+import { HandleStep } from './HandleStep';
+
+export function EnterCodeScreen() {
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const { signInWithCode } = useAuthActions();
+  // Not a route parameter, because a link could then supply the token of another address.
+  const [signupToken, setSignupToken] = useState<string | null>(null);
+
+  if (signupToken) return <HandleStep signupToken={signupToken} />;
+  return (
+    <CodeStep
+      email={email}
+      onEditEmail={navigateBack}
+      submitCode={async (code) => setSignupToken(await signInWithCode({ email, code }))}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAuthActions, type Identity } from '@/hooks/auth/useAuthActions';
+import { useSubmittedForm } from '@/hooks/useSubmittedForm';
+
+import { AuthFormScreen } from './AuthFormScreen';
+import { DisplayNameField, HandleField } from './fields';
+import { SubmitButton } from './SubmitButton';
+
+/** Creates the account of a new address that a code has confirmed. */
+export function HandleStep({ signupToken }: { signupToken: string }) {
+  const { t } = useTranslation();
+  const { signUpWithToken } = useAuthActions();
+  const { form, submission } = useSubmittedForm<Identity>(
+    { displayName: '', handle: '' },
+    (identity) => signUpWithToken(signupToken, identity),
+  );
+
+  return (
+    <AuthFormScreen title={t('auth.chooseHandleTitle')} message={t('auth.chooseHandleMessage')}>
+      <DisplayNameField
+        control={form.control}
+        name="displayName"
+        autoFocus
+        onSubmitEditing={() => form.setFocus('handle')}
+      />
+      <HandleField
+        control={form.control}
+        name="handle"
+        returnKeyType="go"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t('auth.createAccount')} submission={submission} />
+    </AuthFormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  CODE_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_HANDLE_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_HANDLE_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '@/constants/limits.generated';
+import { i18n } from '@/locales';
+
+import { countGraphemes } from './text';
+
+// Catches typing mistakes only. The server decides what is an address.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+const HANDLE_PATTERN = /^[a-z0-9_]+$/;
+
+/** The text of an error, or undefined for a valid value, as react-hook-form expects. */
+type ValidationResult = string | undefined;
+
+function validateLength(text: string, minLength: number, maxLength: number): ValidationResult {
+  const length = countGraphemes(text);
+  if (length < minLength) return i18n.t('auth.tooShort', { count: minLength });
+  return length > maxLength ? i18n.t('auth.tooLong', { count: maxLength }) : undefined;
+}
+
+export function validateEmail(email: string): ValidationResult {
+  if (!email.trim()) return i18n.t('auth.emailRequired');
+  return EMAIL_PATTERN.test(email.trim()) ? undefined : i18n.t('auth.emailInvalid');
+}
+
+export function validateEnteredPassword(password: string): ValidationResult {
+  if (!password) return i18n.t('auth.passwordRequired');
+  return validateLength(password, 1, MAX_PASSWORD_LENGTH);
+}
+
+export function validateNewPassword(password: string): ValidationResult {
+  return validateLength(password, MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH);
+}
+
+export function validateDisplayName(displayName: string): ValidationResult {
+  if (!displayName.trim()) return i18n.t('auth.displayNameRequired');
+  return validateLength(displayName.trim(), 1, MAX_DISPLAY_NAME_LENGTH);
+}
+
+export function validateHandle(text: string): ValidationResult {
+  const handle = text.trim().replace(/^@/, '').toLowerCase();
+  if (!handle) return i18n.t('auth.handleRequired');
+  if (!HANDLE_PATTERN.test(handle)) return i18n.t('auth.handleInvalid');
+  return validateLength(handle, MIN_HANDLE_LENGTH, MAX_HANDLE_LENGTH);
+}
+
+export function validateCode(code: string): ValidationResult {
+  return code.length === CODE_LENGTH
+    ? undefined
+    : i18n.t('auth.codeRequired', { count: CODE_LENGTH });
+}
