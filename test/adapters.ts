@@ -2,6 +2,8 @@ import type { Adapters } from '@/adapters';
 import type { NetworkMonitor, NetworkType } from '@/adapters/network';
 import type { SessionStorage, StoredSession } from '@/adapters/sessionStorage';
 
+import { FakeFiles } from './fakeFiles';
+
 export class FakeNetwork implements NetworkMonitor {
   private listeners = new Set<(type: NetworkType) => void>();
 
@@ -34,6 +36,7 @@ export class FakeSessionStorage implements SessionStorage {
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
     crashReporter: { startReporting: jest.fn(), setUserId: jest.fn(), recordCrash: jest.fn() },
+    files: new FakeFiles(),
     network: new FakeNetwork(),
     sessionStorage: new FakeSessionStorage(),
     ...overrides,

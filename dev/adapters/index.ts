@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
 
+import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserSessionStorage } from './browserSessionStorage';
 import { consoleCrashReporter } from './consoleCrashReporter';
@@ -9,6 +10,7 @@ import { consoleCrashReporter } from './consoleCrashReporter';
 function createBrowserAdapters(): Adapters {
   return {
     crashReporter: consoleCrashReporter,
+    files: browserFiles,
     network: browserNetwork,
     sessionStorage: browserSessionStorage,
   };

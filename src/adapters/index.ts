@@ -1,10 +1,12 @@
 import type { CrashReporter } from './crashReporter';
+import type { FileSystem } from './files';
 import type { NetworkMonitor } from './network';
 import type { SessionStorage } from './sessionStorage';
 
 /** The device features that an entry point hands to the app. */
 export interface Adapters {
   crashReporter: CrashReporter;
+  files: FileSystem;
   network: NetworkMonitor;
   sessionStorage: SessionStorage;
 }

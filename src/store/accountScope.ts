@@ -1,17 +1,18 @@
 import type { Adapters } from '@/adapters';
-import { ApiError, createHttpClient, type Credentials } from '@/services/http';
+import { createHttpClient, type Credentials } from '@/services/http';
 import { RealtimeClient } from '@/services/realtime';
 import { PrefixedStorage } from '@/sync/storage';
 
 import type { AccountCore, CloseReason } from './accountCore';
 import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
+import { type MediaDomain, openMediaDomain, removeDeletedAttachments } from './media';
 import { openPresence, type PresenceScope } from './presence';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
 
 /** Everything that belongs to the signed-in account. No other account can reach it. */
-export interface AccountScope extends AccountCore {
+export interface AccountScope extends AccountCore, MediaDomain {
   chats: Chats;
   presence: PresenceScope;
   close: (reason: CloseReason) => Promise<void>;
@@ -52,16 +53,16 @@ export async function openAccountScope({
   core.addCleanup(await persistQueries(core.queryClient, cacheStorage));
   core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection, userId));
 
+  const media = await openMediaDomain(core);
   const chats = await openChats(core, {
-    uploader: {
-      uploadAttachment: () => Promise.reject(new ApiError('upload_failed', 400)),
-      releaseAttachment: () => Promise.resolve(),
-    },
-    shouldPrefetch: () => true,
+    uploader: media.attachments,
+    shouldPrefetch: () => !media.deviceSettings.getState().lowData,
   });
+  core.addCleanup(removeDeletedAttachments(chats.cache, media.mediaCache));
 
   const scope: AccountScope = {
     ...core,
+    ...media,
     chats,
     presence: openPresence(core),
     async close(reason) {

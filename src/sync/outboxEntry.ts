@@ -1,18 +1,6 @@
+import type { Attachment } from '@/services/media';
 import type { Message, SendRequest } from '@/services/messages';
 import type { Schemas } from '@/types/api';
-
-/** A file that the app owns, and that stays readable across restarts until it is released. */
-export interface Attachment {
-  fileKey: string;
-  kind: Schemas['MediaKind'];
-  mime: string;
-  bytes: number;
-  fileName?: string | null;
-  width?: number | null;
-  height?: number | null;
-  durationSec?: number | null;
-  waveform?: number[] | null;
-}
 
 export interface AttachmentUploader {
   /** Resolves with the stored media. A network, timeout, 429 or 5xx ApiError is retried. */

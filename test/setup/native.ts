@@ -30,6 +30,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-audio', () => require('../mocks/audio'));
 jest.mock('expo-camera', () => require('../mocks/camera'));
+jest.mock('expo-document-picker', () => require('../mocks/pickers'));
+jest.mock('expo-image-picker', () => require('../mocks/pickers'));
+jest.mock('expo-image-manipulator', () => require('../mocks/imageManipulator'));
 jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-push-token' })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),

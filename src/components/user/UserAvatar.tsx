@@ -1,3 +1,4 @@
+import { AvatarPhoto } from '@/components/media/AvatarPhoto';
 import { Avatar, type AvatarProps } from '@/components/ui/Avatar';
 import type { UserSummary } from '@/services/users';
 
@@ -6,5 +7,6 @@ interface UserAvatarProps extends Pick<AvatarProps, 'size' | 'isOnline' | 'story
 }
 
 export function UserAvatar({ user, ...avatarProps }: UserAvatarProps) {
-  return <Avatar id={user.id} name={user.displayName} {...avatarProps} />;
+  const image = user.avatarMediaId && <AvatarPhoto mediaId={user.avatarMediaId} />;
+  return <Avatar id={user.id} name={user.displayName} image={image} {...avatarProps} />;
 }

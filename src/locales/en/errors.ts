@@ -34,6 +34,15 @@ export const errors = {
   signup_token_expired: 'This took too long. Go back and ask for a new code.',
   account_not_found: 'No account uses this email',
   account_suspended: 'This account is suspended. Contact support if you think this is a mistake.',
+  attachment_missing: 'This file is no longer on your phone',
+  file_too_large: 'Files and videos can be up to 100 MB',
+  image_too_large: 'Photos can be up to 100 megapixels',
+  invalid_media: "This file is damaged or in a format that Kinloop can't use",
+  media_unavailable: 'This upload has expired. Please try again.',
+  storage_unavailable: "Kinloop can't take uploads right now. Please try again later.",
+  upload_incomplete: 'The upload was interrupted. Please try again.',
+  video_too_long: 'Videos can be up to 3 minutes long',
+  voice_too_long: 'Voice notes can be up to 5 minutes long',
 
   already_friends: "You're already friends",
 } as const;
