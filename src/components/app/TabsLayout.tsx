@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/ui/Divider';
+import { useTotalUnreadCount } from '@/hooks/chats/useChatState';
 import { useThemeColors } from '@/hooks/useTheme';
 
 import { TabButton } from './TabButton';
@@ -23,6 +24,7 @@ interface TabBarProps {
 function TabBar({ selectedName, onSelect }: TabBarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const unreadCount = useTotalUnreadCount();
   return (
     <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
       <Divider />
@@ -33,6 +35,7 @@ function TabBar({ selectedName, onSelect }: TabBarProps) {
             label={t(labelKey)}
             icon={name === selectedName ? icon : `${icon}-outline`}
             isSelected={name === selectedName}
+            badgeCount={name === 'index' ? unreadCount : 0}
             onPress={() => onSelect(name)}
           />
         ))}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { ChatPreview } from '@/hooks/chats/useChatPreview';
+
+const DELIVERY_ICONS = {
+  pending: { name: 'time-outline', tone: 'secondary' },
+  failed: { name: 'alert-circle', tone: 'danger' },
+  sent: { name: 'checkmark', tone: 'secondary' },
+  seen: { name: 'checkmark-done', tone: 'accent' },
+} as const;
+
+interface ChatPreviewLineProps {
+  preview: ChatPreview;
+  isEmphasized: boolean;
+}
+
+export function ChatPreviewLine({ preview, isEmphasized }: ChatPreviewLineProps) {
+  const { variant, prefix, icon, text, deliveryStatus } = preview;
+  const messageTone = isEmphasized ? 'primary' : 'secondary';
+  const textProps = {
+    variant: 'subhead',
+    numberOfLines: 1,
+    tone: variant === 'typing' ? 'accent' : messageTone,
+    weight: variant === 'typing' || isEmphasized ? 'medium' : 'regular',
+  } as const;
+
+  return (
+    <View className="flex-1 flex-row items-center gap-1">
+      {deliveryStatus && <Icon {...DELIVERY_ICONS[deliveryStatus]} size={16} />}
+      {icon && prefix ? (
+        <Text {...textProps} className="max-w-[50%]">
+          {prefix.trimEnd()}
+        </Text>
+      ) : null}
+      {icon && <Icon name={icon} size={15} tone={messageTone} />}
+      <Text {...textProps} className="flex-1">
+        {!icon && prefix ? (
+          <Text tone={variant === 'draft' ? 'danger' : undefined}>{prefix}</Text>
+        ) : null}
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+const COMBINING_MARKS_PATTERN = /\p{M}/gu;
+const MAX_LEADING_LENGTH = 24;
+
+/** Removes case and accents, so that "ines" matches "Inès". */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_MARKS_PATTERN, '').toLowerCase();
+}
+
+function splitQuery(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+/** True if `text` contains every word of `query`. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return splitQuery(query).every((word) => foldedText.includes(word));
+}
+
+export interface Snippet {
+  before: string;
+  match: string;
+  after: string;
+}
+
+/** Splits one line of `text` at the first word of `query`, and shortens what precedes that. */
+export function createSnippet(text: string, query: string): Snippet {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  const foldedCharacters = characters.map(foldText);
+  // For each code unit of the folded text, the index of the character that produced it.
+  const sourceIndexes = foldedCharacters.flatMap((folded, index) =>
+    Array<number>(folded.length).fill(index),
+  );
+  const [word = ''] = splitQuery(query);
+  const foldedIndex = word === '' ? -1 : foldedCharacters.join('').indexOf(word);
+  if (foldedIndex === -1) return { before: '', match: '', after: characters.join('') };
+
+  const start = sourceIndexes[foldedIndex] ?? 0;
+  const end = sourceIndexes[foldedIndex + word.length] ?? characters.length;
+  const leadingText = characters.slice(Math.max(0, start - MAX_LEADING_LENGTH), start).join('');
+  return {
+    before: start > MAX_LEADING_LENGTH ? `…${leadingText.replace(/^\S* /, '')}` : leadingText,
+    match: characters.slice(start, end).join(''),
+    after: characters.slice(end).join(''),
+  };
+}
