@@ -56,6 +56,8 @@ class Membership(Base):
     joined_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     left_sequence: Mapped[int | None] = mapped_column(BigInteger)
     was_removed: Mapped[bool] = mapped_column(default=False)
+    # The group's name when the membership ended. A former member sees no later name.
+    name_at_leaving: Mapped[str | None]
     last_read_message_id: Mapped[UUID | None]
     last_read_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     last_read_at: Mapped[datetime | None]

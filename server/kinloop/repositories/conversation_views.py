@@ -189,8 +189,8 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
     """The fields that the fingerprint covers directly."""
     is_muted = func.coalesce(Membership.muted_until > get_current_time(), False)
     return [
-        Conversation.name,
-        Conversation.photo_media_id,
+        func.coalesce(Membership.name_at_leaving, Conversation.name).label("name"),
+        case((IS_ACTIVE, Conversation.photo_media_id)).label("photo_media_id"),
         Conversation.only_admins_send,
         RULES.label("rules"),
         SEND_RESTRICTION.label("send_restriction"),

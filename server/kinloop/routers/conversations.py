@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from kinloop.dependencies import CurrentUser, PageParameters, inject_service
-from kinloop.exceptions import InvalidInputError
 from kinloop.models.conversations import ConversationType
+from kinloop.routers.groups import GroupServiceDependency
 from kinloop.schemas.conversations import (
     ChatSettingsUpdate,
     ConversationDetail,
@@ -29,10 +29,13 @@ async def list_conversations(
 
 @router.post("", status_code=201)
 async def create_conversation(
-    request: ConversationRequest, user: CurrentUser, service: ConversationServiceDependency
+    request: ConversationRequest,
+    user: CurrentUser,
+    service: ConversationServiceDependency,
+    group_service: GroupServiceDependency,
 ) -> ConversationDetail:
     if request.type == ConversationType.GROUP:
-        raise InvalidInputError("type", "must be direct")
+        return await group_service.create_group(request, actor_id=user.id)
     return await service.open_direct_conversation(request.member_ids, actor_id=user.id)
 
 

@@ -6,6 +6,7 @@ from kinloop.models.users import UserStatus
 from kinloop.schemas.auth import Reauthentication
 from kinloop.services.credentials import CredentialService
 from kinloop.services.emails import create_deletion_email
+from kinloop.services.group_members import GroupMemberService
 from kinloop.services.sessions import AuthenticatedUser, SessionService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -24,6 +25,7 @@ class AccountDeletionService(Service):
         user.status = UserStatus.PENDING_DELETION
         user.deleted_at = get_current_time()
         await session_service.revoke_sessions(user.id)
+        await GroupMemberService(self.work).pass_on_ownership(user.id)
         await UserService(self.work).publish_user_update(user.id)
         email = create_deletion_email(user.email or "", user.deleted_at + ERASURE_DELAY)
         self.work.run_after_commit(lambda: self.adapters.email_sender.send_email(email))
