@@ -11,6 +11,7 @@ from sqlalchemy.exc import DBAPIError
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
+from dev.catalogue import import_starter_catalogue
 from dev.config import DevSettings
 from dev.database import prepare_database
 from dev.demo import load_demo_data
@@ -26,6 +27,7 @@ async def serve_dev_app(*, has_demo_data: bool) -> None:
     except (OSError, asyncpg.PostgresError, DBAPIError) as error:
         reason = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is not usable ({reason}). Start it, or set DATABASE_URL in .env.")
+    await import_starter_catalogue(settings)
     adapters = create_dev_adapters(settings)
     if has_demo_data:
         await load_demo_data(settings, adapters)

@@ -4,9 +4,11 @@ import json
 from dataclasses import replace
 
 from dev.link_previews import SampleLinkPreviewFetcher
+from dev.canned_receipts import CannedReceiptVerifier
 from kinloop.adapters import Adapters, create_adapters
 from kinloop.adapters.email import Email
 from kinloop.config import Settings
+from kinloop.models.stickers import StoreName
 
 
 class ConsoleEmailSender:
@@ -25,4 +27,5 @@ def create_dev_adapters(settings: Settings) -> Adapters:
         create_adapters(settings),
         email_sender=ConsoleEmailSender(),
         link_preview_fetcher=SampleLinkPreviewFetcher(),
+        receipt_verifiers=dict.fromkeys(StoreName, CannedReceiptVerifier()),
     )

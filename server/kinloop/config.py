@@ -1,14 +1,17 @@
+import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
     AnyUrl,
     Field,
+    FilePath,
     HttpUrl,
     PostgresDsn,
     RedisDsn,
     SecretStr,
     UrlConstraints,
+    ValidationError,
     field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -44,6 +47,11 @@ class Settings(DatabaseSettings):
     # How often the sessions of open sockets are checked against the database.
     session_check_seconds: float = Field(default=30, gt=0, le=60)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    store_application_id: str = "app.kinloop.mobile"
+    app_store_root_certificate_file: FilePath | None = None
+    app_store_environment: Literal["Production", "Sandbox"] = "Production"
+    google_play_service_account_file: FilePath | None = None
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
 
     @field_validator("public_url")
     @classmethod
@@ -59,3 +67,15 @@ class Settings(DatabaseSettings):
     def get_allowed_origins(self) -> list[str]:
         """Return the accepted Origin values. React Native derives one from the socket URL."""
         return ["/".join(str(self.public_url).split("/")[:3])]
+
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("Invalid settings. " + "; ".join(problems))

@@ -1,5 +1,6 @@
 """Connections to systems outside the database. An entry point creates them and hands them in."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from kinloop.adapters.email import EmailSender, SmtpEmailSender
@@ -7,7 +8,10 @@ from kinloop.adapters.link_previews import HttpLinkPreviewFetcher, LinkPreviewFe
 from kinloop.adapters.media_storage import MediaStorage
 from kinloop.adapters.presence import MemoryPresenceStore, PresenceStore
 from kinloop.adapters.rate_limiter import RateLimiter
+from kinloop.adapters.receipt_verifiers import create_receipt_verifiers
+from kinloop.adapters.receipts import ReceiptVerifier
 from kinloop.config import Settings
+from kinloop.models.stickers import StoreName
 
 
 @dataclass(frozen=True)
@@ -17,6 +21,7 @@ class Adapters:
     media_storage: MediaStorage
     presence_store: PresenceStore
     rate_limiter: RateLimiter
+    receipt_verifiers: Mapping[StoreName, ReceiptVerifier]
 
 
 def create_adapters(settings: Settings) -> Adapters:
@@ -27,4 +32,5 @@ def create_adapters(settings: Settings) -> Adapters:
         media_storage=MediaStorage(settings),
         presence_store=MemoryPresenceStore(),
         rate_limiter=RateLimiter(settings),
+        receipt_verifiers=create_receipt_verifiers(settings),
     )

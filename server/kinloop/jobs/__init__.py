@@ -13,6 +13,7 @@ from apscheduler.triggers.interval import IntervalTrigger
 from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.codes import CodeService
 from kinloop.services.media import MediaService
+from kinloop.services.purchases import PurchaseService
 from kinloop.services.sessions import SessionService
 from kinloop.services.stories import StoryService
 from kinloop.services.unit_of_work import Runtime, UnitOfWork
@@ -36,6 +37,12 @@ JOBS: list[Job] = [
         timedelta(seconds=30),
         lambda work: SessionService(work).revoke_invalid_sessions(),
     ),
+    Job(
+        "retry_unsettled_purchases",
+        timedelta(minutes=1),
+        lambda work: PurchaseService(work).retry_unsettled_purchases(),
+    ),
+    Job("poll_refunds", "35 * * * *", lambda work: PurchaseService(work).poll_refunds()),
     Job("delete_expired_codes", "5 * * * *", lambda work: CodeService(work).delete_expired_codes()),
     Job(
         "delete_expired_stories",

@@ -22,6 +22,7 @@ ServerEventName = Literal[
     "post:new",
     "post:updated",
     "presence",
+    "sticker-pack:updated",
     "story:new",
     "story:updated",
     "typing",
@@ -41,6 +42,8 @@ class ServerEvents(BaseModel):
     # The post's likes or comments changed.
     post_updated: IdEvent = Field(alias="post:updated")
     presence: Presence
+    # The recipient's ownership of this pack changed.
+    sticker_pack_updated: IdEvent = Field(alias="sticker-pack:updated")
     story_new: StoryEvent = Field(alias="story:new")
     # The story was deleted or, for its author, viewed.
     story_updated: StoryEvent = Field(alias="story:updated")
