@@ -8,6 +8,7 @@ import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
 import { type MediaDomain, openMediaDomain, removeDeletedAttachments } from './media';
 import { openPresence, type PresenceScope } from './presence';
+import { keepPostsCurrent } from './posts';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
 
@@ -71,6 +72,8 @@ export async function openAccountScope({
       if (reason === 'signOut') await storage.eraseValues();
     },
   };
+
+  keepPostsCurrent(scope);
 
   // The socket opens last, so that every domain has subscribed before the first event.
   core.addCleanup(startConnection(core.connection, core.realtime, adapters.network));

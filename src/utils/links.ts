@@ -22,3 +22,15 @@ export function splitLinks(text: string): TextSegment[] {
   segments.push({ text: text.slice(offset) });
   return segments.filter((segment) => segment.text !== '');
 }
+
+const WEB_URL_PATTERN = /^https?:\/\/[^/?#@]+\.[^/?#@]+([/?#]|$)/i;
+
+/** Returns the first link of `text` that names a web host and has no user name. */
+export function findWebUrl(text: string): string | undefined {
+  return splitLinks(text).find(({ url }) => url && WEB_URL_PATTERN.test(url))?.url;
+}
+
+/** Returns the host of an absolute URL, without a leading "www.". */
+export function getDisplayHost(url: string): string {
+  return /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? url;
+}

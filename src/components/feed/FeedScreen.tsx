@@ -1,13 +1,69 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { Screen } from '@/components/ui/Screen';
+import { useFeed } from '@/hooks/feed/useFeed';
+
+import { FeedEndLine } from './FeedEndLine';
+import { NewPostsPill } from './NewPostsPill';
+import { PostList } from './PostList';
+
+const SCROLLED_OFFSET = 200;
 
 export function FeedScreen() {
   const { t } = useTranslation();
+  const listRef = useRef<LegendListRef>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { posts, hasNewPosts, refreshFeed } = useFeed(isScrolled);
+  useScrollToTop(listRef);
+
+  const handleCompose = () => router.push('/post/new');
+
+  function handleShowNewPosts() {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    refreshFeed();
+  }
+
   return (
     <Screen edges={['top']}>
-      <LargeHeader title={t('common.feed')} />
+      <LargeHeader
+        title={t('common.feed')}
+        right={
+          <IconButton
+            icon="create-outline"
+            variant="filled"
+            accessibilityLabel={t('feed.newPost')}
+            onPress={handleCompose}
+          />
+        }
+      />
+      <ConnectionBanner />
+      <View className="flex-1">
+        <PostList
+          ref={listRef}
+          posts={posts}
+          onRefresh={refreshFeed}
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+          maintainVisibleContentPosition={{ data: isScrolled, size: true }}
+          emptyState={
+            <EmptyState
+              artwork="feed"
+              title={t('feed.emptyTitle')}
+              message={t('feed.emptyMessage')}
+              action={{ label: t('feed.writePost'), variant: 'tinted', onPress: handleCompose }}
+            />
+          }
+          endLine={<FeedEndLine />}
+        />
+        {hasNewPosts && <NewPostsPill onPress={handleShowNewPosts} />}
+      </View>
     </Screen>
   );
 }

@@ -76,6 +76,7 @@ export const feed = {
   linkInvalid: 'Enter a web address, like example.org/page',
   removeLink: 'Remove link',
   posting: 'Posting…',
+  uploading: 'Uploading photos… {{percent}}%',
   postFailed: 'Not posted. {{reason}}',
   posted: 'Posted',
   discardPostTitle: 'Discard this post?',

@@ -1,0 +1,1 @@
+export { ComposePostScreen as default } from '@/components/feed/ComposePostScreen';
