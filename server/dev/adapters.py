@@ -3,8 +3,8 @@
 import json
 from dataclasses import replace
 
-from dev.link_previews import SampleLinkPreviewFetcher
 from dev.canned_receipts import CannedReceiptVerifier
+from dev.link_previews import SampleLinkPreviewFetcher
 from kinloop.adapters import Adapters, create_adapters
 from kinloop.adapters.email import Email
 from kinloop.config import Settings

@@ -43,9 +43,14 @@ async def upload_image(user: ApiUser) -> str:
     return str((await upload_media(user, "image", buffer.getvalue()))["id"])
 
 
+def get_demo_file_kind(file_name: str) -> str:
+    mime = mimetypes.guess_type(file_name)[0] or ""
+    return KINDS_BY_MIME_TYPE.get(mime.partition("/")[0], "file")
+
+
 async def upload_demo_file(user: ApiUser, file_name: str) -> str:
     """Upload a file of dev/media as the kind that its extension implies, and return its id."""
     mime = mimetypes.guess_type(file_name)[0] or ""
-    kind = KINDS_BY_MIME_TYPE.get(mime.partition("/")[0], "file")
+    kind = get_demo_file_kind(file_name)
     content = (DEMO_MEDIA_DIRECTORY / file_name).read_bytes()
     return str((await upload_media(user, kind, content, mime=mime, fileName=file_name))["id"])

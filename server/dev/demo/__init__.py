@@ -3,6 +3,7 @@
 from sqlalchemy import exists, select
 
 from dev.api_client import run_local_server
+from dev.demo.chats import create_chats
 from dev.demo.people import create_people
 from dev.demo.posts import create_posts
 from dev.demo.profiles import fill_profiles
@@ -23,3 +24,4 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         await fill_profiles(people)
         await create_stories(people)
         await create_posts(server, people)
+        await create_chats(people)
