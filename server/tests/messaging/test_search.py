@@ -1,0 +1,88 @@
+import pytest
+
+from dev.chat_client import open_direct_conversation
+from tests.support.chats import Chat, delete_message, edit_message, search_bodies
+from tests.support.users import block_user
+
+
+@pytest.mark.parametrize(
+    ("query", "matching_body", "other_body"),
+    [
+        ("TRAIL", "Meet at the trailhead", "A contrail"),
+        ("cafe", "Le Café", "Le cave"),
+        ("ÎNÈS", "ines is here", "lines"),
+        ("strasse", "Hauptbahnhof, Straße 5", "Strand"),
+        ("lodz", "Łódź", "Lyon"),
+        ("привет", "ПРИВЕТСТВУЮ", "пока"),
+        ("كتب", "كَتَبَ", "قرأ"),
+        ("layers bri", "Bring layers", "Bring lunch"),
+        ("東京", "明日は東京に行きます", "京都の東"),
+        ("京", "明日は東京", "大阪"),
+        ("东京见", "我们东京见面吧", "东京很大，北京见"),
+        ("iphone", "新しいiPhoneを買った", "新しい電話"),
+        ("กาแฟ", "ไปดื่มกาแฟกัน", "ไปดื่มชา"),
+        ("학교", "초등학교에 가요", "학생"),
+        ("100%", "It is 100% done", "It is 1000 done"),
+        ("%", "50% off", "Fifty off"),
+        ("a_b", "see a_b.txt", "see axb.txt"),
+        ("don’t", "Don't go", "Don Tomás"),
+        ('"hi"', 'She said "hi"', "She said hi"),
+        ("c:\\temp", "In C:\\temp now", "In C:/temp now"),
+        ("a&b|!c:*", "a&b|!c:*", "a b c"),
+        ("❤", "Love it ❤️", "Love it"),
+    ],
+)
+async def test_query_matches_text(chat, alice, bob, query, matching_body, other_body):
+    await chat.send(alice, matching_body)
+    await chat.send(alice, other_body)
+
+    assert await search_bodies(bob, query) == [matching_body]
+
+
+async def test_query_without_terms_finds_nothing(chat, alice):
+    await chat.send(alice, "\u0301")
+
+    assert await search_bodies(alice, "\u0301") == []
+
+
+async def test_search_can_be_limited_to_conversation(chat, alice, carol):
+    await chat.send(alice, "Lunch here")
+    await Chat(await open_direct_conversation(alice, carol)).send(alice, "Lunch there")
+
+    assert await search_bodies(alice, "lunch") == ["Lunch there", "Lunch here"]
+    assert await search_bodies(alice, "lunch", conversationId=chat.id) == ["Lunch here"]
+
+
+async def test_outsider_finds_nothing(chat, alice, carol):
+    await chat.send(alice, "Secret")
+
+    assert await search_bodies(carol, "secret") == []
+
+
+async def test_removed_member_finds_only_earlier_messages(group, group_chat, alice, bob):
+    await group_chat.send(alice, "Plan A")
+    await group.remove_member(alice, bob)
+    await group_chat.send(alice, "Plan B")
+
+    assert await search_bodies(bob, "plan") == ["Plan A"]
+
+
+async def test_collapsed_message_is_not_found(group_chat, bob, carol):
+    await group_chat.send(carol, "Plan")
+    await block_user(bob, carol)
+
+    assert await search_bodies(bob, "plan") == []
+
+
+@pytest.mark.parametrize("scope", ["me", "everyone"])
+async def test_deleted_message_is_not_found(chat, alice, scope):
+    await delete_message(alice, await chat.send(alice, "Secret"), scope)
+
+    assert await search_bodies(alice, "secret") == []
+
+
+async def test_edit_replaces_searchable_text(chat, alice):
+    await edit_message(alice, await chat.send(alice, "Monday"), "Tuesday")
+
+    assert await search_bodies(alice, "monday") == []
+    assert await search_bodies(alice, "tuesday") == ["Tuesday"]
