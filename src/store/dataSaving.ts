@@ -7,11 +7,9 @@ import { deviceStorage } from '@/sync/storage';
 const STORAGE_KEY = 'dataSaving';
 const MAX_LOW_DATA_IMAGE_SIDE_PIXELS = 1280;
 
-export const AUTO_DOWNLOAD_OPTIONS = ['wifi', 'always', 'never'] as const;
-
 /** They describe the phone's data plan, so they outlive a sign-out. */
 export interface DeviceSettings {
-  autoDownload: (typeof AUTO_DOWNLOAD_OPTIONS)[number];
+  autoDownload: 'wifi' | 'always' | 'never';
   lowData: boolean;
 }
 

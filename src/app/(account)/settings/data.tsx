@@ -1,0 +1,1 @@
+export { DataSavingScreen as default } from '@/components/settings/DataSavingScreen';

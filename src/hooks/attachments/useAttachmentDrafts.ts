@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import type { LocalMedia } from '@/services/media';
+
+import { useSendAttachment } from './useSendAttachment';
+
+export interface AttachmentDraft {
+  media: LocalMedia;
+  caption: string;
+}
+
+export interface AttachmentTarget {
+  conversationId: string;
+  /** The first attachment replies to this message. */
+  replyToId?: string | null;
+  /** Called after each attachment enters the outbox. */
+  onSent: () => void;
+}
+
+/** The picked files of one conversation, from picking until they are in the outbox. */
+export function useAttachmentDrafts({ conversationId, replyToId, onSent }: AttachmentTarget) {
+  const sendAttachment = useSendAttachment(conversationId);
+  const [drafts, setDrafts] = useState<AttachmentDraft[]>([]);
+  const [isSending, setIsSending] = useState(false);
+
+  /** Queues `selection` in order, and returns the drafts that could not be queued. */
+  async function enqueueDrafts(selection: AttachmentDraft[]): Promise<AttachmentDraft[]> {
+    setIsSending(true);
+    let sentCount = 0;
+    for (const { media, caption } of selection) {
+      const text = { body: caption, replyToId: sentCount === 0 ? replyToId : null };
+      if (!(await sendAttachment(media, text))) break;
+      sentCount += 1;
+      onSent();
+    }
+    setIsSending(false);
+    return selection.slice(sentCount);
+  }
+
+  return {
+    drafts,
+    isSending,
+    setDrafts,
+    previewMedia: (files: LocalMedia[]) => setDrafts(files.map(createDraft)),
+    sendDrafts: async () => setDrafts(await enqueueDrafts(drafts)),
+    sendDocuments: (files: LocalMedia[]) => enqueueDrafts(files.map(createDraft)),
+  };
+}
+
+function createDraft(media: LocalMedia): AttachmentDraft {
+  return { media, caption: '' };
+}
