@@ -9,8 +9,8 @@ import {
   advanceParticipant,
   advanceReadPosition,
   applyMessageToSummary,
+  isStale,
   mergeSummary,
-  requiresFetch,
 } from './summary';
 import { applyEvent, createInitialThread, findMessage, type Thread, trimThread } from './thread';
 
@@ -44,6 +44,15 @@ export class ChatCache {
 
   getThread(conversationId: string): Thread | undefined {
     return this.store.getState().threads[conversationId];
+  }
+
+  isThreadBehind(conversationId: string): boolean {
+    const conversation = this.getConversation(conversationId);
+    const thread = this.getThread(conversationId);
+    if (!conversation || !thread) return false;
+    return (
+      thread.cursor < conversation.changeSequence || thread.cacheVersion < conversation.cacheVersion
+    );
   }
 
   isRetained(conversationId: string): boolean {
@@ -91,6 +100,10 @@ export class ChatCache {
     buffer.messages.sort((first, second) => first.changeSequence - second.changeSequence);
     buffer.messages.forEach((message) => this.applyMessage(message));
     buffer.seenEvents.forEach((event) => this.applySeenEvent(event));
+    const events = [...buffer.messages, ...buffer.seenEvents];
+    new Set(events.map(({ conversationId }) => conversationId)).forEach((id) =>
+      this.reportIfStale(id),
+    );
     return response;
   }
 
@@ -100,11 +113,13 @@ export class ChatCache {
     this.notifyMessageListeners([message]);
     this.ensureThread(message.conversationId);
     this.applyMessage(message);
+    this.reportIfStale(message.conversationId);
   }
 
   receiveSeenEvent(event: SeenEvent): void {
     this.eventBuffers.forEach((buffer) => buffer.seenEvents.push(event));
     this.applySeenEvent(event);
+    this.reportIfStale(event.conversationId);
   }
 
   storeConversations(fetchedConversations: Conversation[]): void {
@@ -173,31 +188,27 @@ export class ChatCache {
     });
   }
 
-  private applyMessage(message: Message): void {
-    const { conversationId } = message;
+  private reportIfStale(conversationId: string): void {
     const conversation = this.getConversation(conversationId);
-    if (!conversation) return this.onStale(conversationId);
-
-    this.updateConversation(conversationId, (summary) =>
-      applyMessageToSummary(summary, message, this.userId),
-    );
-    this.updateThread(conversationId, (thread) => applyEvent(thread, message));
-    const cursor = this.getThread(conversationId)?.cursor ?? Infinity;
-    if (requiresFetch(conversation, message) || cursor < message.changeSequence) {
+    if (!conversation || isStale(conversation) || this.isThreadBehind(conversationId)) {
       this.onStale(conversationId);
     }
   }
 
+  private applyMessage(message: Message): void {
+    const { conversationId } = message;
+    this.updateConversation(conversationId, (conversation) =>
+      applyMessageToSummary(conversation, message, this.userId),
+    );
+    this.updateThread(conversationId, (thread) => applyEvent(thread, message));
+  }
+
   private applySeenEvent(event: SeenEvent): void {
     const { conversationId, sequenceNumber } = event;
-    const previous = this.getConversation(conversationId);
     if (event.userId === this.userId) {
-      this.updateConversation(conversationId, (conversation) =>
+      return this.updateConversation(conversationId, (conversation) =>
         advanceReadPosition(conversation, sequenceNumber, event.messageId),
       );
-      const conversation = this.getConversation(conversationId);
-      if (conversation !== previous && conversation?.unreadCount) this.onStale(conversationId);
-      return;
     }
 
     this.updateConversation(conversationId, (conversation) =>

@@ -93,7 +93,7 @@ export class ChatSynchronizer {
     await queue.runTask(id, () =>
       cache.applyResponse(sendRequest, (detail) => cache.storeDetail(detail)),
     );
-    if (this.isThreadBehind(id)) this.requestSync(id);
+    if (cache.isThreadBehind(id)) this.requestSync(id);
   }
 
   /** Caches a conversation that the user has just created or joined. */
@@ -174,16 +174,6 @@ export class ChatSynchronizer {
     );
   }
 
-  private isThreadBehind(id: string): boolean {
-    const conversation = this.dependencies.cache.getConversation(id);
-    const thread = this.dependencies.cache.getThread(id);
-    if (!conversation || !thread) return false;
-    return (
-      thread.cursor < conversation.changeSequence ||
-      thread.cacheVersion !== conversation.cacheVersion
-    );
-  }
-
   /** Updates the cached threads, and loads the most recent ones so that they can be read offline. */
   private async catchUpThreads(): Promise<void> {
     const { store, cache, history, queue, shouldPrefetch } = this.dependencies;
@@ -199,7 +189,7 @@ export class ChatSynchronizer {
       const thread = cache.getThread(id);
       if (!thread) continue;
       const isIncomplete = idsToLoad.has(id) && !hasFirstPage(thread);
-      if (isIncomplete || cache.isRetained(id) || this.isThreadBehind(id)) {
+      if (isIncomplete || cache.isRetained(id) || cache.isThreadBehind(id)) {
         await queue.runTask(id, () => history.catchUpThread(id, idsToLoad.has(id)));
       }
     }

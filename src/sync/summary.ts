@@ -8,6 +8,17 @@ import { isTombstone } from './thread';
 
 type SeenEvent = Schemas['SeenEvent'];
 
+// No sync state has this fingerprint, so the mark holds across a restart until a fetch succeeds.
+const STALE_FINGERPRINT = '';
+
+function markAsStale(conversation: Conversation): Conversation {
+  return { ...conversation, fingerprint: STALE_FINGERPRINT };
+}
+
+export function isStale(conversation: Conversation): boolean {
+  return conversation.fingerprint === STALE_FINGERPRINT;
+}
+
 function isNewMessage(message: Message): boolean {
   return message.changeSequence === message.sequenceNumber;
 }
@@ -38,20 +49,17 @@ export function applyMessageToSummary(
 ): Conversation {
   if (message.changeSequence <= conversation.changeSequence) return conversation;
   const updatedConversation = updateLastMessage(conversation, message);
-  if (message.changeSequence !== conversation.changeSequence + 1) return updatedConversation;
+  const isGap = message.changeSequence > conversation.changeSequence + 1;
+  if (isGap) return markAsStale(updatedConversation);
+
   const addedCount = isNewMessage(message) && isUnread(conversation, message, userId) ? 1 : 0;
-  return {
+  const summary = {
     ...updatedConversation,
     changeSequence: message.changeSequence,
     unreadCount: Math.min(conversation.unreadCount + addedCount, MAX_UNREAD_COUNT),
   };
-}
-
-/** True if `message` reveals a gap, or changes the summary in a way that only the server knows. */
-export function requiresFetch(conversation: Conversation, message: Message): boolean {
-  if (message.changeSequence <= conversation.changeSequence) return false;
-  const isGap = message.changeSequence > conversation.changeSequence + 1;
-  return isGap || isTombstone(message) || message.kind === 'system' || conversation.isArchived;
+  // Only the server knows the count after a deletion, and the names in a system line.
+  return isTombstone(message) || message.kind === 'system' ? markAsStale(summary) : summary;
 }
 
 /** Moves the user's own read position. The count is known only if nothing remains unread. */
@@ -61,13 +69,13 @@ export function advanceReadPosition(
   messageId: string | null,
 ): Conversation {
   if (sequenceNumber <= conversation.lastReadSequence) return conversation;
-  const hasReadAll = sequenceNumber >= (conversation.lastMessage?.sequenceNumber ?? 0);
-  return {
+  const summary = {
     ...conversation,
     lastReadSequence: sequenceNumber,
     lastReadMessageId: messageId,
-    unreadCount: hasReadAll ? 0 : conversation.unreadCount,
   };
+  const hasReadAll = sequenceNumber >= (conversation.lastMessage?.sequenceNumber ?? 0);
+  return hasReadAll ? { ...summary, unreadCount: 0 } : markAsStale(summary);
 }
 
 export function advanceOthersReadPosition(
