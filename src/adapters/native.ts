@@ -1,13 +1,13 @@
 import type { Adapters } from '.';
 import { nativeCrashReporter } from './crashReporter';
-import { nativeFiles } from './nativeFiles';
+import { createNativeFiles } from './nativeFiles';
 import { nativeNetwork } from './network';
 import { nativeSessionStorage } from './sessionStorage';
 
 export function createNativeAdapters(): Adapters {
   return {
     crashReporter: nativeCrashReporter,
-    files: nativeFiles,
+    files: createNativeFiles(),
     network: nativeNetwork,
     sessionStorage: nativeSessionStorage,
   };

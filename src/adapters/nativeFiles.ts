@@ -104,23 +104,29 @@ async function openFile(file: NamedFile): Promise<void> {
   }).catch(() => shareAsync(copy.uri, { mimeType: file.mime }));
 }
 
-export const nativeFiles: FileSystem = {
-  openDirectory,
-  shareFile,
-  openFile,
-  getFileSize: async (uri) => new File(uri).size,
-  uploadFile: ({ url, headers, signal, onProgress }, uri) =>
-    new File(uri).upload(url, {
-      httpMethod: 'PUT',
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      // A background session waits for a network without ever failing, so no error would show.
-      sessionType: 'foreground',
-      headers,
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
-    }),
-  async deleteTemporaryFiles() {
-    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteEntry(new Directory(Paths.cache, name)));
-  },
-};
+async function deleteTemporaryFiles(): Promise<void> {
+  TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteEntry(new Directory(Paths.cache, name)));
+}
+
+export function createNativeFiles(): FileSystem {
+  // Nothing refers to the previous launch's copies. After a failure, the next launch tries again.
+  deleteTemporaryFiles().catch(() => undefined);
+  return {
+    openDirectory,
+    shareFile,
+    openFile,
+    deleteTemporaryFiles,
+    getFileSize: async (uri) => new File(uri).size,
+    uploadFile: ({ url, headers, signal, onProgress }, uri) =>
+      new File(uri).upload(url, {
+        httpMethod: 'PUT',
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        // A background session waits for a network without ever failing, so no error would show.
+        sessionType: 'foreground',
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+      }),
+  };
+}
