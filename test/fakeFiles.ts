@@ -1,9 +1,10 @@
 import axios from 'axios';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import type { FileDirectory, FileSystem, NamedFile, TransferRequest } from '@/adapters/files';
 import { createDownloadError } from '@/services/media';
+
+import { buildMultipartBody, getDemoFilePath } from '../e2e/harness/media';
 
 const REQUEST_OPTIONS = { adapter: 'http', proxy: false, validateStatus: null } as const;
 
@@ -22,7 +23,7 @@ export class FakeFiles implements FileSystem {
   }
 
   addDemoFile(name: string): string {
-    return this.addPickedFile(name, readFileSync(path.join(__dirname, '../dev/media', name)));
+    return this.addPickedFile(name, readFileSync(getDemoFilePath(name)));
   }
 
   listUris(prefix = 'file:///'): string[] {
@@ -59,15 +60,10 @@ export class FakeFiles implements FileSystem {
   }
 
   async uploadFile({ url, headers, signal }: TransferRequest, uri: string) {
-    // The phone presets replace FormData with React Native's, which cannot hold bytes.
-    const body = Buffer.concat([
-      Buffer.from('--frame\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'),
-      this.readFile(uri),
-      Buffer.from('\r\n--frame--\r\n'),
-    ]);
-    const { status, data } = await axios.put(url, body, {
+    const multipart = buildMultipartBody(this.readFile(uri));
+    const { status, data } = await axios.put(url, multipart.body, {
       ...REQUEST_OPTIONS,
-      headers: { ...headers, 'Content-Type': 'multipart/form-data; boundary=frame' },
+      headers: { ...headers, ...multipart.headers },
       signal,
       responseType: 'text',
     });
