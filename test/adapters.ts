@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters';
 import type { NetworkMonitor, NetworkType } from '@/adapters/network';
 import type { SessionStorage, StoredSession } from '@/adapters/sessionStorage';
+import { nativeVideoCapture } from '@/adapters/videoCapture';
 
 import { FakeFiles } from './fakeFiles';
 
@@ -39,6 +40,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
     files: new FakeFiles(),
     network: new FakeNetwork(),
     sessionStorage: new FakeSessionStorage(),
+    videoCapture: nativeVideoCapture,
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import type { Adapters } from '@/adapters';
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserSessionStorage } from './browserSessionStorage';
+import { createBrowserVideoCapture } from './browserVideoCapture';
 import { consoleCrashReporter } from './consoleCrashReporter';
 
 function createBrowserAdapters(): Adapters {
@@ -13,6 +14,7 @@ function createBrowserAdapters(): Adapters {
     files: browserFiles,
     network: browserNetwork,
     sessionStorage: browserSessionStorage,
+    videoCapture: createBrowserVideoCapture(),
   };
 }
 

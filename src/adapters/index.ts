@@ -2,6 +2,7 @@ import type { CrashReporter } from './crashReporter';
 import type { FileSystem } from './files';
 import type { NetworkMonitor } from './network';
 import type { SessionStorage } from './sessionStorage';
+import type { VideoCapture } from './videoCapture';
 
 /** The device features that an entry point hands to the app. */
 export interface Adapters {
@@ -9,4 +10,5 @@ export interface Adapters {
   files: FileSystem;
   network: NetworkMonitor;
   sessionStorage: SessionStorage;
+  videoCapture: VideoCapture;
 }

@@ -3,6 +3,7 @@ import { nativeCrashReporter } from './crashReporter';
 import { createNativeFiles } from './nativeFiles';
 import { nativeNetwork } from './network';
 import { nativeSessionStorage } from './sessionStorage';
+import { nativeVideoCapture } from './videoCapture';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -10,5 +11,6 @@ export function createNativeAdapters(): Adapters {
     files: createNativeFiles(),
     network: nativeNetwork,
     sessionStorage: nativeSessionStorage,
+    videoCapture: nativeVideoCapture,
   };
 }

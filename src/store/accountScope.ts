@@ -11,6 +11,7 @@ import { openPresence, type PresenceScope } from './presence';
 import { keepPostsCurrent } from './posts';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
+import { keepStoriesCurrent } from './stories';
 
 /** Everything that belongs to the signed-in account. No other account can reach it. */
 export interface AccountScope extends AccountCore, MediaDomain {
@@ -74,6 +75,7 @@ export async function openAccountScope({
   };
 
   keepPostsCurrent(scope);
+  keepStoriesCurrent(scope);
 
   // The socket opens last, so that every domain has subscribed before the first event.
   core.addCleanup(startConnection(core.connection, core.realtime, adapters.network));

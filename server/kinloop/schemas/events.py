@@ -23,8 +23,9 @@ ServerEventName = Literal[
     "post:updated",
     "presence",
     "sticker-pack:updated",
+    "story:deleted",
     "story:new",
-    "story:updated",
+    "story:viewed",
     "typing",
     "user:updated",
 ]
@@ -45,8 +46,9 @@ class ServerEvents(BaseModel):
     # The recipient's ownership of this pack changed.
     sticker_pack_updated: IdEvent = Field(alias="sticker-pack:updated")
     story_new: StoryEvent = Field(alias="story:new")
-    # The story was deleted or, for its author, viewed.
-    story_updated: StoryEvent = Field(alias="story:updated")
+    story_deleted: StoryEvent = Field(alias="story:deleted")
+    # Sent to the author alone.
+    story_viewed: StoryEvent = Field(alias="story:viewed")
     typing: TypingEvent
     # What the recipient may see of this user changed: profile, privacy, block or status.
     user_updated: IdEvent = Field(alias="user:updated")

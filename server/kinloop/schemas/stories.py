@@ -26,8 +26,6 @@ class StoryResponse(Schema):
     audience: StoryAudience
     created_at: datetime
     expires_at: datetime
-    # The time until `expires_at`, so that a device with a wrong clock hides the story on time.
-    expires_in_ms: int
     is_seen: bool
     own_reaction: str | None
     # Null for everyone but the author.

@@ -51,7 +51,7 @@ class StoryService(Service):
         await stories.delete_story(self.session, story.id)
         await MediaService(self.work).delete_unreferenced_media([story.media_id])
         self.work.publish_event(
-            "story:updated", StoryEvent.model_validate(story), [actor_id, *recipient_ids]
+            "story:deleted", StoryEvent.model_validate(story), [actor_id, *recipient_ids]
         )
 
     async def record_view(self, story_id: UUID, reaction: str | None, *, actor_id: UUID) -> None:
@@ -60,9 +60,7 @@ class StoryService(Service):
         if story.author_id == actor_id or (view and reaction in (None, view.reaction)):
             return
         await stories.upsert_view(self.session, story_id, actor_id, reaction)
-        self.work.publish_event(
-            "story:updated", StoryEvent.model_validate(story), [story.author_id]
-        )
+        self.work.publish_event("story:viewed", StoryEvent.model_validate(story), [story.author_id])
 
     async def list_views(
         self, story_id: UUID, query: PageQuery, *, actor_id: UUID
@@ -126,7 +124,6 @@ class StoryService(Service):
         views = await stories.load_own_views(self.session, [story.id for story in rows], viewer_id)
         own_ids = [story.id for story in rows if story.author_id == viewer_id]
         view_counts = await stories.count_views(self.session, own_ids, viewer_id)
-        current_time = get_current_time()
         return [
             StoryResponse(
                 id=story.id,
@@ -137,7 +134,6 @@ class StoryService(Service):
                 audience=story.audience,
                 created_at=story.created_at,
                 expires_at=story.expires_at,
-                expires_in_ms=(story.expires_at - current_time) // timedelta(milliseconds=1),
                 is_seen=story.id in views,
                 own_reaction=views[story.id].reaction if story.id in views else None,
                 view_count=view_counts.get(story.id, 0) if story.id in own_ids else None,

@@ -18,6 +18,8 @@ export function AccountLayout() {
       <QueryClientProvider client={scope.queryClient}>
         <Stack screenOptions={stackOptions}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="story/[userId]" options={{ animation: 'fade' }} />
+          <Stack.Screen name="story/new" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </QueryClientProvider>
     </AccountScopeContext>

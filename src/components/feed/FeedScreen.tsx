@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { StoriesBar } from '@/components/story/StoriesBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
@@ -49,6 +50,7 @@ export function FeedScreen() {
         <PostList
           ref={listRef}
           posts={posts}
+          header={<StoriesBar />}
           onRefresh={refreshFeed}
           onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
           maintainVisibleContentPosition={{ data: isScrolled, size: true }}

@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {avatar}
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" numberOfLines={1}>
+        <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

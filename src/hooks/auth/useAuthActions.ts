@@ -7,6 +7,7 @@ import { hasErrorCode, isUnanswered } from '@/services/http';
 import { showToast } from '@/store/toast';
 import { getDeviceName } from '@/utils/deviceName';
 
+const PROFILE_SETUP_ROUTE = '/profile-setup';
 const NEW_PASSWORD_ROUTE = '/settings/password?reason=revoked';
 
 export interface PasswordCredentials {
@@ -51,12 +52,12 @@ export function useAuthActions() {
 
   return {
     async signUpWithPassword(values: PasswordCredentials & Identity): Promise<void> {
-      await signIn(await createAccount(values));
+      await signIn(await createAccount(values), PROFILE_SETUP_ROUTE);
     },
 
     async signUpWithToken(signupToken: string, identity: Identity): Promise<void> {
       const request = { ...identity, signupToken, deviceName };
-      await signIn(await authService.signUp(publicHttp, request));
+      await signIn(await authService.signUp(publicHttp, request), PROFILE_SETUP_ROUTE);
     },
 
     async signInWithPassword(credentials: PasswordCredentials): Promise<void> {
