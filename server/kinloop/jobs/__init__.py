@@ -12,6 +12,7 @@ from apscheduler.triggers.interval import IntervalTrigger
 
 from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.codes import CodeService
+from kinloop.services.erasure import ErasureService
 from kinloop.services.media import MediaService
 from kinloop.services.purchases import PurchaseService
 from kinloop.services.sessions import SessionService
@@ -43,6 +44,7 @@ JOBS: list[Job] = [
         lambda work: PurchaseService(work).retry_unsettled_purchases(),
     ),
     Job("poll_refunds", "35 * * * *", lambda work: PurchaseService(work).poll_refunds()),
+    Job("erase_due_accounts", "10 * * * *", lambda work: ErasureService(work).erase_due_accounts()),
     Job("delete_expired_codes", "5 * * * *", lambda work: CodeService(work).delete_expired_codes()),
     Job(
         "delete_expired_stories",
