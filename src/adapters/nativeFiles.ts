@@ -4,6 +4,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { EXPORT_DIRECTORY_NAME } from '@/services/dataExport';
 import { createDownloadError } from '@/services/media';
 import { shortenFileName } from '@/utils/fileNames';
 
@@ -14,6 +15,7 @@ const SHARED_DIRECTORY_NAME = 'shared';
 const TEMPORARY_DIRECTORY_NAMES = [
   PARTIAL_DIRECTORY_NAME,
   SHARED_DIRECTORY_NAME,
+  EXPORT_DIRECTORY_NAME,
   // Created by the Expo modules of these names.
   'Audio',
   'Camera',

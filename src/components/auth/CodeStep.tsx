@@ -22,7 +22,7 @@ export function CodeStep({ email, onEditEmail, submitCode }: CodeStepProps) {
   );
 
   return (
-    <AuthFormScreen title={t('auth.enterCodeTitle')} onBack={onEditEmail}>
+    <AuthFormScreen artwork="inbox" title={t('auth.enterCodeTitle')} onBack={onEditEmail}>
       <CodeRecipient email={email} onEdit={onEditEmail} />
       <CodeField control={form.control} name="code" onComplete={submission.submit} />
       <SubmitButton label={t('common.continue')} submission={submission} />

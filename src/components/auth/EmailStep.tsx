@@ -27,7 +27,7 @@ export function EmailStep({ title, message, defaultEmail = '', onCodeSent }: Ema
   );
 
   return (
-    <AuthFormScreen title={title} message={message}>
+    <AuthFormScreen artwork="mail" title={title} message={message}>
       <EmailField
         control={form.control}
         name="email"

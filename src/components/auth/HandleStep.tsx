@@ -17,7 +17,11 @@ export function HandleStep({ signupToken }: { signupToken: string }) {
   );
 
   return (
-    <AuthFormScreen title={t('auth.chooseHandleTitle')} message={t('auth.chooseHandleMessage')}>
+    <AuthFormScreen
+      artwork="party"
+      title={t('auth.chooseHandleTitle')}
+      message={t('auth.chooseHandleMessage')}
+    >
       <DisplayNameField
         control={form.control}
         name="displayName"

@@ -27,7 +27,7 @@ export function SignInScreen() {
   }
 
   return (
-    <AuthFormScreen title={t('auth.signInTitle')} message={t('auth.signInMessage')}>
+    <AuthFormScreen artwork="wave" title={t('auth.signInTitle')} message={t('auth.signInMessage')}>
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField control={control} name="password" onSubmitEditing={submission.submit} />
       <SubmitButton label={t('auth.signIn')} submission={submission} />

@@ -32,7 +32,12 @@ export function WelcomeScreen() {
         <WelcomeCollage />
         <View className="items-center gap-3.5 px-6 pb-8 pt-2">
           <Logo hasWordmark />
-          <Text tone="secondary" className="max-w-[300px] text-center">
+          <Text
+            variant="headline"
+            weight="regular"
+            tone="secondary"
+            className="max-w-[296px] text-center"
+          >
             {t('auth.tagline')}
           </Text>
         </View>

@@ -35,6 +35,7 @@ export function PasswordScreen() {
   const messageMode = reason === 'revoked' ? reason : mode;
   return (
     <AuthFormScreen
+      artwork="key"
       title={t(`settings.password.${mode}`)}
       message={t(`settings.password.${messageMode}Message`)}
     >

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useUnsentMessageCount } from '@/hooks/chats/useChatState';
 import { useSession } from '@/hooks/useAppEnvironment';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const signOut = useSession((session) => session.signOut);
+  const unsentCount = useUnsentMessageCount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -23,7 +25,12 @@ export function SignOutRow() {
         onClose={() => setIsSheetOpen(false)}
         onConfirm={() => void signOut()}
         title={t('settings.signOutTitle')}
-        message={t('settings.signOutMessage')}
+        message={
+          unsentCount > 0
+            ? t('settings.signOutUnsent', { count: unsentCount })
+            : t('settings.signOutMessage')
+        }
+        isDestructive={unsentCount > 0}
         confirmLabel={t('settings.signOut')}
       />
     </>

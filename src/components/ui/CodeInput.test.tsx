@@ -2,9 +2,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { CodeInput } from './CodeInput';
 
-function renderCodeInput(value) {
+function renderCodeInput(value, error) {
   const handlers = { onChangeText: jest.fn(), onComplete: jest.fn() };
-  render(<CodeInput accessibilityLabel="Code" value={value} {...handlers} />);
+  render(<CodeInput accessibilityLabel="Code" value={value} error={error} {...handlers} />);
   return handlers;
 }
 
@@ -34,4 +34,12 @@ test('does not complete again on a seventh digit', () => {
   fireEvent.changeText(screen.getByLabelText('Code'), '4829137');
 
   expect(onComplete).not.toHaveBeenCalled();
+});
+
+test('a code that is pasted after a refused one replaces it', () => {
+  const { onComplete } = renderCodeInput('482913', 'Wrong code');
+
+  fireEvent.changeText(screen.getByLabelText('Code'), '482913555666');
+
+  expect(onComplete.mock.calls).toEqual([['555666']]);
 });

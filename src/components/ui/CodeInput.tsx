@@ -39,7 +39,10 @@ export function CodeInput({
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   function handleChangeText(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    // Digits that are typed or pasted after a refused code start a new one.
+    const isRefused = Boolean(error) && value.length === CODE_LENGTH;
+    const input = isRefused && text.startsWith(value) ? text.slice(CODE_LENGTH) : text;
+    const code = input.replace(/\D/g, '').slice(0, CODE_LENGTH);
     if (code === value) return;
     onChangeText(code);
     if (code.length === CODE_LENGTH) onComplete?.(code);

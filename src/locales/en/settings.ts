@@ -62,13 +62,12 @@ export const settings = {
 
   export: {
     title: 'Export my data',
-    heading: 'Take a copy with you',
     message: 'You get one ZIP file with everything that you have shared on Kinloop.',
     profile: 'Your profile, settings and friends',
     posts: 'Your posts, comments and stories',
     messages: 'The messages that you sent',
     media: 'Your photos, videos, voice notes and files',
-    note: 'The file can be large, so Wi-Fi is best. Keep Kinloop open until it finishes.',
+    note: 'The file can be large, so Wi-Fi is best. Stay on this screen until it finishes.',
     action: 'Export',
     fileName: 'Kinloop export {{date}}.zip',
   },

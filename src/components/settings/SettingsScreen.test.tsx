@@ -1,0 +1,37 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { FakeFiles } from '@test/fakeFiles';
+import { createUser } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+
+test('the export is shared and then removed from the device', async () => {
+  const files = new FakeFiles();
+  await renderApp({ user: await createUser(), path: '/settings/export', adapters: { files } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Export' }));
+
+  await waitFor(() => expect(files.sharedFiles).toMatchObject([{ mime: 'application/zip' }]));
+  await waitFor(() => expect(files.listUris()).toEqual([]));
+});
+
+test('a wrong current password is shown at its field', async () => {
+  await renderApp({ user: await createUser(), path: '/settings/password' });
+  await userEvent.paste(await screen.findByLabelText('Current password'), 'not the password');
+  await userEvent.paste(screen.getByLabelText('New password'), 'a new password');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save password' }));
+
+  expect(await screen.findByText('Wrong password')).toBeOnTheScreen();
+});
+
+test('all other devices can be signed out', async () => {
+  const user = await createUser();
+  const { email, password } = user;
+  await user.api.post('/auth/login', { email, password, deviceName: 'Pixel 9' });
+  await renderApp({ user, path: '/settings/devices' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out all other devices' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText("You aren't signed in anywhere else.")).toBeOnTheScreen();
+});
