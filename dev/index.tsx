@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createDevAdapters } from './adapters';
 import { DemoSignIn } from './DemoSignIn';
 import { getApiUrl } from './getApiUrl';
+import { TestPaymentSheet } from './TestPaymentSheet';
 
 const EXAMPLE_LINKS = {
   termsUrl: 'https://kinloop.example/terms',
@@ -21,5 +22,6 @@ const isAutomated = globalThis.KINLOOP_API_URL !== undefined;
 registerRootComponent(() => (
   <App adapters={adapters} apiUrl={getApiUrl()} links={EXAMPLE_LINKS}>
     {!isAutomated && <DemoSignIn />}
+    <TestPaymentSheet />
   </App>
 ));

@@ -1,8 +1,10 @@
 import type { Adapters } from '@/adapters';
+import { nativeMaps } from '@/adapters/nativeMaps';
 import type { NetworkMonitor, NetworkType } from '@/adapters/network';
 import type { SessionStorage, StoredSession } from '@/adapters/sessionStorage';
 import { nativeVideoCapture } from '@/adapters/videoCapture';
 
+import { createFakeBilling } from './fakeBilling';
 import { FakeFiles } from './fakeFiles';
 
 export class FakeNetwork implements NetworkMonitor {
@@ -36,8 +38,10 @@ export class FakeSessionStorage implements SessionStorage {
 
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
+    billing: createFakeBilling(),
     crashReporter: { startReporting: jest.fn(), setUserId: jest.fn(), recordCrash: jest.fn() },
     files: new FakeFiles(),
+    maps: { ...nativeMaps, prepareTiles: async () => 'file:///map-tiles' },
     network: new FakeNetwork(),
     sessionStorage: new FakeSessionStorage(),
     videoCapture: nativeVideoCapture,

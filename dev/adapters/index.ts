@@ -2,7 +2,9 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
 
+import { devBilling } from '../TestPaymentSheet';
 import { browserFiles } from './browserFiles';
+import { browserMaps } from './browserMaps';
 import { browserNetwork } from './browserNetwork';
 import { browserSessionStorage } from './browserSessionStorage';
 import { createBrowserVideoCapture } from './browserVideoCapture';
@@ -10,8 +12,10 @@ import { consoleCrashReporter } from './consoleCrashReporter';
 
 function createBrowserAdapters(): Adapters {
   return {
+    billing: devBilling,
     crashReporter: consoleCrashReporter,
     files: browserFiles,
+    maps: browserMaps,
     network: browserNetwork,
     sessionStorage: browserSessionStorage,
     videoCapture: createBrowserVideoCapture(),
@@ -22,7 +26,11 @@ function createPhoneAdapters(): Adapters {
   // Some native modules throw when a browser evaluates them, so they load only on a phone.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const native: typeof import('@/adapters/native') = require('@/adapters/native');
-  return { ...native.createNativeAdapters(), crashReporter: consoleCrashReporter };
+  return {
+    ...native.createNativeAdapters(),
+    billing: devBilling,
+    crashReporter: consoleCrashReporter,
+  };
 }
 
 export function createDevAdapters(): Adapters {

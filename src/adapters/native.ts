@@ -1,14 +1,20 @@
 import type { Adapters } from '.';
+import { unavailableBilling } from './billing';
 import { nativeCrashReporter } from './crashReporter';
 import { createNativeFiles } from './nativeFiles';
+import { nativeFiles } from './nativeFiles';
+import { nativeMaps } from './nativeMaps';
 import { nativeNetwork } from './network';
 import { nativeSessionStorage } from './sessionStorage';
 import { nativeVideoCapture } from './videoCapture';
 
 export function createNativeAdapters(): Adapters {
   return {
+    billing: unavailableBilling,
     crashReporter: nativeCrashReporter,
     files: createNativeFiles(),
+    files: nativeFiles,
+    maps: nativeMaps,
     network: nativeNetwork,
     sessionStorage: nativeSessionStorage,
     videoCapture: nativeVideoCapture,

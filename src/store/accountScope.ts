@@ -12,11 +12,13 @@ import { keepPostsCurrent } from './posts';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
 import { keepStoriesCurrent } from './stories';
+import { openStickers, type Stickers } from './stickers';
 
 /** Everything that belongs to the signed-in account. No other account can reach it. */
 export interface AccountScope extends AccountCore, MediaDomain {
   chats: Chats;
   presence: PresenceScope;
+  stickers: Stickers;
   close: (reason: CloseReason) => Promise<void>;
 }
 
@@ -67,6 +69,7 @@ export async function openAccountScope({
     ...media,
     chats,
     presence: openPresence(core),
+    stickers: await openStickers(core),
     async close(reason) {
       await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
       if (reason !== 'unmount') await cacheStorage.eraseValues();

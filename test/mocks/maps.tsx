@@ -5,6 +5,6 @@ export const Marker = 'Marker';
 export const UrlTile = 'UrlTile';
 
 export default function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ animateCamera: jest.fn(), animateToRegion: jest.fn() }));
-  return <View {...props} />;
+  useImperativeHandle(ref, () => ({ animateToRegion: jest.fn() }));
+  return <View testID="native-map" {...props} />;
 }

@@ -44,5 +44,10 @@ export const errors = {
   video_too_long: 'Videos can be up to 3 minutes long',
   voice_too_long: 'Voice notes can be up to 5 minutes long',
 
+  purchase_failed: "The purchase didn't go through. Please try again.",
+  restore_failed: "We couldn't reach the store. Please try again.",
+  invalid_receipt: "The store couldn't confirm this purchase",
+  receipt_in_use: 'This purchase belongs to another Kinloop account',
+
   already_friends: "You're already friends",
 } as const;

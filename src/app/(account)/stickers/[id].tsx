@@ -1,0 +1,1 @@
+export { StickerPackScreen as default } from '@/components/stickers/StickerPackScreen';

@@ -1,0 +1,1 @@
+export { StickerStoreScreen as default } from '@/components/stickers/StickerStoreScreen';
