@@ -7,6 +7,7 @@ from dev.demo.chats import create_chats
 from dev.demo.people import create_people
 from dev.demo.posts import create_posts
 from dev.demo.profiles import fill_profiles
+from dev.demo.stickers import acquire_packs
 from dev.demo.stories import create_stories
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
@@ -24,4 +25,4 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         await fill_profiles(people)
         await create_stories(people)
         await create_posts(server, people)
-        await create_chats(people)
+        await create_chats(people, await acquire_packs(people))

@@ -30,7 +30,10 @@ def list_weekly_lines() -> list[Line]:
     ]
 
 
-def list_transcripts() -> dict[str, list[Line]]:
+def list_transcripts(sticker_ids: dict[str, str]) -> dict[str, list[Line]]:
+    def build_sticker_fields(label: str) -> dict[str, str]:
+        return {"kind": "sticker", "stickerId": sticker_ids[label]}
+
     viewpoint = {"kind": "location", "lat": 46.5197, "lng": 11.7676}
     return {
         "maya_l": [
@@ -49,12 +52,14 @@ def list_transcripts() -> dict[str, list[Line]]:
                 seen_by=["alex", "maya_l"],
             ),
             Line(10, "maya_l", file_name="voice-note.m4a"),
+            Line(3, "alex", fields=build_sticker_fields("Lion: Proud of you")),
             Line(2, "maya_l", "Come with me next Saturday?"),
         ],
         "dara": [
             Line(2 * HOUR, "dara", "Are we still on for the market?"),
             Line(2 * HOUR - 4, "alex", "Of course. 11 by the flower stall?"),
             Line(90, "dara", "Perfect", reply_to="Of course. 11 by the flower stall?"),
+            Line(89, "dara", fields=build_sticker_fields("Partying face")),
             Line(86, "alex", "See you there!", seen_by=["alex", "dara"]),
         ],
         "ines": [
@@ -87,7 +92,7 @@ def list_transcripts() -> dict[str, list[Line]]:
     }
 
 
-async def create_chats(people: dict[str, ApiUser]) -> None:
-    for handle, lines in list_transcripts().items():
+async def create_chats(people: dict[str, ApiUser], sticker_ids: dict[str, str]) -> None:
+    for handle, lines in list_transcripts(sticker_ids).items():
         conversation_id = await open_direct_conversation(people["alex"], people[handle])
         await play_transcript(people, conversation_id, lines)
