@@ -2,7 +2,6 @@ import type { Adapters } from '.';
 import { unavailableBilling } from './billing';
 import { nativeCrashReporter } from './crashReporter';
 import { createNativeFiles } from './nativeFiles';
-import { nativeFiles } from './nativeFiles';
 import { nativeMaps } from './nativeMaps';
 import { nativeNetwork } from './network';
 import { nativeSessionStorage } from './sessionStorage';
@@ -13,7 +12,6 @@ export function createNativeAdapters(): Adapters {
     billing: unavailableBilling,
     crashReporter: nativeCrashReporter,
     files: createNativeFiles(),
-    files: nativeFiles,
     maps: nativeMaps,
     network: nativeNetwork,
     sessionStorage: nativeSessionStorage,
