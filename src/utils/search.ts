@@ -1,3 +1,5 @@
+import type { UserSummary } from '@/services/users';
+
 const COMBINING_MARKS_PATTERN = /\p{M}/gu;
 const MAX_LEADING_LENGTH = 24;
 
@@ -14,6 +16,10 @@ function splitQuery(query: string): string[] {
 export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);
   return splitQuery(query).every((word) => foldedText.includes(word));
+}
+
+export function matchesUser(user: Pick<UserSummary, 'displayName' | 'handle'>, query: string): boolean {
+  return matchesQuery(`${user.displayName} @${user.handle ?? ''}`, query);
 }
 
 export interface Snippet {

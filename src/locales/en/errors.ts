@@ -48,6 +48,10 @@ export const errors = {
   restore_failed: "We couldn't reach the store. Please try again.",
   invalid_receipt: "The store couldn't confirm this purchase",
   receipt_in_use: 'This purchase belongs to another Kinloop account',
+  group_full: 'A group can have up to 256 members',
+  not_friends: 'You can only add your friends. Others can join with an invite link.',
+  removed_from_group: "You were removed from this group, so you can't join with a link",
+  user_unavailable: "This person's account isn't active",
 
   already_friends: "You're already friends",
 } as const;

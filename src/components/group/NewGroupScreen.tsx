@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Header } from '@/components/ui/Header';
+import { HeaderAction } from '@/components/ui/HeaderAction';
+import { Screen } from '@/components/ui/Screen';
+import { useNewGroupForm } from '@/hooks/groups/useGroupForm';
+
+import { FriendPicker } from './FriendPicker';
+import { GroupNameField } from './GroupNameField';
+import { GroupPhotoField } from './GroupPhotoField';
+
+const PHOTO_SIZE = 72;
+
+export function NewGroupScreen() {
+  const { t } = useTranslation();
+  const { control, selection, hasChanges, isSubmitting, submit } = useNewGroupForm();
+
+  return (
+    <Screen>
+      <Header
+        title={t('groups.form.newTitle')}
+        right={
+          <HeaderAction label={t('groups.form.create')} isLoading={isSubmitting} onPress={submit} />
+        }
+      />
+      <ConnectionBanner />
+      <View className="flex-row items-start gap-4 px-4 pb-3 pt-2">
+        <GroupPhotoField control={control} size={PHOTO_SIZE} />
+        <GroupNameField control={control} className="flex-1" />
+      </View>
+      <FriendPicker selection={selection} />
+      <DiscardGuard hasChanges={hasChanges} title={t('groups.form.discardNewTitle')} />
+    </Screen>
+  );
+}

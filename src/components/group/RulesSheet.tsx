@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
+import { Button } from '@/components/ui/Button';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMarkRulesSeen } from '@/hooks/groups/useMarkRulesSeen';
+import type { Conversation } from '@/services/conversations';
+
+import { GroupHeading } from './GroupHeading';
+
+const AVATAR_SIZE = 64;
+
+/** Shows a group's rules once, on all of the member's devices together. */
+export function RulesSheet({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const { id, name, rules, hasSeenRules } = conversation;
+  const markRulesSeen = useMarkRulesSeen(id);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const isFocused = useIsFocused();
+
+  function dismissRules() {
+    setIsDismissed(true);
+    markRulesSeen();
+  }
+
+  return (
+    <Sheet
+      isOpen={isFocused && rules !== null && !hasSeenRules && !isDismissed}
+      onClose={dismissRules}
+      accessibilityLabel={t('groups.rules.title')}
+    >
+      <GroupHeading
+        avatar={<ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />}
+        name={t('groups.rules.title')}
+        subtitle={t('groups.rules.introduction', { name })}
+      />
+      <View className="gap-4 px-6">
+        <LinkedText text={rules ?? ''} variant="subhead" className="rounded-2xl bg-input p-4" />
+        <Button label={t('groups.rules.confirm')} onPress={dismissRules} />
+      </View>
+    </Sheet>
+  );
+}

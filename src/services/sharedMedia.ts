@@ -1,0 +1,19 @@
+import type { Page, Schemas } from '@/types/api';
+
+import type { HttpClient } from './http';
+import type { Message } from './messages';
+
+const PAGE_SIZE = 60;
+
+export type SharedMediaCategory = Schemas['SharedMediaCategory'];
+
+/** Fetches the messages with an attachment of `category`, newest first. */
+export async function fetchSharedMedia(
+  http: HttpClient,
+  conversationId: string,
+  category: SharedMediaCategory,
+  cursor: string | null,
+): Promise<Page<Message>> {
+  const params = { category, cursor, limit: PAGE_SIZE };
+  return (await http.get<Page<Message>>(`/conversations/${conversationId}/media`, { params })).data;
+}
