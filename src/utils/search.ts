@@ -18,7 +18,10 @@ export function matchesQuery(text: string, query: string): boolean {
   return splitQuery(query).every((word) => foldedText.includes(word));
 }
 
-export function matchesUser(user: Pick<UserSummary, 'displayName' | 'handle'>, query: string): boolean {
+export function matchesUser(
+  user: Pick<UserSummary, 'displayName' | 'handle'>,
+  query: string,
+): boolean {
   return matchesQuery(`${user.displayName} @${user.handle ?? ''}`, query);
 }
 

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from dev.api_client import run_local_server
 from dev.demo.chats import create_chats
+from dev.demo.groups import create_groups
 from dev.demo.people import create_people
 from dev.demo.posts import create_posts
 from dev.demo.profiles import fill_profiles
@@ -26,3 +27,5 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         await create_stories(people)
         await create_posts(server, people)
         await create_chats(people, await acquire_packs(people))
+        await create_chats(people)
+        await create_groups(people)

@@ -18,7 +18,7 @@ import { useOpenDirectChat } from '@/hooks/chats/useOpenDirectChat';
 import { useIsOnline } from '@/hooks/chats/usePresence';
 import { useFriendships } from '@/hooks/friends/useFriendships';
 import type { UserSummary } from '@/services/users';
-import { matchesQuery } from '@/utils/search';
+import { matchesUser } from '@/utils/search';
 
 import { ShortcutRow } from './ShortcutRow';
 
@@ -61,9 +61,7 @@ function Shortcuts() {
 function PeerList({ searchText }: { searchText: string }) {
   const { t } = useTranslation();
   const { loadStatus, loadError, reload, friends } = useFriendships();
-  const users = friends
-    .map(({ user }) => user)
-    .filter((user) => matchesQuery(`${user.displayName} @${user.handle}`, searchText));
+  const users = friends.map(({ user }) => user).filter((user) => matchesUser(user, searchText));
 
   if (loadStatus === 'loading') return <UserListSkeleton />;
   if (loadStatus === 'error') return <LoadErrorState error={loadError} onRetry={reload} />;

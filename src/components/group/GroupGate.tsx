@@ -51,7 +51,9 @@ export function GroupGate({
     );
   }
   if (!group) {
-    return renderState(loadError ? <LoadErrorState error={loadError} onRetry={reload} /> : skeleton);
+    return renderState(
+      loadError ? <LoadErrorState error={loadError} onRetry={reload} /> : skeleton,
+    );
   }
   if (requiresAdmin && !canManageGroup(group)) {
     return renderState(

@@ -16,7 +16,11 @@ import type { LocalMedia } from '@/services/media';
 
 function PhotoPreview({ photo }: { photo: GroupPhoto }) {
   if (photo === null) return <Icon name="camera-outline" size={28} tone="accent" />;
-  return typeof photo === 'string' ? <AvatarPhoto mediaId={photo} /> : <LocalImage uri={photo.uri} />;
+  return typeof photo === 'string' ? (
+    <AvatarPhoto mediaId={photo} />
+  ) : (
+    <LocalImage uri={photo.uri} />
+  );
 }
 
 interface GroupPhotoFieldProps {

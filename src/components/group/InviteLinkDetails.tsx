@@ -11,6 +11,7 @@ import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Text } from '@/components/ui/Text';
 import type { Group } from '@/services/groups';
 import { showToast } from '@/store/toast';
+import { getConversationTitle } from '@/utils/messageText';
 
 import { GROUP_AVATAR_SIZE, GroupHeading } from './GroupHeading';
 
@@ -22,11 +23,17 @@ interface InviteLinkDetailsProps {
   onRevoke: () => void;
 }
 
-export function InviteLinkDetails({ group, url, isPending, onReset, onRevoke }: InviteLinkDetailsProps) {
+export function InviteLinkDetails({
+  group,
+  url,
+  isPending,
+  onReset,
+  onRevoke,
+}: InviteLinkDetailsProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'reset' | 'revoke'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const name = group.name ?? '';
+  const name = getConversationTitle(group);
 
   function shareLink() {
     Share.share({ message: t('groups.invite.shareMessage', { name, url }) }).catch(() =>

@@ -67,7 +67,12 @@ function JoinGroupContent({ token }: { token: string }) {
 function InviteAvatar({ preview: { conversationId, name, photoUrl } }: { preview: InvitePreview }) {
   const { apiUrl } = useAccountScope();
   const image = photoUrl && (
-    <Image source={apiUrl + photoUrl} accessibilityLabel="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+    <Image
+      source={apiUrl + photoUrl}
+      accessibilityLabel=""
+      cachePolicy="none"
+      style={StyleSheet.absoluteFill}
+    />
   );
   return <Avatar id={conversationId} name={name} size={AVATAR_SIZE} image={image} />;
 }

@@ -8,6 +8,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { useGroupActions } from '@/hooks/groups/useGroupActions';
 import type { Group } from '@/services/groups';
+import { getConversationTitle } from '@/utils/messageText';
 
 function getLeaveMessageKey({ role, memberCount }: Group) {
   if (memberCount === 1) return 'groups.info.leaveAsLastMessage';
@@ -47,7 +48,7 @@ export function LeaveAndReportSection({ group }: { group: Group }) {
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         onConfirm={() => leaveGroup(() => router.dismissTo('/'))}
-        title={t('groups.info.leaveTitle', { name: group.name })}
+        title={t('groups.info.leaveTitle', { name: getConversationTitle(group) })}
         message={t(getLeaveMessageKey(group))}
         confirmLabel={t('groups.info.leaveConfirm')}
         isDestructive

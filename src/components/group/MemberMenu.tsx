@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useOpenDirectChat } from '@/hooks/chats/useOpenDirectChat';
 import { useGroupActions } from '@/hooks/groups/useGroupActions';
@@ -28,7 +28,7 @@ export function MemberMenu({ group, member, onClose }: MemberMenuProps) {
   const { openDirectChat } = useOpenDirectChat();
   const [confirmation, setConfirmation] = useState<Confirmation>();
 
-  function listActions({ user, role }: Participant) {
+  function listActions({ user, role }: Participant): (SheetAction | false)[] {
     const isRoleEditable = canChangeRole(group, role);
     return [
       {
@@ -65,7 +65,7 @@ export function MemberMenu({ group, member, onClose }: MemberMenuProps) {
         isDestructive: true,
         onPress: () => setConfirmation({ action: 'remove', user }),
       },
-    ] as const;
+    ];
   }
 
   const name = confirmation?.user.displayName ?? '';

@@ -27,7 +27,10 @@ export function MemberRow({ member: { user, role }, onSelect }: MemberRowProps) 
       avatar={<UserAvatar user={user} size={AVATAR_SIZE} isOnline={isOnline} />}
       trailing={
         role !== 'member' && (
-          <Tag label={t(`groups.roles.${role}`)} variant={role === 'owner' ? 'accent' : 'neutral'} />
+          <Tag
+            label={t(`groups.roles.${role}`)}
+            variant={role === 'owner' ? 'accent' : 'neutral'}
+          />
         )
       }
       onPress={isSelf ? undefined : () => onSelect(user.id)}

@@ -11,7 +11,12 @@ interface RoundActionProps {
   onPress: () => void;
 }
 
-export function RoundAction({ icon, label, accessibilityLabel = label, onPress }: RoundActionProps) {
+export function RoundAction({
+  icon,
+  label,
+  accessibilityLabel = label,
+  onPress,
+}: RoundActionProps) {
   return (
     <Pressable
       role="button"

@@ -9,6 +9,7 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMarkRulesSeen } from '@/hooks/groups/useMarkRulesSeen';
 import type { Conversation } from '@/services/conversations';
+import { getConversationTitle } from '@/utils/messageText';
 
 import { GroupHeading } from './GroupHeading';
 
@@ -17,7 +18,7 @@ const AVATAR_SIZE = 64;
 /** Shows a group's rules once, on all of the member's devices together. */
 export function RulesSheet({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
-  const { id, name, rules, hasSeenRules } = conversation;
+  const { id, rules, hasSeenRules } = conversation;
   const markRulesSeen = useMarkRulesSeen(id);
   const [isDismissed, setIsDismissed] = useState(false);
   const isFocused = useIsFocused();
@@ -36,7 +37,7 @@ export function RulesSheet({ conversation }: { conversation: Conversation }) {
       <GroupHeading
         avatar={<ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />}
         name={t('groups.rules.title')}
-        subtitle={t('groups.rules.introduction', { name })}
+        subtitle={t('groups.rules.introduction', { name: getConversationTitle(conversation) })}
       />
       <View className="gap-4 px-6">
         <LinkedText text={rules ?? ''} variant="subhead" className="rounded-2xl bg-input p-4" />

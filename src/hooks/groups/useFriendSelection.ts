@@ -28,5 +28,14 @@ export function useFriendSelection(memberIds: string[]) {
     }
   }
 
-  return { loadStatus, loadError, reload, friends, memberIds, selectedUsers, selectedIds, toggleUser };
+  return {
+    loadStatus,
+    loadError,
+    reload,
+    friends,
+    memberIds,
+    selectedUsers,
+    selectedIds,
+    toggleUser,
+  };
 }

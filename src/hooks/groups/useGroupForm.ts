@@ -36,7 +36,11 @@ export function useNewGroupForm() {
   const { control, handleSubmit, formState } = useForm<GroupFormValues>({
     defaultValues: { name: '', rules: '', photo: null },
   });
-  const { mutate, isPending, data: createdGroup } = useMutation({
+  const {
+    mutate,
+    isPending,
+    data: createdGroup,
+  } = useMutation({
     async mutationFn({ name, photo }: GroupFormValues) {
       const photoMediaId = await uploadPhoto(photo);
       return createGroup(http, { name, photoMediaId, memberIds: selection.selectedIds });
