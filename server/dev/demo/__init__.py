@@ -27,5 +27,4 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         await create_stories(people)
         await create_posts(server, people)
         await create_chats(people, await acquire_packs(people))
-        await create_chats(people)
         await create_groups(people)
