@@ -34,26 +34,38 @@ async def connect_to_cluster(database_url: PostgresDsn) -> AsyncIterator[AsyncCo
         await engine.dispose()
 
 
-async def prepare_database(database_url: PostgresDsn) -> None:
-    """Create the database if it is absent, and apply every migration."""
+async def create_missing_database(database_url: PostgresDsn) -> None:
     name = make_url(str(database_url)).database or ""
     async with connect_to_cluster(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not await connection.scalar(query, {"name": name}):
             quoted_name = connection.dialect.identifier_preparer.quote_identifier(name)
             await connection.execute(text(f"CREATE DATABASE {quoted_name}"))
+
+
+async def prepare_database(database_url: PostgresDsn) -> None:
+    """Create the database if it is absent, and apply every migration."""
+    await create_missing_database(database_url)
     # Alembic starts an event loop of its own.
     await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
 
 
 @asynccontextmanager
-async def create_temporary_database(cluster_url: PostgresDsn) -> AsyncIterator[PostgresDsn]:
-    """Yield the URL of a new, migrated database on the same PostgreSQL as `cluster_url`."""
+async def create_empty_database(cluster_url: PostgresDsn) -> AsyncIterator[PostgresDsn]:
+    """Yield the URL of a new database on the same PostgreSQL as `cluster_url`, then drop it."""
     name = f"kinloop_temporary_{uuid4().hex}"
     database_url = replace_database_name(cluster_url, name)
     try:
-        await prepare_database(database_url)
+        await create_missing_database(database_url)
         yield database_url
     finally:
         async with connect_to_cluster(cluster_url) as connection:
             await connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+
+
+@asynccontextmanager
+async def create_temporary_database(cluster_url: PostgresDsn) -> AsyncIterator[PostgresDsn]:
+    """As `create_empty_database`, with every migration applied."""
+    async with create_empty_database(cluster_url) as database_url:
+        await prepare_database(database_url)
+        yield database_url
