@@ -44,7 +44,9 @@ export function createKinloopProtocol(port: number, accounts: KinloopAccounts): 
       sockets[clientIndex] = socket;
       socket.on('connect_error', exitWithError);
       socket.on('disconnect', exitWithError);
-      socket.on('message:new', (message: { body: string }) => onMessage(parseInt(message.body, 10)));
+      socket.on('message:new', (message: { body: string }) =>
+        onMessage(parseInt(message.body, 10)),
+      );
       await createTimedPromise(`presence of client ${clientIndex}`, (resolve) =>
         socket.emit('presence:set', { online: true }, resolve),
       );

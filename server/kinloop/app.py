@@ -1,9 +1,9 @@
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
+from functools import partial
 
 import socketio
 from fastapi import FastAPI
-from starlette.types import ASGIApp
 
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
@@ -11,8 +11,9 @@ from kinloop.database import create_database_engine
 from kinloop.error_handlers import register_error_handlers
 from kinloop.jobs import run_scheduler
 from kinloop.middleware import RequestContextMiddleware
-from kinloop.realtime.gateway import create_socket_server, run_gateway
+from kinloop.realtime.gateway import run_gateway
 from kinloop.realtime.publisher import SocketEventPublisher
+from kinloop.realtime.server import create_socket_server
 from kinloop.routers import list_routers
 from kinloop.schemas.common import ErrorResponse
 from kinloop.services.unit_of_work import Runtime
@@ -46,8 +47,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         engine=create_database_engine(settings.database_url),
         events=SocketEventPublisher(socket_server),
     )
-    socket_app: ASGIApp = socketio.ASGIApp(socket_server)
-    app.router.add_websocket_route("/socket.io/", socket_app)  # type: ignore[arg-type]
+    # As the outermost middleware, so that frames do not pass through the HTTP stack.
+    app.add_middleware(partial(socketio.ASGIApp, socket_server))
     return app
 
 

@@ -2,7 +2,7 @@ import uvicorn
 from starlette.types import ASGIApp
 
 from kinloop.config import Settings
-from kinloop.realtime.gateway import MAX_FRAME_BYTES
+from kinloop.realtime.server import MAX_FRAME_BYTES
 
 
 def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
@@ -14,6 +14,8 @@ def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
         ws="websockets-sansio",
         ws_per_message_deflate=False,
         ws_max_size=MAX_FRAME_BYTES,
+        # Engine.IO has its own heartbeat.
+        ws_ping_interval=None,
         log_config=None,
         access_log=False,
         server_header=False,

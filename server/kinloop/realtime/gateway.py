@@ -8,7 +8,6 @@ from typing import Any
 import socketio
 import structlog
 
-from kinloop.config import Settings
 from kinloop.exceptions import NotFoundError, UnauthorizedError
 from kinloop.realtime.acknowledgements import INTERNAL_ERROR, acknowledge_event
 from kinloop.realtime.handlers import EVENT_HANDLERS, Connection, set_presence
@@ -18,18 +17,7 @@ from kinloop.services.message_writer import MessageWriter
 from kinloop.services.sessions import SessionService
 from kinloop.services.unit_of_work import Runtime
 
-MAX_FRAME_BYTES = 512 * 1024
-
 logger = structlog.get_logger(__name__)
-
-
-def create_socket_server(settings: Settings) -> socketio.AsyncServer:
-    return socketio.AsyncServer(
-        async_mode="asgi",
-        transports=["websocket"],
-        cors_allowed_origins=settings.get_allowed_origins(),
-        max_http_buffer_size=MAX_FRAME_BYTES,
-    )
 
 
 class Gateway:

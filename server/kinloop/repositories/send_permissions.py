@@ -11,8 +11,9 @@ peer_membership = aliased(Membership, name="peer_membership")
 
 # The condition for an outer join of `peer_membership` to Conversation and Membership.
 IS_PEER_MEMBERSHIP = and_(
-    Conversation.type == ConversationType.DIRECT,
-    peer_membership.conversation_id == Conversation.id,
+    # For a group the key is NULL, so that the index scan reads none of its members.
+    peer_membership.conversation_id
+    == case((Conversation.type == ConversationType.DIRECT, Conversation.id)),
     peer_membership.user_id != Membership.user_id,
 )
 

@@ -8,16 +8,17 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+import asyncpg
+import orjson
 import structlog
 from limits import parse
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
 from kinloop.exceptions import RateLimitedError, ServiceUnavailableError
 from kinloop.repositories import message_batches, message_reads
-from kinloop.repositories.message_batches import DraftResult, MessageDraft, Rejection
+from kinloop.repositories.message_batch_statement import Rejection
+from kinloop.repositories.message_batches import DraftResult, MessageDraft
 from kinloop.repositories.search_terms import build_search_vector
 from kinloop.schemas.messages import MessageResponse, SendMessageRequest
 from kinloop.services.send_errors import create_send_error
@@ -28,6 +29,13 @@ MAX_BATCH_SIZE = 100
 MAX_QUEUE_LENGTH = 10_000
 STORE_TIMEOUT_SECONDS = 30
 MESSAGE_LIMIT = RateLimit("messages", parse("1200/minute"))
+# Errors that one send, or a concurrent transaction, can cause on a healthy connection.
+ROW_ERRORS = (
+    asyncpg.DataError,
+    asyncpg.DeadlockDetectedError,
+    asyncpg.IntegrityConstraintViolationError,
+    asyncpg.ProgramLimitExceededError,
+)
 
 logger = structlog.get_logger(__name__)
 
@@ -47,8 +55,8 @@ class MessageWriter:
         self._runtime = runtime
         self._queue: deque[PendingSend] = deque()
         self._has_work = asyncio.Event()
-        # Held for good, so that HTTP requests which exhaust the pool cannot delay messages.
-        self._connection: AsyncConnection | None = None
+        # Outside the pool, so that HTTP requests which exhaust it cannot delay messages.
+        self._connection: asyncpg.Connection | None = None
 
     async def send_message(
         self,
@@ -85,7 +93,7 @@ class MessageWriter:
             task.cancel()
             with suppress(asyncio.CancelledError):
                 await task
-            await self._discard_connection()
+            self._discard_connection()
 
     async def _process_queue(self) -> None:
         while True:
@@ -97,7 +105,7 @@ class MessageWriter:
                     await self._apply_rate_limit(batch)
                     await self._process_batch(batch)
                 except Exception as error:
-                    await self._discard_connection()
+                    self._discard_connection()
                     for send in batch:
                         if not send.outcome.done():
                             send.outcome.set_exception(error)
@@ -125,15 +133,15 @@ class MessageWriter:
         current_time = get_current_time()
         try:
             results = await self._store_drafts([send.draft for send in batch], current_time)
-        except DBAPIError as error:
-            if len(batch) == 1 or error.connection_invalidated:
+        except ROW_ERRORS:
+            if len(batch) == 1:
                 raise
             # One send can fail the statement, as when its media is deleted at that moment.
             for send in batch:
                 try:
                     await self._process_batch([send])
-                except DBAPIError as send_error:
-                    send.outcome.set_exception(send_error)
+                except ROW_ERRORS as error:
+                    send.outcome.set_exception(error)
             return
 
         deliveries = []
@@ -157,18 +165,14 @@ class MessageWriter:
         self, drafts: Sequence[MessageDraft], current_time: datetime
     ) -> list[DraftResult]:
         async with asyncio.timeout(STORE_TIMEOUT_SECONDS):
-            if self._connection is None or self._connection.invalidated:
-                await self._discard_connection()
-                self._connection = await self._runtime.engine.connect()
-                await message_batches.configure_connection(self._connection)
+            if self._connection is None or self._connection.is_closed():
+                database_url = self._runtime.settings.database_url
+                self._connection = await message_batches.open_connection(database_url)
             return await message_batches.store_drafts(self._connection, drafts, current_time)
 
-    async def _discard_connection(self) -> None:
-        """Close the connection. It must not return to the pool with its planner settings."""
-        connection, self._connection = self._connection, None
-        if connection:
-            await connection.invalidate()
-            await connection.close()
+    def _discard_connection(self) -> None:
+        if self._connection:
+            self._connection.terminate()
 
     async def _publish_message(
         self, message: MessageResponse, result: DraftResult, connection_id: str
@@ -226,11 +230,11 @@ def _create_message(
             "created_at": created_at,
             "body": draft.body,
             "media_id": draft.media_id,
-            "media": result.media,
+            "media": result.media_json and orjson.loads(result.media_json),
             "lat": draft.lat,
             "lng": draft.lng,
             "sticker_id": draft.sticker_id,
-            "sticker": result.sticker,
+            "sticker": result.sticker_json and orjson.loads(result.sticker_json),
             "reply_to_id": draft.reply_to_id,
             "story_id": draft.story_id,
             "mentioned_user_ids": result.mentioned_user_ids,

@@ -8,7 +8,7 @@ from kinloop.exceptions import (
     RateLimitedError,
     UnauthorizedError,
 )
-from kinloop.repositories.message_batches import Rejection
+from kinloop.repositories.message_batch_statement import Rejection
 from kinloop.schemas.conversations import SendRestriction
 
 

@@ -2,10 +2,12 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from dev.chat_client import mark_seen
 from dev.uploads import upload_image
 from kinloop.models.messages import Message
-from tests.support.accounts import advance_clock, read_error
+from tests.support.accounts import advance_clock, read_error, request_deletion
 from tests.support.chats import delete_message, get_message, list_bodies
+from tests.support.jobs import run_named_job
 
 
 async def test_deletion_for_everyone_publishes_tombstone(chat, alice, bob_socket):
@@ -115,3 +117,16 @@ async def test_hidden_message_stays_tombstone_after_edit(chat, alice, bob, bob_s
     assert (tombstone["isHidden"], tombstone["body"]) == (True, None)
     assert await get_message(bob, message) == tombstone
     assert (await chat.get_changes(bob))["items"] == [tombstone]
+
+
+async def test_unread_message_of_erased_sender_can_be_read(chat, alice, bob, runtime, time_machine):
+    message = await chat.send(alice)
+    await request_deletion(alice)
+    advance_clock(time_machine, timedelta(days=31))
+    await run_named_job(runtime, "erase_due_accounts")
+
+    await mark_seen(bob, message)
+
+    detail = await chat.get_detail(bob)
+    assert (detail["unreadCount"], detail["peer"]["isDeleted"]) == (0, True)
+    assert (detail["lastMessage"]["senderName"], detail["lastMessage"]["body"]) == (None, "Hello")
