@@ -5,6 +5,18 @@ import type { HarnessOptions } from './e2e/fixtures';
 
 const chromiumPath = execSync('command -v chromium || echo', { encoding: 'utf8' }).trim();
 
+// The address bar's pop-ups cost two renderer processes for each context. The rest use the network.
+const DISABLED_BROWSER_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig<object, HarnessOptions>({
   globalSetup: './e2e/harness/exportPreview.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -25,6 +37,7 @@ export default defineConfig<object, HarnessOptions>({
       args: [
         '--disable-gpu',
         '--disable-quic',
+        `--disable-features=${DISABLED_BROWSER_FEATURES.join()}`,
         '--use-fake-device-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',
       ],

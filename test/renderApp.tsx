@@ -34,5 +34,7 @@ export async function renderApp({ user, path = '/', apiUrl, ...options }: Render
     </AppProviders>,
   );
   await act(async () => {});
+  // Responses and events of the real server arrive at any time, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return { ...view, adapters };
 }

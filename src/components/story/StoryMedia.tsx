@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { MAX_STORY_VIDEO_SECONDS } from '@/constants/limits.generated';
 import { useMediaFile, type DownloadMode } from '@/hooks/media/useMediaFile';
 import type { Media } from '@/services/media';
 
-export const IMAGE_DURATION_MS = 5000;
+const IMAGE_DURATION_MS = 5000;
 // Media at least this tall fills the screen. Anything wider is shown whole, over its own blur.
 const MIN_COVER_RATIO = 1.5;
 
@@ -36,15 +36,19 @@ interface StoryMediaProps {
 
 function StoryVideo({ uri, media, isPlaying, onDisplay }: StoryMediaProps & { uri: string }) {
   const player = useVideoPlayer(uri);
-  const handleStatusChange = useEffectEvent(() => {
-    if (player.status !== 'readyToPlay') return;
+  const handleStatusChange = useEffectEvent((status: VideoPlayerStatus) => {
+    // A video that the phone cannot play gets a photo's time, so that playback continues.
+    if (status === 'error') onDisplay(IMAGE_DURATION_MS);
+    if (status !== 'readyToPlay') return;
     const seconds = player.duration || media.durationSec || MAX_STORY_VIDEO_SECONDS;
     onDisplay(Math.min(seconds, MAX_STORY_VIDEO_SECONDS) * 1000);
   });
 
   useEffect(() => {
-    const subscription = player.addListener('statusChange', () => handleStatusChange());
-    handleStatusChange();
+    const subscription = player.addListener('statusChange', ({ status }) =>
+      handleStatusChange(status),
+    );
+    handleStatusChange(player.status);
     return () => subscription.remove();
   }, [player]);
 
