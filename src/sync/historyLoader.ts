@@ -103,6 +103,17 @@ export class HistoryLoader {
     );
   }
 
+  /** Resolves once the displayed range holds the messages that directly follow `afterSequence`. */
+  showMessagesAfter(conversationId: string, afterSequence: number): Promise<void> {
+    return this.queue.runTask(conversationId, async () => {
+      const cachedThread = this.cache.getThread(conversationId);
+      if (!cachedThread?.hasOlder || getOldestSequence(cachedThread) <= afterSequence) return;
+      await this.loadPage(conversationId, { afterSequence }, (thread, page) =>
+        showRange(thread, convertPageToRange(page), page.hasNewer),
+      );
+    });
+  }
+
   showNewestMessages(conversationId: string): void {
     this.cache.updateThread(conversationId, (thread) =>
       thread.detachedRange ? { ...thread, detachedRange: null } : thread,

@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { useOpenConversation } from '@/hooks/chats/useLoadedConversation';
+import { hasErrorCode } from '@/services/http';
+
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { ConversationViewProvider } from './ConversationViewProvider';
+import { OpenConversation } from './OpenConversation';
+
+export function ConversationScreen() {
+  const { id, messageId } = useLocalSearchParams<{ id: string; messageId?: string }>();
+  return <ConversationLoader key={id} conversationId={id} linkedMessageId={messageId} />;
+}
+
+interface ConversationLoaderProps {
+  conversationId: string;
+  linkedMessageId: string | undefined;
+}
+
+function ConversationLoader({ conversationId, linkedMessageId }: ConversationLoaderProps) {
+  const { conversation, initialReadPosition, loadStatus, loadError, reload } =
+    useOpenConversation(conversationId);
+
+  if (!conversation || !initialReadPosition) {
+    return (
+      <Screen>
+        <Header />
+        <ConnectionBanner />
+        {loadStatus === 'error' ? (
+          <ConversationError error={loadError} onRetry={reload} />
+        ) : (
+          <View className="flex-1 bg-page">
+            <ConversationSkeleton />
+          </View>
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <ConversationViewProvider conversationId={conversationId} readPosition={initialReadPosition}>
+      <OpenConversation
+        conversation={conversation}
+        readPosition={initialReadPosition}
+        linkedMessageId={linkedMessageId}
+        isLoading={loadStatus === 'loading'}
+      />
+    </ConversationViewProvider>
+  );
+}
+
+function ConversationError({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
+  const { t } = useTranslation();
+  // A link whose id is malformed is refused as invalid input.
+  if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invalid_input')) {
+    return <LoadErrorState error={error} onRetry={onRetry} />;
+  }
+  return (
+    <EmptyState
+      artwork="ghost"
+      title={t('conversation.unavailableTitle')}
+      message={t('conversation.unavailableMessage')}
+      action={{
+        label: t('chats.backToChats'),
+        variant: 'tinted',
+        onPress: () => router.dismissTo('/'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { createRef, type ReactNode, useState } from 'react';
+
+import {
+  type ConversationView,
+  ConversationViewContext,
+} from '@/hooks/conversation/useConversationView';
+import { createConversationViewStore } from '@/store/conversationView';
+import { type ReadPosition, UNREAD_MARKER_KEY } from '@/utils/conversationRows';
+
+interface ConversationViewProviderProps {
+  conversationId: string;
+  readPosition: ReadPosition;
+  children: ReactNode;
+}
+
+export function ConversationViewProvider({
+  conversationId,
+  readPosition: { unreadCount, lastReadSequence },
+  children,
+}: ConversationViewProviderProps) {
+  const [view] = useState<ConversationView>(() => ({
+    conversationId,
+    viewStore: createConversationViewStore(
+      unreadCount > 0 ? UNREAD_MARKER_KEY : null,
+      lastReadSequence,
+    ),
+    listRef: createRef(),
+    inputRef: createRef(),
+  }));
+  return <ConversationViewContext value={view}>{children}</ConversationViewContext>;
+}

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text, type TextProps } from '@/components/ui/Text';
+import type { MessagePreview } from '@/utils/messageText';
+
+interface MessagePreviewTextProps extends Pick<TextProps, 'variant' | 'numberOfLines'> {
+  preview: MessagePreview;
+  tone: 'primary' | 'secondary' | 'onFill';
+}
+
+export function MessagePreviewText({
+  preview,
+  tone,
+  variant = 'footnote',
+  numberOfLines = 1,
+}: MessagePreviewTextProps) {
+  return (
+    <View className="flex-row items-center gap-1">
+      {preview.icon && <Icon name={preview.icon} size={14} tone={tone} />}
+      <Text variant={variant} tone={tone} numberOfLines={numberOfLines} className="shrink">
+        {preview.text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { Divider } from '@/components/ui/Divider';
+import { Screen } from '@/components/ui/Screen';
+import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
+import { useViewState } from '@/hooks/conversation/useConversationView';
+import type { Conversation } from '@/services/conversations';
+import type { ReadPosition } from '@/utils/conversationRows';
+
+import { Composer } from './composer/Composer';
+import { KeyboardArea } from './composer/KeyboardArea';
+import { RestrictionNotice } from './composer/RestrictionNotice';
+import { ConversationHeader } from './ConversationHeader';
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { MessageList } from './MessageList';
+import { NonFriendBar } from './NonFriendBar';
+import { PinnedBanner } from './PinnedBanner';
+import { SearchHeader } from './SearchHeader';
+import { SearchResultsBar } from './SearchResultsBar';
+import { MessageSheets } from './sheets/MessageSheets';
+
+interface OpenConversationProps {
+  conversation: Conversation;
+  readPosition: ReadPosition;
+  linkedMessageId: string | undefined;
+  isLoading: boolean;
+}
+
+export function OpenConversation({
+  conversation,
+  readPosition,
+  linkedMessageId,
+  isLoading,
+}: OpenConversationProps) {
+  const isSearching = useViewState(({ searchText }) => searchText !== null);
+  const hasComposer = !isSearching && conversation.sendRestriction === null;
+  useConversationBackButton();
+
+  return (
+    <Screen edges={['top']} testID="conversation-screen">
+      {isSearching ? <SearchHeader /> : <ConversationHeader conversation={conversation} />}
+      <Divider />
+      <ConnectionBanner />
+      <NonFriendBar conversation={conversation} />
+      <PinnedBanner conversation={conversation} />
+      <View className="flex-1 bg-page">
+        {isLoading ? (
+          <ConversationSkeleton />
+        ) : (
+          <MessageList readPosition={readPosition} linkedMessageId={linkedMessageId} />
+        )}
+      </View>
+      <Divider />
+      {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
+      {hasComposer && <Composer />}
+      <KeyboardArea />
+      <MessageSheets conversation={conversation} />
+    </Screen>
+  );
+}

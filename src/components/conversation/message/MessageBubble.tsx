@@ -1,0 +1,85 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SHADOWS } from '@/constants/theme';
+import type { MessageRowData } from '@/utils/conversationRows';
+import { isFrameless } from '@/utils/messageLayout';
+
+import { MessageQuote } from './MessageQuote';
+import { SenderName } from './Sender';
+
+const CORNER_RADIUS = 18;
+const GROUPED_CORNER_RADIUS = 6;
+const FRAME_WIDTH = 3;
+const LONG_PRESS_DELAY_MS = 350;
+
+/** The corners on the sender's side are small where the bubble meets another of its group. */
+function getCornerStyle(row: MessageRowData, inset: number): ViewStyle {
+  const topRadius = (row.isFirstInGroup ? CORNER_RADIUS : GROUPED_CORNER_RADIUS) - inset;
+  const bottomRadius = (row.isLastInGroup ? CORNER_RADIUS : GROUPED_CORNER_RADIUS) - inset;
+  const borderRadius = CORNER_RADIUS - inset;
+  return row.isOwn
+    ? { borderRadius, borderTopRightRadius: topRadius, borderBottomRightRadius: bottomRadius }
+    : { borderRadius, borderTopLeftRadius: topRadius, borderBottomLeftRadius: bottomRadius };
+}
+
+interface MessageBubbleProps extends MessageRowData {
+  hasSenderName: boolean;
+  onLongPress: () => void;
+  children: ReactNode;
+}
+
+/** The frame around a message's content, with its sender, forwarded label and quote. */
+export function MessageBubble({
+  hasSenderName,
+  onLongPress,
+  children,
+  ...row
+}: MessageBubbleProps) {
+  const { message, isOwn } = row;
+  const hasFrame = !isFrameless(message);
+
+  return (
+    <Pressable
+      // Screen readers reach the controls inside, and open the menu from the time.
+      accessible={false}
+      tabIndex={-1}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={onLongPress}
+      className="max-w-full active:opacity-80"
+    >
+      <View
+        className={clsx(hasFrame && (isOwn ? 'bg-accent-fill' : 'bg-bubble-incoming'))}
+        style={
+          hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
+        }
+      >
+        <View style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden' }]}>
+          {hasSenderName && <SenderName message={message} />}
+          {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
+          {message.replyToId && (
+            <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
+          )}
+          {children}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+function ForwardedLabel({ isOnFill }: { isOnFill: boolean }) {
+  const { t } = useTranslation();
+  const tone = isOnFill ? 'onFillMuted' : 'secondary';
+  return (
+    <View className="flex-row items-center gap-1 px-[9px] pt-1">
+      <Icon name="arrow-redo" size={12} tone={tone} />
+      <Text variant="caption" tone={tone}>
+        {t('conversation.message.forwarded')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
+import { useConversationField } from '@/hooks/conversation/useConversationView';
+import { i18n } from '@/locales';
+import type { Message } from '@/services/messages';
+import { isFrameless } from '@/utils/messageLayout';
+import { formatClockTime } from '@/utils/messageTime';
+
+import type { MessageContentProps } from './types';
+
+const STATUS_ICONS = {
+  pending: 'time-outline',
+  failed: 'alert-circle',
+  sent: 'checkmark',
+  seen: 'checkmark-done',
+} as const;
+const ICON_SIZE = 14;
+const ICON_GAP = 3;
+const CHARACTER_WIDTH = 6.6;
+
+function getTimeText({ createdAt, editedAt }: Message): string {
+  const time = formatClockTime(createdAt);
+  return editedAt ? `${i18n.t('conversation.message.edited')} ${time}` : time;
+}
+
+/** The width of `MessageMeta` at the default text size, to within a few points. */
+export function estimateMetaWidth({ message, isOwn }: MessageContentProps): number {
+  const iconCount = Number(isOwn) + Number(message.pinnedAt !== null);
+  return getTimeText(message).length * CHARACTER_WIDTH + iconCount * (ICON_SIZE + ICON_GAP);
+}
+
+function useDeliveryStatus({ message, entry, isOwn }: MessageContentProps) {
+  const isSeen = useConversationField(
+    ({ othersReadSequence }) => isOwn && message.sequenceNumber <= othersReadSequence,
+  );
+  if (entry) return entry.errorCode ? 'failed' : 'pending';
+  if (!isOwn || message.deletedForAll) return null;
+  return isSeen ? 'seen' : 'sent';
+}
+
+interface MessageMetaProps extends MessageContentProps {
+  /** `overlay` positions itself in the corner of the picture that contains it. */
+  variant?: 'inline' | 'overlay';
+}
+
+/** The time, the "edited" and pinned marks, and the delivery status. */
+export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) {
+  const { t } = useTranslation();
+  const { message, isOwn, onLongPress } = props;
+  const status = useDeliveryStatus(props);
+  const timeText = getTimeText(message);
+  const inlineTone = isOwn && !isFrameless(message) ? 'onFillMuted' : 'secondary';
+  const tone = variant === 'overlay' ? 'onMedia' : inlineTone;
+  const descriptions = [
+    isOwn ? t('common.you') : (message.senderName ?? t('common.deletedUser')),
+    timeText,
+    message.pinnedAt && t('chats.pinned'),
+    status && t(`chats.delivery.${status}`),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={descriptions.filter(Boolean).join(', ')}
+      accessibilityHint={t('conversation.message.options')}
+      onPress={onLongPress}
+      onLongPress={onLongPress}
+      className={clsx(
+        'flex-row items-center gap-[3px]',
+        variant === 'overlay' &&
+          'absolute bottom-1.5 right-1.5 rounded-full bg-overlay px-2 py-0.5',
+      )}
+    >
+      {message.pinnedAt && <Icon name="pin" size={ICON_SIZE} tone={tone} />}
+      <Text variant="micro" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {timeText}
+      </Text>
+      {status && (
+        <View testID={`message-${status}`}>
+          <Icon name={STATUS_ICONS[status]} size={ICON_SIZE} tone={tone} />
+        </View>
+      )}
+    </Pressable>
+  );
+}

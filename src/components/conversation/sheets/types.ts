@@ -1,0 +1,7 @@
+import type { Message } from '@/services/messages';
+
+export interface MessageSheetProps {
+  message: Message;
+  isOpen: boolean;
+  onClose: () => void;
+}

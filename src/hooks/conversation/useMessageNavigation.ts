@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+
+import { useAccountScope } from '@/hooks/useAccountScope';
+import { showToast } from '@/store/toast';
+import { UNREAD_MARKER_KEY } from '@/utils/conversationRows';
+import { getErrorText } from '@/utils/errors';
+
+import { useConversationView } from './useConversationView';
+
+export const CENTER_VIEW_POSITION = 0.5;
+
+interface MessageNavigation {
+  /** Scrolls to a message and highlights it. An old one is fetched first; a failure is a toast. */
+  jumpToMessage: (messageId: string) => Promise<void>;
+  /** Fetches the messages that follow `lastReadSequence`, and opens the list at their marker. */
+  jumpToFirstUnread: (lastReadSequence: number) => Promise<void>;
+  scrollToNewest: () => void;
+}
+
+export function useMessageNavigation(): MessageNavigation {
+  const { history, cache } = useAccountScope().chats;
+  const { conversationId, viewStore, listRef } = useConversationView();
+
+  return useMemo(() => {
+    // Scrolling across rows that were never measured misses its target; rebuilding does not.
+    function openListAt(key: string | null): void {
+      viewStore.setState(({ anchor }) => ({ anchor: { key, generation: anchor.generation + 1 } }));
+    }
+
+    function isRowRendered(key: string): boolean {
+      const list = listRef.current?.getState();
+      const index = list?.indexByKey(key) ?? -1;
+      return (
+        list !== undefined && index >= Math.max(list.startBuffered, 0) && index <= list.endBuffered
+      );
+    }
+
+    return {
+      async jumpToMessage(messageId) {
+        if (isRowRendered(messageId)) {
+          void listRef.current?.scrollToKey({ key: messageId, viewPosition: CENTER_VIEW_POSITION });
+        } else {
+          try {
+            await history.showMessage(conversationId, messageId);
+          } catch (error) {
+            return showToast(getErrorText(error));
+          }
+          openListAt(messageId);
+        }
+        viewStore.setState({ highlight: { messageId } });
+      },
+
+      jumpToFirstUnread(lastReadSequence) {
+        return history.showMessagesAfter(conversationId, lastReadSequence).then(
+          () => openListAt(UNREAD_MARKER_KEY),
+          // The list already shows the oldest unread message that the cache has.
+          () => undefined,
+        );
+      },
+
+      scrollToNewest() {
+        if (cache.getThread(conversationId)?.detachedRange) {
+          history.showNewestMessages(conversationId);
+          openListAt(null);
+        } else {
+          void listRef.current?.scrollToEnd({ animated: true });
+        }
+      },
+    };
+  }, [history, cache, conversationId, viewStore, listRef]);
+}

@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export type MessageSheetType =
+  | 'menu'
+  | 'unsentMenu'
+  | 'emojiPicker'
+  | 'reactions'
+  | 'readers'
+  | 'forward'
+  | 'report'
+  | 'deleteForMe'
+  | 'deleteForEveryone';
+
+/** The row at which the list opens. A new `generation` rebuilds the list around that row. */
+export interface ListAnchor {
+  /** Null is the end of the list. */
+  key: string | null;
+  generation: number;
+}
+
+/** The state of one open conversation screen. It holds ids, so deleted content cannot linger. */
+export interface ConversationViewState {
+  sheet: { type: MessageSheetType; messageId: string } | null;
+  /** The composer's text while a sent message is edited. The draft stays as it is. */
+  edit: { messageId: string; text: string } | null;
+  anchor: ListAnchor;
+  /** Each jump sets a new object, which restarts the highlight. */
+  highlight: { messageId: string } | null;
+  /** Collapsed messages that the user chose to show. */
+  revealedMessageIds: string[];
+  /** Null while the search is closed. */
+  searchText: string | null;
+  isTrayOpen: boolean;
+  isAtEnd: boolean;
+  /** The highest `sequenceNumber` that has been read before, or displayed on this screen. */
+  viewedSequence: number;
+}
+
+export type ConversationViewStore = StoreApi<ConversationViewState>;
+
+export function createConversationViewStore(
+  anchorKey: string | null,
+  viewedSequence: number,
+): ConversationViewStore {
+  return createStore<ConversationViewState>(() => ({
+    sheet: null,
+    edit: null,
+    anchor: { key: anchorKey, generation: 0 },
+    highlight: null,
+    revealedMessageIds: [],
+    searchText: null,
+    isTrayOpen: false,
+    isAtEnd: true,
+    viewedSequence,
+  }));
+}

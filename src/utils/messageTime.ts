@@ -1,0 +1,26 @@
+// Message times in the device's time zone.
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+
+import { i18n } from '@/locales';
+
+const DAYS_PER_WEEK = 7;
+
+export function formatClockTime(isoTime: string): string {
+  return format(isoTime, 'H:mm');
+}
+
+/** Returns "Today", "Yesterday", a weekday within the last week, or a date such as "11 January". */
+export function formatDayLabel(isoTime: string, now: number): string {
+  const dayCount = differenceInCalendarDays(now, isoTime);
+  if (dayCount <= 0) return i18n.t('conversation.today');
+  if (dayCount === 1) return i18n.t('chats.yesterday');
+  if (dayCount < DAYS_PER_WEEK) return format(isoTime, 'EEEE');
+  return format(isoTime, isSameYear(isoTime, now) ? 'd MMMM' : 'd MMMM yyyy');
+}
+
+/** Returns the clock time, preceded by the day unless that is today. */
+export function formatDayAndTime(isoTime: string, now: number): string {
+  const clockTime = formatClockTime(isoTime);
+  if (differenceInCalendarDays(now, isoTime) <= 0) return clockTime;
+  return i18n.t('common.labelWithValue', { label: formatDayLabel(isoTime, now), value: clockTime });
+}
