@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
+import { StoryQuote } from '@/components/story/StoryQuote';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
@@ -63,6 +64,11 @@ export function MessageBubble({
           {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
           {message.replyToId && (
             <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
+          )}
+          {message.storyId && (
+            <View className="mx-1.5 mt-1.5">
+              <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
+            </View>
           )}
           {children}
         </View>

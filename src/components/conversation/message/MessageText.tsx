@@ -29,7 +29,7 @@ export function MessageText(props: MessageContentProps) {
   }
 
   return (
-    <View className="px-[9px] py-1">
+    <View testID="message-text" className="px-[9px] py-1">
       {blocks.map(({ text }, index) => (
         <LinkedText
           key={index}
