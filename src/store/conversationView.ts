@@ -30,6 +30,8 @@ export interface ConversationViewState {
   revealedMessageIds: string[];
   /** Null while the search is closed. */
   searchText: string | null;
+  /** The message whose photo or video opened the viewer. */
+  viewedAttachmentId: string | null;
   isTrayOpen: boolean;
   isAtEnd: boolean;
   /** The highest `sequenceNumber` that has been read before, or displayed on this screen. */
@@ -49,6 +51,7 @@ export function createConversationViewStore(
     highlight: null,
     revealedMessageIds: [],
     searchText: null,
+    viewedAttachmentId: null,
     isTrayOpen: false,
     isAtEnd: true,
     viewedSequence,

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerPermissionNote } from '@/components/media/PickerPermissionNote';
 import { IconButton } from '@/components/ui/IconButton';
-import {
-  useAttachmentDrafts,
-  type AttachmentTarget,
-} from '@/hooks/attachments/useAttachmentDrafts';
+import { useAttachmentDrafts } from '@/hooks/attachments/useAttachmentDrafts';
+import { useConversationView } from '@/hooks/conversation/useConversationView';
 import { useMediaPicker } from '@/hooks/media/useMediaPicker';
 
 import { AttachmentPreview } from './AttachmentPreview';
@@ -15,11 +13,12 @@ import { AttachmentSheet, type AttachmentSource } from './AttachmentSheet';
 const MAX_SELECTION_COUNT = 10;
 
 /** The composer's + button, with its sheet of sources and the preview of what was picked. */
-export function AttachmentButton(target: AttachmentTarget) {
+export function AttachmentButton() {
   const { t } = useTranslation();
+  const { conversationId } = useConversationView();
   const picker = useMediaPicker();
   const { drafts, isSending, setDrafts, previewMedia, sendDrafts, sendDocuments } =
-    useAttachmentDrafts(target);
+    useAttachmentDrafts(conversationId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const sources: AttachmentSource[] = [

@@ -17,8 +17,6 @@ import { formatDuration } from '@/utils/duration';
 
 import { describeUpload } from './describeUpload';
 
-const FRAME_CLASSES = 'overflow-hidden rounded-[15px]';
-
 interface VisualAttachmentProps {
   media: Media;
   onPress: () => void;
@@ -34,7 +32,7 @@ export function VisualAttachment({ media, onPress, onLongPress }: VisualAttachme
   const duration = formatDuration(media.durationSec ?? 0);
 
   return (
-    <View className={`${FRAME_CLASSES} bg-skeleton`} style={size}>
+    <View className="overflow-hidden rounded-md bg-skeleton" style={size}>
       <Pressable
         role="button"
         aria-label={
@@ -66,7 +64,7 @@ export function PendingVisualAttachment({ entry, attachment }: PendingVisualAtta
   const isVideo = attachment.kind === 'video';
 
   return (
-    <View className={`${FRAME_CLASSES} bg-muted-fill`} style={size}>
+    <View className="overflow-hidden rounded-md bg-muted-fill" style={size}>
       {uri && !isVideo && <LocalImage uri={uri} />}
       {/* A phone has few video decoders, so queued videos get none. */}
       {uri && isVideo && upload.status === 'uploading' && <VideoPoster uri={uri} />}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { AttachmentViewer } from '@/components/attachments/AttachmentViewer';
 import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
@@ -55,6 +56,7 @@ export function OpenConversation({
       {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
       {hasComposer && <Composer />}
       <KeyboardArea />
+      <AttachmentViewer />
       <MessageSheets conversation={conversation} />
     </Screen>
   );

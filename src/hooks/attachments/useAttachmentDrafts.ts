@@ -9,16 +9,8 @@ export interface AttachmentDraft {
   caption: string;
 }
 
-export interface AttachmentTarget {
-  conversationId: string;
-  /** The first attachment replies to this message. */
-  replyToId?: string | null;
-  /** Called after each attachment enters the outbox. */
-  onSent: () => void;
-}
-
 /** The picked files of one conversation, from picking until they are in the outbox. */
-export function useAttachmentDrafts({ conversationId, replyToId, onSent }: AttachmentTarget) {
+export function useAttachmentDrafts(conversationId: string) {
   const sendAttachment = useSendAttachment(conversationId);
   const [drafts, setDrafts] = useState<AttachmentDraft[]>([]);
   const [isSending, setIsSending] = useState(false);
@@ -28,10 +20,8 @@ export function useAttachmentDrafts({ conversationId, replyToId, onSent }: Attac
     setIsSending(true);
     let sentCount = 0;
     for (const { media, caption } of selection) {
-      const text = { body: caption, replyToId: sentCount === 0 ? replyToId : null };
-      if (!(await sendAttachment(media, text))) break;
+      if (!(await sendAttachment(media, caption))) break;
       sentCount += 1;
-      onSent();
     }
     setIsSending(false);
     return selection.slice(sentCount);

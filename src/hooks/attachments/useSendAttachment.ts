@@ -1,32 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSendMessage } from '@/hooks/conversation/useSendMessage';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import type { Attachment, LocalMedia } from '@/services/media';
+import type { LocalMedia } from '@/services/media';
 import { showToast } from '@/store/toast';
 
-interface AttachmentText {
-  body?: string;
-  replyToId?: string | null;
-}
-
-/** Returns a function that queues a file. If the phone cannot store it, it says so and is false. */
+/** Like `useSendMessage`, for a file on this device with an optional caption. */
 export function useSendAttachment(conversationId: string) {
   const { t } = useTranslation();
-  const { attachments, chats } = useAccountScope();
+  const { attachments } = useAccountScope();
+  const sendMessage = useSendMessage(conversationId);
 
-  return async function sendAttachment(media: LocalMedia, text: AttachmentText): Promise<boolean> {
-    let attachment: Attachment | undefined;
+  return async function sendAttachment(media: LocalMedia, caption?: string): Promise<boolean> {
     try {
-      attachment = await attachments.storeAttachment(media);
-      await chats.outbox.enqueueMessage(conversationId, {
-        kind: 'attachment',
-        attachment,
-        ...text,
-      });
-      return true;
+      const attachment = await attachments.storeAttachment(media);
+      const isQueued = await sendMessage({ kind: 'attachment', attachment, body: caption });
+      if (!isQueued) await attachments.releaseAttachment(attachment);
+      return isQueued;
     } catch {
       showToast(t('errors.storage_failed'));
-      if (attachment) void attachments.releaseAttachment(attachment).catch(() => undefined);
       return false;
     }
   };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AttachmentButton } from '@/components/attachments/AttachmentButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useComposer } from '@/hooks/conversation/useComposer';
 
@@ -38,6 +39,7 @@ export function Composer() {
       )}
       <LengthNotice text={text} isTooLong={composer.isTooLong} />
       <View className="flex-row items-end gap-1 px-1.5 py-1.5">
+        {!editedMessageId && <AttachmentButton />}
         <ComposerInput text={text} onChangeText={handleTextChange} onCursorMove={setCursorIndex} />
         <IconButton
           icon={editedMessageId ? 'checkmark' : 'arrow-up'}

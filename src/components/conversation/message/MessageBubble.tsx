@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { StoryQuote } from '@/components/story/StoryQuote';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
+import { calculateAttachmentWidth } from '@/utils/attachmentLayout';
 import type { MessageRowData } from '@/utils/conversationRows';
 import { isFrameless } from '@/utils/messageLayout';
 
@@ -43,6 +44,10 @@ export function MessageBubble({
 }: MessageBubbleProps) {
   const { message, isOwn } = row;
   const hasFrame = !isFrameless(message);
+  const pictureWidth = calculateAttachmentWidth(useWindowDimensions().width);
+  // A caption or quote wraps to the width of the picture.
+  const hasPicture = !message.deletedForAll && ['image', 'video'].includes(message.kind);
+  const maxWidth = hasPicture ? pictureWidth : undefined;
 
   return (
     <Pressable
@@ -59,7 +64,9 @@ export function MessageBubble({
           hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
         }
       >
-        <View style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden' }]}>
+        <View
+          style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden', maxWidth }]}
+        >
           {hasSenderName && <SenderName message={message} />}
           {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
           {message.replyToId && (

@@ -1,3 +1,4 @@
+import { FileContent, VisualContent } from '@/components/attachments/AttachmentContent';
 import { isFrameless } from '@/utils/messageLayout';
 
 import { LargeEmoji } from './LargeEmoji';
@@ -14,6 +15,11 @@ export function MessageContent(props: MessageContentProps) {
     case 'text':
       if (!message.body) return <MessagePlaceholder {...props} />;
       return isFrameless(message) ? <LargeEmoji {...props} /> : <MessageText {...props} />;
+    case 'image':
+    case 'video':
+      return <VisualContent {...props} />;
+    case 'file':
+      return <FileContent {...props} />;
     default:
       return <MessagePlaceholder {...props} />;
   }

@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MediaViewer, type ViewerItem } from '@/components/media/MediaViewer';
+import { useMessages } from '@/hooks/chats/useMessages';
+import { useConversationView, useViewState } from '@/hooks/conversation/useConversationView';
+import { useAccountScope } from '@/hooks/useAccountScope';
+import type { Media } from '@/services/media';
+import type { Message } from '@/services/messages';
+import { formatDayAndTime } from '@/utils/messageTime';
+
+type VisualMessage = Message & { media: Media };
+
+function isVisualMessage(message: Message): message is VisualMessage {
+  return message.media?.kind === 'image' || message.media?.kind === 'video';
+}
+
+/** Shows the conversation's loaded photos and videos, starting with the one that was tapped. */
+export function AttachmentViewer() {
+  const messageId = useViewState(({ viewedAttachmentId }) => viewedAttachmentId);
+  return messageId && <OpenAttachmentViewer messageId={messageId} />;
+}
+
+function OpenAttachmentViewer({ messageId }: { messageId: string }) {
+  const { t } = useTranslation();
+  const { userId, chats } = useAccountScope();
+  const { conversationId, viewStore } = useConversationView();
+  const { messages } = useMessages(conversationId);
+  const visualMessages = messages
+    .filter(isVisualMessage)
+    .filter(({ id, isCollapsed }) => !isCollapsed || id === messageId);
+  const [openedMessages] = useState(visualMessages);
+  const initialIndex = openedMessages.findIndex(({ id }) => id === messageId);
+
+  // A message that is deleted meanwhile must not stay on screen.
+  const visualIds = new Set(visualMessages.map(({ id }) => id));
+  const isStale = initialIndex < 0 || openedMessages.some(({ id }) => !visualIds.has(id));
+  useEffect(() => {
+    if (isStale) viewStore.setState({ viewedAttachmentId: null });
+  }, [isStale, viewStore]);
+
+  function createItem({ media, body, senderId, senderName, createdAt }: VisualMessage): ViewerItem {
+    return {
+      media,
+      caption: body,
+      title: senderId === userId ? t('common.you') : (senderName ?? t('common.deletedUser')),
+      subtitle: formatDayAndTime(createdAt, chats.getServerTime()),
+    };
+  }
+
+  if (isStale) return null;
+  return (
+    <MediaViewer
+      items={openedMessages.map(createItem)}
+      initialIndex={initialIndex}
+      onClose={() => viewStore.setState({ viewedAttachmentId: null })}
+    />
+  );
+}
