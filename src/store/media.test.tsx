@@ -5,6 +5,7 @@ import {
   createFriendship,
   createUser,
   type TestUser,
+  uploadDemoFile,
 } from '@test/factories';
 import { FakeFiles } from '@test/fakeFiles';
 import { waitFor } from '@testing-library/react-native';
@@ -13,6 +14,7 @@ import { getMediaFile } from '@/sync/mediaCache';
 
 import { openAccountScope, type AccountScope } from './accountScope';
 import { updateDeviceSettings } from './dataSaving';
+import { STORY_LISTS_QUERY_KEY } from './stories';
 
 const UNREACHABLE_API_URL = 'http://127.0.0.1:1';
 
@@ -107,6 +109,21 @@ test('deleting a message deletes its cached file', async () => {
   );
 
   await sender.api.delete(`/messages/${messageId}?scope=everyone`);
+
+  await waitFor(() => expect(files.listUris('file:///cache/')).toEqual([]));
+});
+
+test('deleting a story deletes its cached file', async () => {
+  const scope = await openScope();
+  const media = await uploadDemoFile(recipient, 'story-dogs.jpg');
+  const request = { mediaId: media.id, audience: 'friends' };
+  const { data: story } = await recipient.api.post('/stories', request);
+  scope.queryClient.setQueryData([...STORY_LISTS_QUERY_KEY, 'friends'], [story]);
+  scope.mediaCache.startDownload(getMediaFile(media, 'content'));
+  await waitFor(() => expect(files.listUris('file:///cache/')).toHaveLength(1));
+  await waitFor(() => expect(scope.realtime.status).toBe('connected'));
+
+  await recipient.api.delete(`/stories/${story.id}`);
 
   await waitFor(() => expect(files.listUris('file:///cache/')).toEqual([]));
 });

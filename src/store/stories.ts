@@ -1,8 +1,8 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 
 import type { Story } from '@/services/stories';
 
-import type { AccountCore } from './accountCore';
+import type { AccountScope } from './accountScope';
 
 const STORIES_QUERY_KEY = ['stories'];
 export const STORY_LISTS_QUERY_KEY = [...STORIES_QUERY_KEY, 'list'];
@@ -26,7 +26,26 @@ function removeCachedStory(queryClient: QueryClient, id: string): void {
   void queryClient.resetQueries({ queryKey: [...STORY_QUERY_KEY, id] });
 }
 
-export function keepStoriesCurrent({ realtime, queryClient, addCleanup }: AccountCore): void {
+function listStoryMediaIds(queryClient: QueryClient): string[] {
+  return queryClient
+    .getQueriesData<Story[]>({ queryKey: STORY_LISTS_QUERY_KEY })
+    .flatMap(([, stories = []]) => stories.map((story) => story.media.id));
+}
+
+/** Deletes a story's files once no list has it: it has expired, or was deleted or hidden. */
+function removeEndedStoryMedia({ queryClient, mediaCache }: AccountScope): () => void {
+  let mediaIds = listStoryMediaIds(queryClient);
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'updated' || !matchQuery({ queryKey: STORY_LISTS_QUERY_KEY }, query)) return;
+    const currentIds = listStoryMediaIds(queryClient);
+    void mediaCache.removeMedia(mediaIds.filter((id) => !currentIds.includes(id)));
+    mediaIds = currentIds;
+  });
+}
+
+export function keepStoriesCurrent(scope: AccountScope): void {
+  const { realtime, queryClient, addCleanup } = scope;
+  addCleanup(removeEndedStoryMedia(scope));
   addCleanup(realtime.subscribe('story:new', () => void invalidateStories(queryClient)));
   addCleanup(realtime.subscribe('story:viewed', () => void invalidateStories(queryClient)));
   addCleanup(realtime.subscribe('story:deleted', ({ id }) => removeCachedStory(queryClient, id)));
