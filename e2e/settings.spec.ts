@@ -19,6 +19,7 @@ import {
   submitEmail,
   submitSignIn,
 } from './harness/authActions';
+import { uploadDemoFile } from './harness/media';
 
 const DARK_PAGE_COLOR = 'rgb(11, 11, 13)';
 
@@ -133,12 +134,7 @@ test('the export saves a ZIP file with the media of the account', async ({
   openApp,
 }) => {
   const user = await createUser();
-  const { data: upload } = await user.api.post('/media', {
-    kind: 'file',
-    mime: 'text/plain',
-    bytes: 5,
-  });
-  await user.api.putForm(upload.uploadUrl, { file: new Blob(['notes']) });
+  const upload = await uploadDemoFile(user, 'Route notes.pdf');
   const page = await openApp(user, { path: '/settings' });
   await getButton(page, 'Export my data').click();
 

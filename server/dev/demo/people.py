@@ -1,5 +1,7 @@
 import json
 
+from sqlalchemy import update
+
 from dev.api_client import (
     ApiUser,
     LocalServer,
@@ -8,6 +10,7 @@ from dev.api_client import (
     sign_up_user,
 )
 from dev.config import REPOSITORY_DIRECTORY
+from kinloop.models.users import User
 
 FRIEND_HANDLES = {
     "alex": ["maya_l", "dara", "ines", "kenji", "priya", "tomas", "nana"],
@@ -31,6 +34,8 @@ async def create_people(server: LocalServer) -> dict[str, ApiUser]:
         )
         for account in accounts
     }
+    async with server.app.state.runtime.open_unit_of_work() as work:
+        await work.session.execute(update(User).values(email_confirmed_at=User.created_at))
     for handle, friend_handles in FRIEND_HANDLES.items():
         for friend_handle in friend_handles:
             await create_friendship(people[handle], people[friend_handle])

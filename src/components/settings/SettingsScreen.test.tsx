@@ -1,8 +1,32 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { openAccountScope } from '@/store/accountScope';
+import { createTestAdapters } from '@test/adapters';
 import { FakeFiles } from '@test/fakeFiles';
-import { createUser } from '@test/factories';
-import { renderApp } from '@test/renderApp';
+import { createDirectConversation, createUser } from '@test/factories';
+import { renderApp, UNREACHABLE_API_URL } from '@test/renderApp';
+
+async function storeUnsentMessage(user) {
+  const conversationId = await createDirectConversation(user, await createUser());
+  const scope = await openAccountScope({
+    userId: user.id,
+    apiUrl: UNREACHABLE_API_URL,
+    adapters: createTestAdapters(),
+    credentials: { getAccessToken: () => user.token, onUnauthorized: jest.fn() },
+  });
+  await scope.chats.outbox.enqueueMessage(conversationId, { kind: 'text', body: 'Unsent' });
+  await scope.close('unmount');
+}
+
+test('Sign out warns about an unsent message', async () => {
+  const user = await createUser();
+  await storeUnsentMessage(user);
+  await renderApp({ user, path: '/settings', apiUrl: UNREACHABLE_API_URL });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText(/1 message hasn't been sent yet/)).toBeOnTheScreen();
+});
 
 test('the export is shared and then removed from the device', async () => {
   const files = new FakeFiles();

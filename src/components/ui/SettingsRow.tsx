@@ -59,18 +59,21 @@ export function SettingsRow({
     >
       {icon && <Icon name={icon} tone={iconTone} />}
       <View className="flex-1">
-        <Text tone={labelTone}>{label}</Text>
+        {/* With large text the value moves under the label. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text tone={labelTone} className="shrink">{label}</Text>
+          {value ? (
+            <Text variant="subhead" tone="secondary" numberOfLines={1} className="shrink">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="footnote" tone="secondary">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="subhead" tone="secondary" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      ) : null}
       {isLoading && <Spinner />}
       {variant === 'navigation' && <Icon name="chevron-forward" size={18} tone="secondary" />}
       {variant === 'external' && <Icon name="open-outline" size={18} tone="secondary" />}

@@ -76,9 +76,9 @@ export const settings = {
     title: 'Delete account',
     heading: 'Delete your account?',
     hidden:
-      "Your profile, posts, stories and comments are hidden now, and you're signed out everywhere. Groups that you own pass to another member.",
+      "Your profile, posts, stories and comments will be hidden, and you'll be signed out everywhere. Groups that you own will pass to another member.",
     erased:
-      'On {{date}} they are erased for good, with your media, friends and sticker purchases. Messages that you sent stay, under “Deleted user”.',
+      'On {{date}} they will be erased for good, with your media, friends and sticker purchases. Messages that you sent will stay, under “Deleted user”.',
     cancel: 'Changed your mind? Sign in before then and your account comes back.',
     action: 'Delete my account',
     sendCode: 'Email me a code to confirm',
