@@ -1,4 +1,4 @@
-import { captureScreen, goOffline, test } from '../fixtures';
+import { captureScreen, createDirectConversation, goOffline, test } from '../fixtures';
 import { getButton, getField, submitSignIn } from '../harness/authActions';
 
 test('settings', async ({ openDemoApp }) => {
@@ -15,6 +15,20 @@ test('settings', async ({ openDemoApp }) => {
   await getButton(page, 'Sign out').click();
   await page.getByText('Sign out of Kinloop?').waitFor();
   await captureScreen(page, 'settings-sign-out');
+});
+
+test('sign-out with an unsent message', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const conversationId = await createDirectConversation(user, await createUser());
+  const page = await openApp(user, { path: `/chat/${conversationId}` });
+  await page.getByRole('textbox', { name: 'Message' }).fill('Leaving at 6:30');
+  await goOffline(page);
+  await getButton(page, 'Send').click();
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('outbox')));
+  await page.goto('/settings');
+  await getButton(page, 'Sign out').click();
+  await page.getByText("1 message hasn't been sent yet").waitFor();
+  await captureScreen(page, 'settings-sign-out-unsent');
 });
 
 test('appearance', async ({ openDemoApp }) => {

@@ -61,7 +61,9 @@ export function SettingsRow({
       <View className="flex-1">
         {/* With large text the value moves under the label. */}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text tone={labelTone} className="shrink">{label}</Text>
+          <Text tone={labelTone} className="shrink">
+            {label}
+          </Text>
           {value ? (
             <Text variant="subhead" tone="secondary" numberOfLines={1} className="shrink">
               {value}
