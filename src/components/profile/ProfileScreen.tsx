@@ -45,7 +45,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
         <View className="flex-row gap-2.5 pb-4">
           <Button
             label={t('profile.editProfile')}
-            icon="pencil"
+            icon="create-outline"
             variant="tinted"
             size="medium"
             className="flex-1"
@@ -53,7 +53,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
           />
           <Button
             label={t('friends.title')}
-            icon="people"
+            icon="people-outline"
             variant="tinted"
             size="medium"
             className="flex-1"

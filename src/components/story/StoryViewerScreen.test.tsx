@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Modal } from 'react-native';
 
 import { createFriendship, createUser, type TestUser } from '@test/factories';
 import { renderApp } from '@test/renderApp';
@@ -6,6 +8,9 @@ import { renderApp } from '@test/renderApp';
 import { createStory } from '../../../e2e/harness/stories';
 
 const MINUTE_MS = 60_000;
+const SHEET_CLOSE_MS = 400;
+// The app estimates the server's clock from a response, which takes time to arrive.
+const CLOCK_OFFSET_TOLERANCE_MS = 20_000;
 
 async function createFriendWithStories(storyCount: number) {
   const [user, friend] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
@@ -21,34 +26,38 @@ async function countViews(author: TestUser, storyId: string): Promise<number> {
 
 /** Waits for the download, and returns a function that reports the photo as displayed. */
 async function waitForPhoto() {
-  const image = await waitFor(() =>
-    screen.UNSAFE_root.find((node) => node.props.autoplay && node.props.onLoad),
-  );
-  return () => act(() => image.props.onLoad());
+  const findLoadHandler = () =>
+    screen.UNSAFE_getAllByType(Image).find((image) => image.props.onLoad)?.props.onLoad;
+  await waitFor(() => expect(findLoadHandler()).toBeDefined());
+  return () => act(() => void findLoadHandler()());
 }
 
+// Requests need real timers, so each test stops the clock only after its screen has loaded.
+const stopClock = () => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
 const advanceTime = (ms: number) => act(() => jest.advanceTimersByTime(ms));
 
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] }),
-);
 afterEach(() => jest.useRealTimers());
 
-test('a photo that is still loading uses no time and records no view', async () => {
-  const { user, friend, story } = await createFriendWithStories(2);
+test('a photo gets its 5 s after a load of 8 s', async () => {
+  const { user, friend } = await createFriendWithStories(2);
   await renderApp({ user, path: `/story/${friend.id}` });
-  await waitForPhoto();
+  const displayPhoto = await waitForPhoto();
+  stopClock();
 
   advanceTime(8000);
+  displayPhoto();
+  advanceTime(4900);
 
   expect(screen.getByLabelText('Story 1 of 2')).toBeOnTheScreen();
-  expect(await countViews(friend, story.id)).toBe(0);
+  advanceTime(100);
+  expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
 });
 
-test('a displayed photo records its view', async () => {
+test('a view is recorded only once the photo is displayed', async () => {
   const { user, friend, story } = await createFriendWithStories(1);
   await renderApp({ user, path: `/story/${friend.id}` });
   const displayPhoto = await waitForPhoto();
+  expect(await countViews(friend, story.id)).toBe(0);
 
   displayPhoto();
 
@@ -58,30 +67,32 @@ test('a displayed photo records its view', async () => {
 test('playback resumes at 2 s after the viewer list closes', async () => {
   const { friend } = await createFriendWithStories(2);
   await renderApp({ user: friend, path: `/story/${friend.id}` });
-  (await waitForPhoto())();
+  const displayPhoto = await waitForPhoto();
+  stopClock();
+  displayPhoto();
   advanceTime(2000);
 
   fireEvent.press(screen.getByRole('button', { name: 'No views yet' }));
   advanceTime(9000);
-  act(() =>
-    screen.UNSAFE_getByProps({ variant: 'tall', title: 'Viewers', isOpen: true }).props.onClose(),
-  );
-  advanceTime(400);
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  advanceTime(SHEET_CLOSE_MS);
   advanceTime(2900);
 
   expect(screen.getByLabelText('Story 1 of 2')).toBeOnTheScreen();
-  advanceTime(200);
+  advanceTime(100);
   expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
 });
 
 test('a story stays until 23 h 59 min and disappears at 24 h', async () => {
   const { user, story } = await createFriendWithStories(1);
-  await renderApp({ user, path: '/stories' });
+  await renderApp({ user, path: '/feed' });
   await screen.findByRole('button', { name: 'New story from Maya' });
+  stopClock();
 
-  advanceTime(Date.parse(story.expiresAt) - Date.now() - MINUTE_MS);
+  jest.setSystemTime(Date.parse(story.expiresAt) - MINUTE_MS);
+  fireEvent.press(screen.getByRole('tab', { name: 'Stories' }));
+
   expect(screen.getByRole('button', { name: 'New story from Maya' })).toBeOnTheScreen();
-  advanceTime(MINUTE_MS + 1000);
-
+  advanceTime(MINUTE_MS + CLOCK_OFFSET_TOLERANCE_MS);
   expect(screen.getByText('No stories yet')).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -77,7 +79,13 @@ export function Button({
           className={clsx('flex-row items-center justify-center gap-1.5', isLoading && 'opacity-0')}
         >
           {icon && <Icon name={icon} size={iconSize} tone={tone} />}
-          <Text variant={textVariant} weight="semibold" tone={tone} className="shrink text-center">
+          <Text
+            variant={textVariant}
+            weight="semibold"
+            tone={tone}
+            maxFontSizeMultiplier={size === 'regular' ? undefined : MAX_COMPACT_FONT_SCALE}
+            className="shrink text-center"
+          >
             {label}
           </Text>
         </View>
