@@ -8,6 +8,8 @@ export {
   type TestUser,
 } from '../e2e/harness/users';
 
+export { createPost } from '../e2e/harness/posts';
+
 export const API_URL = process.env.TEST_API_URL!;
 
 export function createUser(overrides?: Partial<Credentials>): Promise<TestUser> {

@@ -1,4 +1,4 @@
-import { splitLinks } from './links';
+import { findWebUrl, splitLinks } from './links';
 
 test('keeps the text around a link', () => {
   expect(splitLinks('(https://example.org/A_(b)).')).toEqual([
@@ -18,3 +18,12 @@ test.each(['file:///photo.jpg', 'ftp://example.org', 'javascript:alert(1)'])(
     expect(splitLinks(text)).toEqual([{ text }]);
   },
 );
+
+test.each([
+  ['See example.org/a.', 'https://example.org/a'],
+  ['Write to maya@example.org or open http://example.com', 'http://example.com'],
+  ['http://localhost:8000', undefined],
+  ['No link here', undefined],
+])('findWebUrl(%p) returns %p', (text, expectedUrl) => {
+  expect(findWebUrl(text)).toBe(expectedUrl);
+});

@@ -9,7 +9,7 @@ import { PostContent } from './PostContent';
 /** A post in a list. */
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   return (
-    <View testID={`post-${post.id}`} className="border-t-8 border-page">
+    <View className="border-t-8 border-page">
       <PostContent post={post} onOpenComments={() => router.push(`/post/${post.id}`)} />
     </View>
   );
