@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createFriendship, expect, goOffline, goOnline, test as base, type TestUser } from './fixtures';
+import {
+  createFriendship,
+  expect,
+  goOffline,
+  goOnline,
+  test as base,
+  type TestUser,
+} from './fixtures';
 import { addPostPhotos } from './harness/composeActions';
 import { createComment, createPost } from './harness/posts';
 
@@ -29,7 +36,11 @@ async function dropNextResponse(page: Page, urlPattern: string) {
   );
 }
 
-test('a post with photos reaches a friend, who likes it by double tap', async ({ author, reader, openApp }) => {
+test('a post with photos reaches a friend, who likes it by double tap', async ({
+  author,
+  reader,
+  openApp,
+}) => {
   const readerPage = await openApp(reader, { path: '/feed' });
   await readerPage.getByText('Nothing here yet').waitFor();
   const authorPage = await openApp(author, { path: '/feed' });
@@ -46,7 +57,11 @@ test('a post with photos reaches a friend, who likes it by double tap', async ({
   await expect(getButton(authorPage, 'Like, 1 like')).toBeVisible();
 });
 
-test("a friend's comment appears live, and the post's author deletes it", async ({ author, reader, openApp }) => {
+test("a friend's comment appears live, and the post's author deletes it", async ({
+  author,
+  reader,
+  openApp,
+}) => {
   const path = `/post/${await createPost(author, 'Who is coming?')}`;
   const authorPage = await openApp(author, { path });
   await authorPage.getByText('No comments yet').waitFor();
@@ -62,7 +77,11 @@ test("a friend's comment appears live, and the post's author deletes it", async 
   await expect(readerPage.getByText('No comments yet')).toBeVisible();
 });
 
-test('a deleted post disappears from the screen of a friend', async ({ author, reader, openApp }) => {
+test('a deleted post disappears from the screen of a friend', async ({
+  author,
+  reader,
+  openApp,
+}) => {
   await createPost(author, 'Posted by mistake');
   const readerPage = await openApp(reader, { path: '/feed' });
   await getButton(readerPage, '0 comments').click();
@@ -88,7 +107,10 @@ test('a post that is retried after a lost response is stored once', async ({ aut
   expect((await author.api.get('/feed')).data.items).toMatchObject([{ text: 'Only once' }]);
 });
 
-test('a comment that is retried after a lost response is stored once', async ({ author, openApp }) => {
+test('a comment that is retried after a lost response is stored once', async ({
+  author,
+  openApp,
+}) => {
   const postId = await createPost(author, 'A post');
   const page = await openApp(author, { path: `/post/${postId}` });
   await page.getByText('No comments yet').waitFor();
@@ -130,7 +152,11 @@ test('scrolling loads every page up to the end of the feed', async ({ author, op
   await expect(page.getByText('Post number 1', { exact: true })).toBeVisible();
 });
 
-test('the feed and its comments are readable after an offline restart', async ({ author, reader, openApp }) => {
+test('the feed and its comments are readable after an offline restart', async ({
+  author,
+  reader,
+  openApp,
+}) => {
   await createComment(author, await createPost(author, 'Saved post'), 'Saved comment');
   const page = await openApp(reader, { path: '/feed' });
   await getButton(page, '1 comment').click();
@@ -143,7 +169,12 @@ test('the feed and its comments are readable after an offline restart', async ({
   await expect(page.getByText('Saved comment')).toBeVisible();
 });
 
-test('a report survives a failed attempt and reaches the moderators', async ({ author, reader, openApp, database }) => {
+test('a report survives a failed attempt and reaches the moderators', async ({
+  author,
+  reader,
+  openApp,
+  database,
+}) => {
   const postId = await createPost(author, 'Buy my pills');
   const page = await openApp(reader, { path: '/feed' });
   await getButton(page, 'Post options').click();
@@ -162,5 +193,7 @@ test('a report survives a failed attempt and reaches the moderators', async ({ a
     'SELECT reason, details, text_snapshot FROM reports WHERE target_id = $1',
     [postId],
   );
-  expect(rows).toEqual([{ reason: 'spam', details: 'Third time today', text_snapshot: 'Buy my pills' }]);
+  expect(rows).toEqual([
+    { reason: 'spam', details: 'Third time today', text_snapshot: 'Buy my pills' },
+  ]);
 });

@@ -34,7 +34,7 @@ test('feed', async ({ openDemoApp }) => {
   await scrollToText(page, 'The studio is finally ready');
   await captureScreen(page, 'feed-two-photos-and-long-text');
   await scrollToText(page, 'A week of dog-sitting');
-  await captureScreen(page, 'feed-four-photos-and-end');
+  await captureScreen(page, 'feed-four-photos');
 });
 
 test('feed with new posts, then offline', async ({ createUser, openApp }) => {
@@ -75,7 +75,8 @@ test('feed while loading', async ({ openDemoApp, server }) => {
 test('feed after a server fault', async ({ openDemoApp, server }) => {
   const page = await openDemoApp('alex', {
     path: '/feed',
-    beforeLoad: (newPage) => newPage.route(`${server.url}/feed`, (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) =>
+      newPage.route(`${server.url}/feed`, (route) => route.fulfill({ status: 500 })),
   });
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'feed-error');

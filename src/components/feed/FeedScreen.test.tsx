@@ -66,7 +66,9 @@ test('a removed preview is left out of the post', async () => {
 });
 
 test('denied photo access disables Add photos and links to the settings', async () => {
-  jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+  jest
+    .mocked(requestMediaLibraryPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as never);
   await renderApp({ user: await createUser(), path: '/post/new' });
 
   await pressButton('Add photos');

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { StoriesBar } from '@/components/story/StoriesBar';
+import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
@@ -22,7 +23,7 @@ export function FeedScreen() {
   const { t } = useTranslation();
   const listRef = useRef<LegendListRef>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const { posts, hasNewPosts, refreshFeed } = useFeed(isScrolled);
+  const { posts, hasNewPosts, hasRefreshFailed, refreshFeed } = useFeed(isScrolled);
   useScrollToTop(listRef);
 
   const handleCompose = () => router.push('/post/new');
@@ -46,6 +47,12 @@ export function FeedScreen() {
         }
       />
       <ConnectionBanner />
+      {hasRefreshFailed && (
+        <Banner
+          text={t('feed.refreshFailed')}
+          action={{ label: t('common.retry'), onPress: refreshFeed }}
+        />
+      )}
       <View className="flex-1">
         <PostList
           ref={listRef}

@@ -30,9 +30,11 @@ export function PostThread({ post }: { post: Post }) {
     loading: <UserListSkeleton />,
     error: <LoadErrorState error={comments.loadError} onRetry={comments.reload} />,
     ready: (
-      <Text variant="subhead" tone="secondary" className="px-8 py-8 text-center">
-        {t('feed.noComments')}
-      </Text>
+      <View className="p-8">
+        <Text variant="subhead" tone="secondary" className="text-center">
+          {t('feed.noComments')}
+        </Text>
+      </View>
     ),
   };
 

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { useAccountScope } from '@/hooks/useAccountScope';
+import { useAccountScope, useConnection } from '@/hooks/useAccountScope';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { fetchFeed } from '@/services/posts';
+import { isWaitingForNetwork } from '@/store/connection';
 import { postKeys } from '@/store/posts';
 
 /** Returns the ids of the posts that the server has announced and not deleted. */
@@ -28,6 +29,7 @@ export function useFeed(isScrolled: boolean) {
     queryKey: postKeys.feed,
     fetchPage: (cursor) => fetchFeed(http, cursor),
   });
+  const isOffline = useConnection(isWaitingForNetwork);
   const { postIds, clearPostIds } = useAnnouncedPostIds();
   const newestTime = posts.items[0] ? Date.parse(posts.items[0].createdAt) : 0;
   const [newestSeenTime, setNewestSeenTime] = useState(newestTime);
@@ -37,6 +39,12 @@ export function useFeed(isScrolled: boolean) {
   return {
     posts,
     hasNewPosts: hasUnfetchedPosts || newestTime > newestSeenTime,
+    // Offline, the connection banner already explains the failure.
+    hasRefreshFailed:
+      posts.loadStatus === 'ready' &&
+      posts.loadError !== null &&
+      !posts.hasNextPageFailed &&
+      !isOffline,
     refreshFeed() {
       clearPostIds();
       posts.refresh();

@@ -7,7 +7,7 @@ export const reports = {
     comment: 'Report comment',
     story: 'Report story',
   },
-  prompt: "What's wrong? Nobody is told who made the report.",
+  prompt: "What's wrong? Only moderators see this.",
   reasons: {
     spam: 'Spam or scam',
     harassment: 'Bullying or harassment',
