@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createDevAdapters } from './adapters';
 import { DemoSignIn } from './DemoSignIn';
 import { getApiUrl } from './getApiUrl';
+import './preview.css';
 import { TestPaymentSheet } from './TestPaymentSheet';
 
 const EXAMPLE_LINKS = {

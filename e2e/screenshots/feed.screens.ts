@@ -169,3 +169,9 @@ test('compose with invalid input', async ({ openDemoApp }) => {
   await page.getByText('Enter a web address').waitFor();
   await captureScreen(page, 'compose-invalid');
 });
+
+test('compose without camera access', async ({ openDemoApp }) => {
+  const page = await openDemoApp('alex', { path: '/post/new', permissions: [] });
+  await page.getByText('Camera access is off').waitFor();
+  await captureScreen(page, 'compose-permission-denied');
+});

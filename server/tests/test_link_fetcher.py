@@ -1,63 +1,31 @@
 """Every connection here goes to a mock site on loopback, through a fake resolver."""
 
 import asyncio
-from contextlib import AsyncExitStack, suppress
-from dataclasses import dataclass, field, replace
+import ssl
+from contextlib import AsyncExitStack
+from dataclasses import replace
 from ipaddress import ip_address
 
 import pytest
-from aiohttp import web
 from aiohttp.test_utils import RawTestServer
 
 from kinloop.adapters.link_previews import MAX_IMAGE_BYTES, HttpLinkPreviewFetcher
 from kinloop.adapters.public_http import MAX_REDIRECT_COUNT, PublicHttpClient, is_public_endpoint
+from tests.support.mock_site import MockSite, write_self_signed_certificate
 
 LOOPBACK_ADDRESS = ip_address("127.0.0.1")
 TITLE_HTML = "<title>Fig tart</title>"
-
-
-@dataclass
-class MockSite:
-    handlers: dict = field(default_factory=dict)
-    requests: list = field(default_factory=list)
-    port: int = 0
-
-    @property
-    def url(self):
-        return f"http://site.test:{self.port}"
-
-    async def handle_request(self, request):
-        self.requests.append(request)
-        return await self.handlers[request.path](request)
-
-    def add_response(self, path, body="", content_type="text/html", status=200, **headers):
-        async def respond(_request):
-            content = body.encode() if isinstance(body, str) else body
-            all_headers = {"Content-Type": content_type, **headers}
-            return web.Response(body=content, status=status, headers=all_headers)
-
-        self.handlers[path] = respond
-
-    def add_endless_response(self, path, chunk, *, interval_seconds=0):
-        async def respond(request):
-            response = web.StreamResponse(headers={"Content-Type": "text/html"})
-            await response.prepare(request)
-            with suppress(ConnectionError):
-                while True:
-                    await response.write(chunk)
-                    await asyncio.sleep(interval_seconds)
-            return response
-
-        self.handlers[path] = respond
 
 
 @pytest.fixture
 async def start_site():
     async with AsyncExitStack() as stack:
 
-        async def start():
+        async def start(ssl_context=None):
             site = MockSite()
-            server = await stack.enter_async_context(RawTestServer(site.handle_request))
+            server = RawTestServer(site.handle_request)
+            await server.start_server(ssl=ssl_context)
+            stack.push_async_callback(server.close)
             site.port = server.port
             return site
 
@@ -121,6 +89,29 @@ async def test_request_goes_to_checked_address_under_original_host(site, fetcher
 
     assert resolved_hosts == ["site.test"]
     assert site.requests[0].headers["Host"] == f"site.test:{site.port}"
+
+
+@pytest.mark.parametrize(
+    ("certified_host", "is_expected_valid"), [("site.test", True), ("other.test", False)]
+)
+async def test_certificate_is_checked_against_host_name(
+    start_site, fetcher, tmp_path, certified_host, is_expected_valid
+):
+    certificate_path = tmp_path / "site.pem"
+    write_self_signed_certificate(certificate_path, certified_host)
+    server_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    server_context.load_cert_chain(certificate_path)
+    site = await start_site(server_context)
+    site.add_response("/", TITLE_HTML)
+    client = replace(
+        fetcher.client,
+        is_endpoint_allowed=lambda *endpoint: endpoint == (LOOPBACK_ADDRESS, site.port),
+        load_ssl_context=lambda: ssl.create_default_context(cafile=certificate_path),
+    )
+
+    preview = await replace(fetcher, client=client).fetch_preview(f"https://site.test:{site.port}")
+
+    assert (preview is not None) == is_expected_valid
 
 
 @pytest.mark.parametrize(

@@ -55,13 +55,14 @@ test('a link in the text is previewed and posted', async () => {
 
 test('a removed preview is left out of the post', async () => {
   const user = await createUser();
-  await renderApp({ user, path: '/post/new' });
+  await renderApp({ user, path: '/feed' });
+  await pressButton('New post');
   await userEvent.paste(await screen.findByLabelText('Post text'), 'Try example.org/fig-tart');
 
   await pressButton('Remove link');
   await pressButton('Post');
 
-  await screen.findByText('Posted');
+  await screen.findByText("You're all caught up");
   expect((await user.api.get('/feed')).data.items).toMatchObject([{ linkUrl: null }]);
 });
 
