@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* The CSS build applies Tailwind's placeholder grey to the empty input itself, which axe measures. */
+:root :placeholder-shown {
+  color: var(--placeholderTextColor);
+}

@@ -16,6 +16,8 @@ def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
         ws_max_size=MAX_FRAME_BYTES,
         # Engine.IO has its own heartbeat.
         ws_ping_interval=None,
+        # Longer than clients keep an idle connection, so none reuses one that is being closed.
+        timeout_keep_alive=75,
         log_config=None,
         access_log=False,
         server_header=False,

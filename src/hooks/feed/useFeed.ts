@@ -5,6 +5,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { fetchFeed } from '@/services/posts';
 import { isWaitingForNetwork } from '@/store/connection';
 import { postKeys } from '@/store/posts';
+import { invalidateStories } from '@/store/stories';
 
 /** Returns the ids of the posts that the server has announced and not deleted. */
 function useAnnouncedPostIds() {
@@ -24,7 +25,7 @@ function useAnnouncedPostIds() {
 
 /** `hasNewPosts` covers posts that are not fetched yet, and those fetched while `isScrolled`. */
 export function useFeed(isScrolled: boolean) {
-  const { http } = useAccountScope();
+  const { http, queryClient } = useAccountScope();
   const posts = usePagedQuery({
     queryKey: postKeys.feed,
     fetchPage: (cursor) => fetchFeed(http, cursor),
@@ -48,6 +49,7 @@ export function useFeed(isScrolled: boolean) {
     refreshFeed() {
       clearPostIds();
       posts.refresh();
+      void invalidateStories(queryClient);
     },
   };
 }
