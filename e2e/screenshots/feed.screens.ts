@@ -172,6 +172,7 @@ test('compose with invalid input', async ({ openDemoApp }) => {
 
 test('compose without camera access', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', { path: '/post/new', permissions: [] });
+  await getButton(page, 'Take a photo').click();
   await page.getByText('Camera access is off').waitFor();
   await captureScreen(page, 'compose-permission-denied');
 });
