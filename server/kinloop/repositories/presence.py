@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import Uuid, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -15,17 +15,43 @@ from kinloop.repositories.send_permissions import (
     peer_membership,
 )
 from kinloop.repositories.visibility import (
-    IdExpression,
     can_view_profile,
     is_blocked_between,
     select_friend_ids,
 )
 
+# These two statements run on every presence change and typing signal, so they are built once.
+_user_id = bindparam("user_id", type_=Uuid)
+_member = aliased(Membership, name="member")
+_shows_presence = exists().where(
+    PrivacySettings.user_id == _user_id, PrivacySettings.profile_vis != Visibility.ONLY_ME
+)
+_typing_recipient_ids = (
+    select(_member.user_id)
+    .where(
+        _member.conversation_id == Conversation.id,
+        _member.left_sequence.is_(None),
+        _member.user_id != _user_id,
+        ~is_blocked_between(_user_id, _member.user_id),
+        User.status == UserStatus.ACTIVE,
+        SEND_RESTRICTION.is_(None),
+        _shows_presence,
+    )
+    .correlate_except(_member)
+)
+SELECT_WATCHER_IDS = select(select_friend_ids(_user_id).subquery().c.id).where(_shows_presence)
+SELECT_TYPING_AUDIENCE = (
+    select(User.display_name, func.array(_typing_recipient_ids.scalar_subquery()))
+    .join_from(Conversation, Membership)
+    .join(User, User.id == Membership.user_id)
+    .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
+    .where(Conversation.id == bindparam("conversation_id"), Membership.user_id == _user_id)
+)
+
 
 async def list_watcher_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
     """Return the users who may see the presence of `user_id`."""
-    friends = select_friend_ids(user_id).subquery()
-    return (await session.scalars(select(friends.c.id).where(_shows_presence(user_id)))).all()
+    return (await session.scalars(SELECT_WATCHER_IDS, {"user_id": user_id})).all()
 
 
 async def list_friend_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
@@ -44,32 +70,6 @@ async def find_typing_audience(
     session: AsyncSession, conversation_id: UUID, user_id: UUID
 ) -> tuple[str, list[UUID]] | None:
     """Return the user's display name and who sees them type, or None without a membership."""
-    member = aliased(Membership)
-    recipient_ids = (
-        select(member.user_id)
-        .where(
-            member.conversation_id == conversation_id,
-            member.left_sequence.is_(None),
-            member.user_id != user_id,
-            ~is_blocked_between(user_id, member.user_id),
-            User.status == UserStatus.ACTIVE,
-            SEND_RESTRICTION.is_(None),
-            _shows_presence(user_id),
-        )
-        .correlate_except(member)
-    )
-    result = await session.execute(
-        select(User.display_name, func.array(recipient_ids.scalar_subquery()))
-        .join_from(Conversation, Membership)
-        .join(User, User.id == Membership.user_id)
-        .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
-        .where(Conversation.id == conversation_id, Membership.user_id == user_id)
-    )
-    row = result.one_or_none()
+    parameters = {"conversation_id": conversation_id, "user_id": user_id}
+    row = (await session.execute(SELECT_TYPING_AUDIENCE, parameters)).one_or_none()
     return (row[0], row[1]) if row else None
-
-
-def _shows_presence(user_id: IdExpression) -> ColumnElement[bool]:
-    return exists().where(
-        PrivacySettings.user_id == user_id, PrivacySettings.profile_vis != Visibility.ONLY_ME
-    )
