@@ -1,5 +1,6 @@
 import { buildCredentials, type Credentials, signUp, type TestUser } from '../e2e/harness/users';
 
+export { createGroup, createInvitePath, removeMember } from '../e2e/harness/groups';
 export { sendDemoFile, uploadDemoFile } from '../e2e/harness/media';
 export {
   createDirectConversation,

@@ -9,10 +9,6 @@ export async function createGroup(owner: TestUser, members: TestUser[], name = '
   return (await owner.api.post('/conversations', body)).data.id as string;
 }
 
-export async function makeAdmin(owner: TestUser, groupId: string, member: TestUser) {
-  await owner.api.patch(`/conversations/${groupId}/members/${member.id}`, { role: 'admin' });
-}
-
 export async function removeMember(admin: TestUser, groupId: string, member: TestUser) {
   await admin.api.delete(`/conversations/${groupId}/members/${member.id}`);
 }

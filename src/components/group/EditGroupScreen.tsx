@@ -58,7 +58,6 @@ function EditGroupForm({ group }: { group: Group }) {
         name="rules"
         rules={{ validate: (rules) => validateLength(rules, MAX_GROUP_RULES_LENGTH) }}
         label={t('groups.form.rules')}
-        placeholder={t('groups.form.rulesPlaceholder')}
         hint={t('groups.form.rulesHint')}
         characterLimit={MAX_GROUP_RULES_LENGTH}
         multiline

@@ -23,6 +23,11 @@ export function FriendPicker({ selection }: { selection: FriendSelection }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { friends, memberIds, selectedIds } = selection;
+  const matches = friends.filter((friend) => matchesUser(friend, query));
+  const addableFirst = [
+    ...matches.filter(({ id }) => !memberIds.includes(id)),
+    ...matches.filter(({ id }) => memberIds.includes(id)),
+  ];
 
   function handleToggle(user: UserSummary) {
     selection.toggleUser(user.id);
@@ -82,7 +87,7 @@ export function FriendPicker({ selection }: { selection: FriendSelection }) {
         </Text>
       </View>
       <List
-        data={friends.filter((friend) => matchesUser(friend, query))}
+        data={addableFirst}
         extraData={selection}
         keyExtractor={(friend) => friend.id}
         renderItem={({ item }) => renderFriend(item)}

@@ -40,7 +40,9 @@ export function GroupGate({
     );
   }
 
-  if (hasErrorCode(loadError, 'not_found') || group?.type === 'direct') {
+  // A link whose id is malformed is refused as invalid input.
+  const isUnknown = hasErrorCode(loadError, 'not_found') || hasErrorCode(loadError, 'invalid_input');
+  if (isUnknown || group?.type === 'direct') {
     return renderState(
       <EmptyState
         artwork="ghost"

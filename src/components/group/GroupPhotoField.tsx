@@ -3,16 +3,12 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { AVATAR_CROP_SHAPE, PhotoEditor } from '@/components/crop/PhotoEditor';
 import { AvatarPhoto } from '@/components/media/AvatarPhoto';
 import { LocalImage } from '@/components/media/LocalImage';
-import { PickerPermissionNote } from '@/components/media/PickerPermissionNote';
-import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Icon } from '@/components/ui/Icon';
-import { Spinner } from '@/components/ui/Spinner';
 import { AVATAR_RADIUS_RATIO } from '@/constants/theme';
 import type { GroupFormValues, GroupPhoto } from '@/hooks/groups/useGroupForm';
-import { useMediaPicker } from '@/hooks/media/useMediaPicker';
-import type { LocalMedia } from '@/services/media';
 
 function PhotoPreview({ photo }: { photo: GroupPhoto }) {
   if (photo === null) return <Icon name="camera-outline" size={28} tone="accent" />;
@@ -31,13 +27,7 @@ interface GroupPhotoFieldProps {
 export function GroupPhotoField({ control, size }: GroupPhotoFieldProps) {
   const { t } = useTranslation();
   const { value: photo, onChange } = useController({ control, name: 'photo' }).field;
-  const picker = useMediaPicker();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  async function selectPhoto(pickFiles: () => Promise<LocalMedia[]>) {
-    const [file] = await pickFiles();
-    if (file) onChange(file);
-  }
 
   return (
     <>
@@ -51,7 +41,7 @@ export function GroupPhotoField({ control, size }: GroupPhotoFieldProps) {
           className="items-center justify-center overflow-hidden bg-accent-tint"
           style={{ width: size, height: size, borderRadius: size * AVATAR_RADIUS_RATIO }}
         >
-          {picker.isPreparing ? <Spinner tone="accent" /> : <PhotoPreview photo={photo} />}
+          <PhotoPreview photo={photo} />
         </View>
         {photo !== null && (
           <View className="absolute -bottom-1 -right-1 size-8 items-center justify-center rounded-full border-2 border-surface bg-accent-fill">
@@ -59,29 +49,13 @@ export function GroupPhotoField({ control, size }: GroupPhotoFieldProps) {
           </View>
         )}
       </Pressable>
-      <ActionSheet
+      <PhotoEditor
+        title={t('groups.form.photo')}
+        shape={AVATAR_CROP_SHAPE}
+        hasPhoto={photo !== null}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={t('groups.form.photo')}
-        header={<PickerPermissionNote {...picker} className="mx-4 mb-2" />}
-        actions={[
-          !picker.isCameraDenied && {
-            label: t('groups.form.takePhoto'),
-            icon: 'camera-outline',
-            onPress: () => selectPhoto(picker.captureWithCamera),
-          },
-          !picker.isGalleryDenied && {
-            label: t('groups.form.choosePhoto'),
-            icon: 'images-outline',
-            onPress: () => selectPhoto(picker.pickFromGallery),
-          },
-          photo !== null && {
-            label: t('groups.form.removePhoto'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: () => onChange(null),
-          },
-        ]}
+        onChange={onChange}
       />
     </>
   );

@@ -2,30 +2,41 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { FileAttachment } from '@/components/attachments/FileAttachment';
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import type { SharedMessage } from '@/hooks/groups/useSharedMedia';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { formatDuration } from '@/utils/duration';
 
 import { describeSharedMessage } from './describeSharedMessage';
+import { SharedVoiceNote } from './SharedVoiceNote';
 
 export function SharedAttachmentRow({ message }: { message: SharedMessage }) {
   const { t } = useTranslation();
-  const { userId } = useAccountScope();
-  const { fileName, durationSec } = message.media;
-  const isVoice = message.kind === 'voice';
+  const description = describeSharedMessage(message, useAccountScope().userId);
 
   return (
-    <ListRow
-      title={isVoice ? formatDuration(durationSec ?? 0) : (fileName ?? '')}
-      subtitle={t('groups.sharedMedia.caption', describeSharedMessage(message, userId))}
-      avatar={
-        <View className="size-11 items-center justify-center rounded-xl bg-accent-tint">
-          <Icon name={isVoice ? 'mic' : 'document-text'} tone="accent" />
+    <View>
+      <View className="flex-row items-center gap-2 py-3 pe-2 ps-4">
+        <View className="flex-1 gap-1.5">
+          <Text variant="footnote" weight="medium" tone="secondary" numberOfLines={1}>
+            {t('groups.sharedMedia.caption', description)}
+          </Text>
+          {message.kind === 'voice' ? (
+            <SharedVoiceNote message={message} />
+          ) : (
+            <FileAttachment media={message.media} isOutgoing={false} />
+          )}
         </View>
-      }
-      onPress={() => router.push(`/chat/${message.conversationId}?messageId=${message.id}`)}
-    />
+        <IconButton
+          icon="chatbubble-outline"
+          iconSize={20}
+          accessibilityLabel={t('groups.sharedMedia.showInChat', description)}
+          onPress={() => router.push(`/chat/${message.conversationId}?messageId=${message.id}`)}
+        />
+      </View>
+      <Divider inset={16} />
+    </View>
   );
 }

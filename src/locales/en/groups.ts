@@ -13,19 +13,14 @@ export const groups = {
     editTitle: 'Edit group',
     create: 'Create',
     name: 'Group name',
-    namePlaceholder: 'Family, team, club…',
     nameRequired: 'Give the group a name',
     discardNewTitle: 'Discard this group?',
     discardEditTitle: 'Discard your changes?',
     rules: 'Group rules',
-    rulesPlaceholder: 'What should everyone know?',
     rulesHint: 'New members see the rules when they join.',
     photo: 'Group photo',
     addPhoto: 'Add group photo',
     changePhoto: 'Change group photo',
-    takePhoto: 'Take photo',
-    choosePhoto: 'Choose from library',
-    removePhoto: 'Remove photo',
   },
 
   picker: {
@@ -35,7 +30,7 @@ export const groups = {
     selectedCount: '{{count}} selected',
     alreadyMember: 'Already in the group',
     noFriendsTitle: 'No friends to add yet',
-    noFriendsMessage: 'Anyone else can join the group with an invite link.',
+    noFriendsMessage: 'People who aren\'t your friends can join with an invite link.',
     noMatchTitle: 'Nobody found',
     noMatchMessage: 'No name or handle matches “{{query}}”.',
   },
@@ -64,7 +59,7 @@ export const groups = {
     leaveConfirm: 'Leave',
     leaveMessage: "You'll keep the messages so far, but won't get new ones.",
     leaveAsOwnerMessage:
-      "The admin who joined first becomes the owner or, without admins, the member who did. You won't get new messages.",
+      "Ownership passes to the longest-standing admin, or member if there is no admin. You won't get new messages.",
     leaveAsLastMessage: "You're the last member, so the group closes for good.",
   },
 
@@ -129,7 +124,7 @@ export const groups = {
     photo: 'Photo from {{name}}, {{date}}',
     video: 'Video from {{name}}, {{date}}',
     caption: '{{name}} · {{date}}',
-    showInChat: 'Show in chat',
+    showInChat: 'Show in chat: from {{name}}, {{date}}',
     emptyTitle: {
       photosAndVideos: 'No photos or videos yet',
       files: 'No files yet',
