@@ -19,7 +19,12 @@ import { matchesUser } from '@/utils/search';
 import { NoMatchState } from './NoMatchState';
 import { SelectedFriendChips } from './SelectedFriendChips';
 
-export function FriendPicker({ selection }: { selection: FriendSelection }) {
+interface FriendPickerProps {
+  selection: FriendSelection;
+  onSearchFocusChange?: (isFocused: boolean) => void;
+}
+
+export function FriendPicker({ selection, onSearchFocusChange }: FriendPickerProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { friends, memberIds, selectedIds } = selection;
@@ -74,6 +79,8 @@ export function FriendPicker({ selection }: { selection: FriendSelection }) {
       <SearchField
         value={query}
         onChangeText={setQuery}
+        onFocus={() => onSearchFocusChange?.(true)}
+        onBlur={() => onSearchFocusChange?.(false)}
         placeholder={t('groups.picker.search')}
         className="mx-4"
       />
