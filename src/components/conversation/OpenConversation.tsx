@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { AttachmentViewer } from '@/components/attachments/AttachmentViewer';
+import { RulesSheet } from '@/components/group/RulesSheet';
 import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
@@ -58,6 +59,7 @@ export function OpenConversation({
       <KeyboardArea />
       <AttachmentViewer />
       <MessageSheets conversation={conversation} />
+      <RulesSheet conversation={conversation} />
     </Screen>
   );
 }

@@ -41,7 +41,8 @@ export function GroupGate({
   }
 
   // A link whose id is malformed is refused as invalid input.
-  const isUnknown = hasErrorCode(loadError, 'not_found') || hasErrorCode(loadError, 'invalid_input');
+  const isUnknown =
+    hasErrorCode(loadError, 'not_found') || hasErrorCode(loadError, 'invalid_input');
   if (isUnknown || group?.type === 'direct') {
     return renderState(
       <EmptyState

@@ -35,11 +35,17 @@ export function NewGroupScreen() {
       <Header
         title={t('groups.form.newTitle')}
         right={
-          <HeaderAction label={t('groups.form.create')} isLoading={isSubmitting} onPress={handleCreate} />
+          <HeaderAction
+            label={t('groups.form.create')}
+            isLoading={isSubmitting}
+            onPress={handleCreate}
+          />
         }
       />
       <ConnectionBanner />
-      <View className={clsx('flex-row items-start gap-4 px-4 pb-3 pt-2', isNameRowHidden && 'hidden')}>
+      <View
+        className={clsx('flex-row items-start gap-4 px-4 pb-3 pt-2', isNameRowHidden && 'hidden')}
+      >
         <GroupPhotoField control={control} size={PHOTO_SIZE} />
         <GroupNameField control={control} className="flex-1" />
       </View>

@@ -30,7 +30,7 @@ export const groups = {
     selectedCount: '{{count}} selected',
     alreadyMember: 'Already in the group',
     noFriendsTitle: 'No friends to add yet',
-    noFriendsMessage: 'People who aren\'t your friends can join with an invite link.',
+    noFriendsMessage: "People who aren't your friends can join with an invite link.",
     noMatchTitle: 'Nobody found',
     noMatchMessage: 'No name or handle matches “{{query}}”.',
   },
