@@ -7,8 +7,7 @@ import httpx
 import pytest
 
 from dev.config import SERVER_DIRECTORY
-from kinloop.__main__ import load_settings
-from kinloop.config import Settings
+from kinloop.config import Settings, load_settings
 
 REQUIRED_NAMES = [
     "DATABASE_URL",
@@ -61,7 +60,7 @@ async def test_release_entry_serves_with_only_required_settings(release_client):
 
 
 def test_defaults_are_safe():
-    settings = load_settings()
+    settings = load_settings(Settings)
 
     assert (settings.host, settings.bcrypt_rounds) == ("127.0.0.1", 12)
     assert (settings.rate_limits_enabled, settings.scheduler_enabled) == (True, True)
@@ -72,7 +71,7 @@ def test_missing_setting_is_named(name, monkeypatch):
     monkeypatch.delenv(name)
 
     with pytest.raises(SystemExit, match=name):
-        load_settings()
+        load_settings(Settings)
 
 
 @pytest.mark.parametrize(
@@ -90,13 +89,13 @@ def test_invalid_setting_is_named(name, value, monkeypatch):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(SystemExit, match=name):
-        load_settings()
+        load_settings(Settings)
 
 
 def test_settings_error_omits_secret(monkeypatch):
     monkeypatch.setenv("JWT_SECRET", "short-secret")
 
     with pytest.raises(SystemExit) as error:
-        load_settings()
+        load_settings(Settings)
 
     assert "short-secret" not in str(error.value)
