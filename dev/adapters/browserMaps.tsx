@@ -7,11 +7,11 @@ import { MapTiles } from '@/components/location/MapTiles';
 import { MAP_MAX_ZOOM, MAP_MIN_ZOOM } from '@/constants/mapTiles';
 import {
   calculateOffset,
-  clampNumber,
   panCamera,
   type MapCamera,
   type Point,
 } from '@/utils/mapProjection';
+import { clampNumber } from '@/utils/numbers';
 
 const MAX_TAP_DISTANCE = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 250;

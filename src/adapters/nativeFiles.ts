@@ -20,6 +20,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'Audio',
   'Camera',
   'DocumentPicker',
+  'ExpoAudio',
   'ImageManipulator',
   'ImagePicker',
 ];

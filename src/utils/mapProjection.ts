@@ -1,5 +1,7 @@
 /** Web Mercator, in which the world is a square of `256 × 2^zoom` points. */
 
+import { clampNumber } from './numbers';
+
 export const TILE_POINTS = 256;
 const MAX_LATITUDE = 85.05112878;
 
@@ -28,10 +30,6 @@ export interface PlacedTile {
   left: number;
   top: number;
   size: number;
-}
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 function calculateModulo(value: number, divisor: number): number {

@@ -2,7 +2,8 @@ import { useCallback, useRef, useState, type RefObject } from 'react';
 
 import type { MapHandle } from '@/adapters/maps';
 import { MAP_MAX_ZOOM, MAP_MIN_ZOOM } from '@/constants/mapTiles';
-import { calculateOffset, clampNumber, type MapCamera } from '@/utils/mapProjection';
+import { calculateOffset, type MapCamera } from '@/utils/mapProjection';
+import { clampNumber } from '@/utils/numbers';
 
 const MAX_ROUNDING_POINTS = 2;
 

@@ -1,20 +1,25 @@
 import { Image } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
+import { useSendMessage } from '@/hooks/conversation/useSendMessage';
 import { useDataSaving } from '@/hooks/media/useDataSaving';
 import { useAccountScope } from '@/hooks/useAccountScope';
+import type { Sticker } from '@/services/stickers';
 
 import { useStickerPacks } from './useStickerPacks';
 
 export const RECENT_TAB_ID = 'recent';
 
-export function useStickerTray() {
+export function useStickerTray(conversationId: string) {
   const { apiUrl, stickers } = useAccountScope();
   const { canPrefetch } = useDataSaving();
   const { packs, ...loadState } = useStickerPacks();
-  const recentStickerIds = useStore(stickers.store, (state) => state.recentStickerIds);
-  const [requestedTabId, selectTab] = useState(RECENT_TAB_ID);
+  const sendMessage = useSendMessage(conversationId);
+  const [requestedTabId, setRequestedTabId] = useState<string | null>(null);
+  // Read when a tab opens, so that sending a sticker does not move it from under the finger.
+  const [recentStickerIds, setRecentStickerIds] = useState(
+    stickers.store.getState().recentStickerIds,
+  );
 
   const ownedPacks = useMemo(() => packs.filter((pack) => pack.ownership === 'owned'), [packs]);
   const ownedStickers = useMemo(() => ownedPacks.flatMap((pack) => pack.stickers), [ownedPacks]);
@@ -28,15 +33,26 @@ export function useStickerTray() {
     if (canPrefetch && urls.length > 0) void Image.prefetch(urls, 'disk');
   }, [apiUrl, canPrefetch, ownedStickers]);
 
-  const requestedPack = ownedPacks.find((pack) => pack.id === requestedTabId);
-  const selectedPack = requestedPack ?? (recentStickers.length > 0 ? undefined : ownedPacks[0]);
+  function selectTab(tabId: string): void {
+    setRequestedTabId(tabId);
+    setRecentStickerIds(stickers.store.getState().recentStickerIds);
+  }
+
+  async function sendSticker(sticker: Sticker): Promise<void> {
+    if (await sendMessage({ kind: 'sticker', sticker })) stickers.addRecentSticker(sticker.id);
+  }
+
+  const defaultTabId = recentStickers.length > 0 ? RECENT_TAB_ID : ownedPacks[0]?.id;
+  const selectedPack = ownedPacks.find((pack) => pack.id === (requestedTabId ?? defaultTabId));
   return {
     ...loadState,
     ownedPacks,
-    hasRecentStickers: recentStickers.length > 0,
     /** Undefined while the recent stickers are shown. */
     selectedPack,
     visibleStickers: selectedPack?.stickers ?? recentStickers,
     selectTab,
+    sendSticker,
   };
 }
+
+export type StickerTrayState = ReturnType<typeof useStickerTray>;

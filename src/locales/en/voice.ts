@@ -1,1 +1,21 @@
-export const voice = {} as const;
+export const voice = {
+  record: 'Record a voice note',
+  recordHint: 'Hold to record and release to send, or tap to record hands-free',
+  recording: 'Recording',
+  slideToCancel: 'Slide to cancel',
+  stop: 'Stop recording',
+  send: 'Send voice note',
+  discard: 'Discard voice note',
+  play: 'Play voice note, {{duration}}',
+  pause: 'Pause voice note',
+  position: 'Playback position',
+  positionValue: '{{position}} of {{duration}}',
+  rate: '{{rate}}×',
+  changeRate: 'Playback speed, {{rate}}×',
+  tooShort: 'Hold to record, release to send',
+  limitReached: 'Voice notes can be up to 5 minutes long',
+  recordingFailed: "We couldn't record that. Please try again.",
+  playbackFailed: "We couldn't play this voice note",
+  permissionTitle: 'Voice notes',
+  permissionDenied: 'Microphone access is off. Turn it on to record voice notes.',
+} as const;

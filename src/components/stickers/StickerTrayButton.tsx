@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useComposerTray } from '@/hooks/conversation/useComposerTray';
+
+export function StickerTrayButton() {
+  const { t } = useTranslation();
+  const { isTrayOpen, toggleTray } = useComposerTray();
+  return (
+    <IconButton
+      icon={isTrayOpen ? 'keypad-outline' : 'happy-outline'}
+      iconSize={isTrayOpen ? 21 : 24}
+      tone="secondary"
+      accessibilityLabel={t(isTrayOpen ? 'stickers.showKeyboard' : 'stickers.trayTitle')}
+      onPress={toggleTray}
+    />
+  );
+}
