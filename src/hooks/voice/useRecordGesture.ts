@@ -42,8 +42,10 @@ export function useRecordGesture({ startRecording, lockRecording, finishRecordin
     endGesture(upDistance >= LOCK_DISTANCE ? lockRecording : () => finishRecording('discard'));
   }
 
-  function handleRelease({ nativeEvent }: GestureResponderEvent): void {
-    const isTap = nativeEvent.timestamp - (touchStartRef.current?.timestamp ?? 0) < MAX_TAP_MS;
+  function handleRelease(event: GestureResponderEvent): void {
+    // A tap puts Send under the finger, which must not receive the same touch.
+    event.preventDefault();
+    const isTap = event.nativeEvent.timestamp - (touchStartRef.current?.timestamp ?? 0) < MAX_TAP_MS;
     endGesture(isTap ? lockRecording : () => finishRecording('send'));
   }
 
