@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { createPermissionRequestMock } from './permissions';
 
 export const RecordingPresets = { HIGH_QUALITY: {}, LOW_QUALITY: {} };
@@ -19,23 +17,14 @@ export const createAudioPlayer = jest.fn(() => ({
   addListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
-function createAudioRecorder() {
-  return {
-    uri: 'file:///cache/recording.m4a',
-    prepareToRecordAsync: jest.fn(async () => {}),
-    record: jest.fn(),
-    stop: jest.fn(async () => {}),
-    getStatus: jest.fn(() => ({ isRecording: false, durationMillis: 0 })),
-  };
-}
+/** A test sets `status` to stand in for the passing of time or for an interruption. */
+export const recorder = {
+  uri: 'file:///cache/recording.m4a',
+  status: { isRecording: false, durationMillis: 0 },
+  prepareToRecordAsync: async () => {},
+  record: () => void (recorder.status = { isRecording: true, durationMillis: 0 }),
+  stop: async () => void (recorder.status = { isRecording: false, durationMillis: 0 }),
+  getStatus: () => recorder.status,
+};
 
-export const useAudioPlayer = jest.fn(() => useState(createAudioPlayer)[0]);
-export const useAudioPlayerStatus = jest.fn(() => ({
-  isLoaded: true,
-  playing: false,
-  didJustFinish: false,
-  currentTime: 0,
-  duration: 0,
-}));
-export const useAudioRecorder = jest.fn(() => useState(createAudioRecorder)[0]);
-export const useAudioRecorderState = jest.fn((recorder) => recorder.getStatus());
+export const useAudioRecorder = () => recorder;
