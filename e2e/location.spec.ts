@@ -1,7 +1,10 @@
 import { createDirectConversation, expect, test } from './fixtures';
 import { dragMap, openLocationPicker } from './harness/composerActions';
 
-test('Acceptance check 10: with location denied, a manual pin reaches the recipient', async ({ createUser, openApp }) => {
+test('Acceptance check 10: with location denied, a manual pin reaches the recipient', async ({
+  createUser,
+  openApp,
+}) => {
   const [sender, recipient] = await Promise.all([createUser(), createUser()]);
   const path = `/chat/${await createDirectConversation(sender, recipient)}`;
   const senderPage = await openApp(sender, { path, permissions: [] });

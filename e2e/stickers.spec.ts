@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createDirectConversation, expect, goOffline, goOnline, test, type TestUser } from './fixtures';
+import {
+  createDirectConversation,
+  expect,
+  goOffline,
+  goOnline,
+  test,
+  type TestUser,
+} from './fixtures';
 import { buyPack } from './harness/composerActions';
 
 const STORE_ACCOUNT_KEY = 'fake-store.dev';
@@ -12,7 +19,10 @@ async function openStoreFromTray(page: Page) {
 
 async function copyStoreAccount(source: Page, target: Page) {
   const receipts = await source.evaluate((key) => localStorage.getItem(key)!, STORE_ACCOUNT_KEY);
-  await target.evaluate(([key, value]) => localStorage.setItem(key!, value!), [STORE_ACCOUNT_KEY, receipts]);
+  await target.evaluate(
+    ([key, value]) => localStorage.setItem(key!, value!),
+    [STORE_ACCOUNT_KEY, receipts],
+  );
 }
 
 test('Acceptance check 9: a bought pack appears in the tray', async ({ createUser, openApp }) => {
@@ -27,7 +37,10 @@ test('Acceptance check 9: a bought pack appears in the tray', async ({ createUse
   await expect(page.getByRole('button', { name: 'Send Partying face' })).toBeVisible();
 });
 
-test('Acceptance check 9: Restore on a second device adds the pack to its tray', async ({ createUser, openApp }) => {
+test('Acceptance check 9: Restore on a second device adds the pack to its tray', async ({
+  createUser,
+  openApp,
+}) => {
   const [user, peer] = await Promise.all([createUser(), createUser()]);
   // The first device never reaches the server, so only Restore can unlock the pack.
   const firstDevice = await openApp(user, {
@@ -36,7 +49,9 @@ test('Acceptance check 9: Restore on a second device adds the pack to its tray',
   });
   await buyPack(firstDevice, 'Party Time');
   await firstDevice.getByLabel('Processing, Party Time').waitFor();
-  const secondDevice = await openApp(user, { path: `/chat/${await createDirectConversation(user, peer)}` });
+  const secondDevice = await openApp(user, {
+    path: `/chat/${await createDirectConversation(user, peer)}`,
+  });
   await copyStoreAccount(firstDevice, secondDevice);
   await openStoreFromTray(secondDevice);
 
@@ -67,7 +82,10 @@ test.describe('with an added pack', () => {
     return pack;
   }
 
-  test('a sticker reaches the recipient, who can open its pack', async ({ createUser, openApp }) => {
+  test('a sticker reaches the recipient, who can open its pack', async ({
+    createUser,
+    openApp,
+  }) => {
     const [sender, recipient] = await Promise.all([createUser(), createUser()]);
     const { label } = (await addSnackBreak(sender)).stickers[1];
     const path = `/chat/${await createDirectConversation(sender, recipient)}`;
@@ -85,7 +103,9 @@ test.describe('with an added pack', () => {
   test('Recent lists the sent sticker after a restart', async ({ createUser, openApp }) => {
     const [user, peer] = await Promise.all([createUser(), createUser()]);
     const { label } = (await addSnackBreak(user)).stickers[1];
-    const page = await openApp(user, { path: `/chat/${await createDirectConversation(user, peer)}` });
+    const page = await openApp(user, {
+      path: `/chat/${await createDirectConversation(user, peer)}`,
+    });
     await page.getByRole('button', { name: 'Stickers', exact: true }).click();
     await page.getByRole('button', { name: `Send ${label}` }).click();
     await page.getByTestId('message-sent').waitFor();
@@ -93,6 +113,8 @@ test.describe('with an added pack', () => {
     await page.reload();
     await page.getByRole('button', { name: 'Stickers', exact: true }).click();
 
-    await expect(page.getByRole('button', { name: /^Send / })).toHaveAccessibleName(`Send ${label}`);
+    await expect(page.getByRole('button', { name: /^Send / })).toHaveAccessibleName(
+      `Send ${label}`,
+    );
   });
 });

@@ -5,12 +5,7 @@ import type { Maps, MapViewProps } from '@/adapters/maps';
 import { MapPin } from '@/components/location/MapPin';
 import { MapTiles } from '@/components/location/MapTiles';
 import { MAP_MAX_ZOOM, MAP_MIN_ZOOM } from '@/constants/mapTiles';
-import {
-  calculateOffset,
-  panCamera,
-  type MapCamera,
-  type Point,
-} from '@/utils/mapProjection';
+import { calculateOffset, panCamera, type MapCamera, type Point } from '@/utils/mapProjection';
 import { clampNumber } from '@/utils/numbers';
 
 const MAX_TAP_DISTANCE = 4;

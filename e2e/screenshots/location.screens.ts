@@ -31,7 +31,9 @@ test('location picker without permission', async ({ getDemoUser, openApp }) => {
 
 test('received location', async ({ getDemoUser, openApp }) => {
   const [alex, priya] = await Promise.all([getDemoUser('alex'), getDemoUser('priya')]);
-  const page = await openApp(alex, { path: `/chat/${await createDirectConversation(alex, priya)}` });
+  const page = await openApp(alex, {
+    path: `/chat/${await createDirectConversation(alex, priya)}`,
+  });
   await page.getByRole('link', { name: /^Map pin/ }).waitFor();
   await captureScreen(page, 'location-message-received');
 

@@ -12,6 +12,7 @@ import { keepPostsCurrent } from './posts';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
 import { persistQueries } from './queryPersistence';
 import { keepStoriesCurrent } from './stories';
+import { openVoice, type Voice } from './voice';
 import { openStickers, type Stickers } from './stickers';
 
 /** Everything that belongs to the signed-in account. No other account can reach it. */
@@ -19,6 +20,7 @@ export interface AccountScope extends AccountCore, MediaDomain {
   chats: Chats;
   presence: PresenceScope;
   stickers: Stickers;
+  voice: Voice;
   close: (reason: CloseReason) => Promise<void>;
 }
 
@@ -70,6 +72,7 @@ export async function openAccountScope({
     chats,
     presence: openPresence(core),
     stickers: await openStickers(core),
+    voice: await openVoice(core, chats.cache),
     async close(reason) {
       await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
       if (reason !== 'unmount') await cacheStorage.eraseValues();

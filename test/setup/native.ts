@@ -33,6 +33,8 @@ jest.mock('expo-camera', () => require('../mocks/camera'));
 jest.mock('expo-document-picker', () => require('../mocks/pickers'));
 jest.mock('expo-image-picker', () => require('../mocks/pickers'));
 jest.mock('expo-image-manipulator', () => require('../mocks/imageManipulator'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
+jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-push-token' })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LocationPicker } from '@/components/location/LocationPicker';
 import { PickerPermissionNote } from '@/components/media/PickerPermissionNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAttachmentDrafts } from '@/hooks/attachments/useAttachmentDrafts';
@@ -20,6 +21,7 @@ export function AttachmentButton() {
   const { drafts, isSending, setDrafts, previewMedia, sendDrafts, sendDocuments } =
     useAttachmentDrafts(conversationId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isLocationPickerOpen, setIsLocationPickerOpen] = useState(false);
 
   const sources: AttachmentSource[] = [
     {
@@ -52,6 +54,12 @@ export function AttachmentButton() {
       description: t('media.sources.fileDescription'),
       onSelect: () => picker.pickDocuments().then(sendDocuments),
     },
+    {
+      icon: 'location-outline',
+      label: t('location.title'),
+      description: t('location.sourceDescription'),
+      onSelect: () => setIsLocationPickerOpen(true),
+    },
   ];
 
   return (
@@ -66,6 +74,12 @@ export function AttachmentButton() {
       <AttachmentSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} sources={sources}>
         <PickerPermissionNote {...picker} className="mx-4 mt-2" />
       </AttachmentSheet>
+      {isLocationPickerOpen && (
+        <LocationPicker
+          conversationId={conversationId}
+          onClose={() => setIsLocationPickerOpen(false)}
+        />
+      )}
       {drafts.length > 0 && (
         <AttachmentPreview
           drafts={drafts}

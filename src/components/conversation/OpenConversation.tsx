@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { AttachmentViewer } from '@/components/attachments/AttachmentViewer';
 import { RulesSheet } from '@/components/group/RulesSheet';
+import { StickerTray } from '@/components/stickers/StickerTray';
 import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
 import { useViewState } from '@/hooks/conversation/useConversationView';
+import { useVoiceRecorder } from '@/hooks/voice/useVoiceRecorder';
 import type { Conversation } from '@/services/conversations';
 import type { ReadPosition } from '@/utils/conversationRows';
 
@@ -37,6 +39,7 @@ export function OpenConversation({
 }: OpenConversationProps) {
   const isSearching = useViewState(({ searchText }) => searchText !== null);
   const hasComposer = !isSearching && conversation.sendRestriction === null;
+  const voiceRecorder = useVoiceRecorder(conversation.id, hasComposer);
   useConversationBackButton();
 
   return (
@@ -55,8 +58,8 @@ export function OpenConversation({
       </View>
       <Divider />
       {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
-      {hasComposer && <Composer />}
-      <KeyboardArea />
+      {hasComposer && <Composer voiceRecorder={voiceRecorder} />}
+      <KeyboardArea>{hasComposer && <StickerTray conversationId={conversation.id} />}</KeyboardArea>
       <AttachmentViewer />
       <MessageSheets conversation={conversation} />
       <RulesSheet conversation={conversation} />

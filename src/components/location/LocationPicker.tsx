@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { PermissionNote } from '@/components/ui/PermissionNote';
 import { Screen } from '@/components/ui/Screen';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useSendMessage } from '@/hooks/conversation/useSendMessage';
 import { useLocationPicker } from '@/hooks/location/useLocationPicker';
 import { useThemeScheme } from '@/hooks/useTheme';
 import { formatCoordinates } from '@/utils/coordinates';
@@ -19,16 +21,23 @@ import { LocationSummary } from './LocationSummary';
 import { MapPin } from './MapPin';
 
 interface LocationPickerProps {
-  isSending: boolean;
-  onSend: (coordinates: Coordinates) => void;
+  conversationId: string;
   onClose: () => void;
 }
 
-export function LocationPicker({ isSending, onSend, onClose }: LocationPickerProps) {
+export function LocationPicker({ conversationId, onClose }: LocationPickerProps) {
   const { t } = useTranslation();
   const scheme = useThemeScheme();
   const picker = useLocationPicker();
   const { map, pin } = picker;
+  const sendMessage = useSendMessage(conversationId);
+  const [isSending, setIsSending] = useState(false);
+
+  async function handleSend(coordinates: Coordinates): Promise<void> {
+    setIsSending(true);
+    if (await sendMessage({ kind: 'location', ...coordinates })) onClose();
+    else setIsSending(false);
+  }
 
   function getSummaryTitle(): string {
     if (!pin) return t(picker.isLocating ? 'location.locating' : 'location.noPin');
@@ -76,7 +85,7 @@ export function LocationPicker({ isSending, onSend, onClose }: LocationPickerPro
               label={t('location.send')}
               isDisabled={!pin}
               isLoading={isSending}
-              onPress={() => pin && onSend(pin)}
+              onPress={() => pin && handleSend(pin)}
             />
           </View>
         </Screen>

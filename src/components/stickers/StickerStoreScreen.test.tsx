@@ -47,7 +47,9 @@ test('a cancelled payment leaves the pack for sale without an error', async () =
 });
 
 test("the store's local price replaces the catalogue's", async () => {
-  await openStore(createFakeBilling({ products: [{ productId: PRODUCT_ID, priceLabel: '2,29 €' }] }));
+  await openStore(
+    createFakeBilling({ products: [{ productId: PRODUCT_ID, priceLabel: '2,29 €' }] }),
+  );
 
   expect(await screen.findByRole('button', { name: '2,29 €, Party Time' })).toBeOnTheScreen();
 });

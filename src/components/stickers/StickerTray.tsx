@@ -59,7 +59,13 @@ function TrayContent(tray: StickerTrayState) {
   if (visibleStickers.length === 0) return <TrayNotice text={t('stickers.emptyRecentMessage')} />;
   return (
     <ScrollView key={selectedPack?.id} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-      <Text role="heading" variant="footnote" weight="semibold" tone="secondary" className="px-4 pt-2">
+      <Text
+        role="heading"
+        variant="footnote"
+        weight="semibold"
+        tone="secondary"
+        className="px-4 pt-2"
+      >
         {selectedPack?.title ?? t('stickers.recent')}
       </Text>
       <View className="flex-row flex-wrap px-2">

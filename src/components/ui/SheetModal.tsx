@@ -116,7 +116,7 @@ export function SheetModal({
   );
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   return (
     <View className="items-center pb-3 pt-2">
       <View className="h-[5px] w-9 rounded-full bg-outline" />

@@ -7,7 +7,12 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
-import { CANCEL_DISTANCE, useRecordGesture, type RecordGesture } from '@/hooks/voice/useRecordGesture';
+import { useConversationView } from '@/hooks/conversation/useConversationView';
+import {
+  CANCEL_DISTANCE,
+  useRecordGesture,
+  type RecordGesture,
+} from '@/hooks/voice/useRecordGesture';
 import { useVoiceDraft } from '@/hooks/voice/useVoiceDraft';
 import type { VoiceRecorder } from '@/hooks/voice/useVoiceRecorder';
 
@@ -17,7 +22,6 @@ import { VoiceBar } from './VoiceBar';
 import { VoiceDraftPreview } from './VoiceDraftPreview';
 
 interface ComposerRowProps {
-  conversationId: string;
   recorder: VoiceRecorder;
   /** Replaces the microphone while there is text to send. */
   sendButton: ReactNode;
@@ -26,8 +30,9 @@ interface ComposerRowProps {
 }
 
 /** The composer's row of controls, with the microphone and each state of a voice recording. */
-export function ComposerRow({ conversationId, recorder, sendButton, children }: ComposerRowProps) {
+export function ComposerRow({ recorder, sendButton, children }: ComposerRowProps) {
   const { t } = useTranslation();
+  const { conversationId } = useConversationView();
   const { session, isLocked, finishRecording } = recorder;
   const gesture = useRecordGesture(recorder);
   const { draft, sendDraft, discardDraft } = useVoiceDraft(conversationId);
@@ -37,10 +42,7 @@ export function ComposerRow({ conversationId, recorder, sendButton, children }: 
 
   return (
     <View className="flex-row items-end gap-1 px-1.5 py-1.5">
-      <View
-        aria-hidden={isCovered}
-        className="flex-1 flex-row items-end gap-1"
-      >
+      <View aria-hidden={isCovered} className="flex-1 flex-row items-end gap-1">
         {children}
       </View>
       {isHeld && (
@@ -52,7 +54,10 @@ export function ComposerRow({ conversationId, recorder, sendButton, children }: 
       {hasMicrophone && <RecordButton recorder={recorder} gesture={gesture} />}
       {!isCovered && sendButton}
       {session && isLocked && !draft && (
-        <VoiceBar onDiscard={() => finishRecording('discard')} onSend={() => finishRecording('send')}>
+        <VoiceBar
+          onDiscard={() => finishRecording('discard')}
+          onSend={() => finishRecording('send')}
+        >
           <View className="flex-1 flex-row pl-3.5">
             <RecordingStatus session={session} />
           </View>
@@ -83,7 +88,12 @@ function CancelHint({ cancelDistance }: RecordGesture) {
     <Animated.View style={fadeStyle}>
       <View className="flex-row items-center">
         <Icon name="chevron-back" size={16} tone="secondary" />
-        <Text variant="label" weight="regular" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text
+          variant="label"
+          weight="regular"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t('voice.slideToCancel')}
         </Text>
       </View>

@@ -50,7 +50,11 @@ export function RecordButton({ recorder, gesture }: RecordButtonProps) {
           onClose={() => setIsNoteOpen(false)}
           title={t('voice.permissionTitle')}
         >
-          <PermissionNote icon="mic-off-outline" text={t('voice.permissionDenied')} className="mx-4" />
+          <PermissionNote
+            icon="mic-off-outline"
+            text={t('voice.permissionDenied')}
+            className="mx-4"
+          />
         </Sheet>
       </>
     );

@@ -40,7 +40,9 @@ export function RecordingStatus({ session }: { session: RecordingSession }) {
       </Text>
       <View
         className="flex-1 overflow-hidden"
-        onLayout={({ nativeEvent }) => setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH))}
+        onLayout={({ nativeEvent }) =>
+          setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH))
+        }
       >
         <Waveform levels={recentLevels} progress={1} />
       </View>

@@ -43,7 +43,11 @@ export function SeekBar({ noteId, waveform, durationSeconds, isOnFill = false }:
     seekTo(positionSeconds + (nativeEvent.actionName === 'increment' ? 1 : -1) * STEP_SECONDS);
   }
 
-  const tap = Gesture.Tap().runOnJS(true).hitSlop(TOUCH_MARGIN).maxDuration(MAX_TAP_MS).onStart(seekToX);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .hitSlop(TOUCH_MARGIN)
+    .maxDuration(MAX_TAP_MS)
+    .onStart(seekToX);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .enabled(isActive)

@@ -31,8 +31,13 @@ export function Waveform({ levels, progress, variant = 'accent' }: WaveformProps
       {levels.map((level, index) => (
         <View
           key={index}
-          className={clsx('w-[3px] rounded-full', index < progress * levels.length ? played : unplayed)}
-          style={{ height: MIN_BAR_HEIGHT + (level / MAX_LEVEL) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) }}
+          className={clsx(
+            'w-[3px] rounded-full',
+            index < progress * levels.length ? played : unplayed,
+          )}
+          style={{
+            height: MIN_BAR_HEIGHT + (level / MAX_LEVEL) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT),
+          }}
         />
       ))}
     </View>

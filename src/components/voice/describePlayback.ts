@@ -14,7 +14,9 @@ export function describePlayback(
   { noteId, uri, durationSeconds }: PlayableNote,
   { player, isPlaying, positionSeconds }: ReturnType<typeof useVoicePlayback>,
 ): TransferControl {
-  const label = formatDuration(isPlaying || positionSeconds > 0 ? positionSeconds : durationSeconds);
+  const label = formatDuration(
+    isPlaying || positionSeconds > 0 ? positionSeconds : durationSeconds,
+  );
   if (isPlaying) {
     const accessibilityLabel = i18n.t('voice.pause');
     return { icon: 'pause', label, accessibilityLabel, onPress: () => player.pauseNote() };

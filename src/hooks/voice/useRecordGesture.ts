@@ -12,7 +12,11 @@ export const LOCK_DISTANCE = 64;
 const MAX_TAP_MS = 300;
 
 /** Hold to record and release to send; slide left to cancel; slide up, or just tap, to lock. */
-export function useRecordGesture({ startRecording, lockRecording, finishRecording }: VoiceRecorder) {
+export function useRecordGesture({
+  startRecording,
+  lockRecording,
+  finishRecording,
+}: VoiceRecorder) {
   const touchStartRef = useRef<{ pageX: number; pageY: number; timestamp: number } | null>(null);
   const cancelDistance = useSharedValue(0);
   const lockDistance = useSharedValue(0);
@@ -45,7 +49,8 @@ export function useRecordGesture({ startRecording, lockRecording, finishRecordin
   function handleRelease(event: GestureResponderEvent): void {
     // A tap puts Send under the finger, which must not receive the same touch.
     event.preventDefault();
-    const isTap = event.nativeEvent.timestamp - (touchStartRef.current?.timestamp ?? 0) < MAX_TAP_MS;
+    const isTap =
+      event.nativeEvent.timestamp - (touchStartRef.current?.timestamp ?? 0) < MAX_TAP_MS;
     endGesture(isTap ? lockRecording : () => finishRecording('send'));
   }
 

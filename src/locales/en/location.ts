@@ -1,6 +1,7 @@
 export const location = {
   title: 'Location',
   pickerTitle: 'Send location',
+  sourceDescription: 'Your position, or a pin on the map',
   coordinates: '{{latitude}}, {{longitude}}',
   north: '{{degrees}}° N',
   south: '{{degrees}}° S',

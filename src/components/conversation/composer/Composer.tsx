@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AttachmentButton } from '@/components/attachments/AttachmentButton';
+import { StickerTrayButton } from '@/components/stickers/StickerTrayButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { ComposerRow } from '@/components/voice/ComposerRow';
 import { useComposer } from '@/hooks/conversation/useComposer';
+import type { VoiceRecorder } from '@/hooks/voice/useVoiceRecorder';
 
 import { ComposerInput } from './ComposerInput';
 import { ComposerQuote } from './ComposerQuote';
 import { LengthNotice } from './LengthNotice';
 import { MentionSuggestions } from './MentionSuggestions';
 
-export function Composer() {
+export function Composer({ voiceRecorder }: { voiceRecorder: VoiceRecorder }) {
   const { t } = useTranslation();
   const composer = useComposer();
   const { text, replyToId, editedMessageId, changeText } = composer;
@@ -22,6 +25,18 @@ export function Composer() {
     setCursorIndex(Math.max(Math.min(cursorIndex, text.length) + newText.length - text.length, 0));
     changeText(newText);
   }
+
+  const hasText = text !== '' || Boolean(editedMessageId);
+  const sendButton = (
+    <IconButton
+      icon={editedMessageId ? 'checkmark' : 'arrow-up'}
+      variant="filled"
+      accessibilityLabel={t(editedMessageId ? 'conversation.composer.saveEdit' : 'common.send')}
+      isDisabled={!composer.canSubmit}
+      isLoading={composer.isSaving}
+      onPress={composer.submitText}
+    />
+  );
 
   return (
     <View>
@@ -38,18 +53,15 @@ export function Composer() {
         <ComposerQuote mode="edit" messageId={editedMessageId} onCancel={composer.cancelEdit} />
       )}
       <LengthNotice text={text} isTooLong={composer.isTooLong} />
-      <View className="flex-row items-end gap-1 px-1.5 py-1.5">
+      <ComposerRow recorder={voiceRecorder} sendButton={hasText && sendButton}>
         {!editedMessageId && <AttachmentButton />}
-        <ComposerInput text={text} onChangeText={handleTextChange} onCursorMove={setCursorIndex} />
-        <IconButton
-          icon={editedMessageId ? 'checkmark' : 'arrow-up'}
-          variant="filled"
-          accessibilityLabel={t(editedMessageId ? 'conversation.composer.saveEdit' : 'common.send')}
-          isDisabled={!composer.canSubmit}
-          isLoading={composer.isSaving}
-          onPress={composer.submitText}
+        <ComposerInput
+          text={text}
+          onChangeText={handleTextChange}
+          onCursorMove={setCursorIndex}
+          trailing={!editedMessageId && <StickerTrayButton />}
         />
-      </View>
+      </ComposerRow>
     </View>
   );
 }

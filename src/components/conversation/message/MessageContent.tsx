@@ -1,4 +1,7 @@
 import { FileContent, VisualContent } from '@/components/attachments/AttachmentContent';
+import { LocationMessage } from '@/components/location/LocationMessage';
+import { StickerMessage } from '@/components/stickers/StickerMessage';
+import { VoiceMessage } from '@/components/voice/VoiceMessage';
 import { isFrameless } from '@/utils/messageLayout';
 
 import { LargeEmoji } from './LargeEmoji';
@@ -20,6 +23,12 @@ export function MessageContent(props: MessageContentProps) {
       return <VisualContent {...props} />;
     case 'file':
       return <FileContent {...props} />;
+    case 'voice':
+      return <VoiceMessage {...props} />;
+    case 'location':
+      return <LocationMessage {...props} />;
+    case 'sticker':
+      return <StickerMessage {...props} />;
     default:
       return <MessagePlaceholder {...props} />;
   }
