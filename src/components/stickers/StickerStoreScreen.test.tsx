@@ -1,11 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { unavailableBilling } from '@/adapters/billing';
+import { hideToast } from '@/store/toast';
 import { createUser } from '@test/factories';
 import { createFakeBilling, type PaymentOutcome } from '@test/fakeBilling';
 import { renderApp, UNREACHABLE_API_URL } from '@test/renderApp';
 
 const PRODUCT_ID = 'app.kinloop.stickers.party_time';
+
+beforeEach(hideToast);
 
 async function openStore(billing = createFakeBilling()) {
   await renderApp({ user: await createUser(), path: '/stickers', adapters: { billing } });
