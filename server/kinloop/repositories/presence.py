@@ -39,7 +39,10 @@ _typing_recipient_ids = (
     )
     .correlate_except(_member)
 )
-SELECT_WATCHER_IDS = select(select_friend_ids(_user_id).subquery().c.id).where(_shows_presence)
+_friends = select_friend_ids(_user_id).subquery()
+SELECT_WATCHER_IDS = (
+    select(_friends.c.id).join(User, User.id == _user_id).where(can_view_profile(_friends.c.id))
+)
 SELECT_TYPING_AUDIENCE = (
     select(User.display_name, func.array(_typing_recipient_ids.scalar_subquery()))
     .join_from(Conversation, Membership)
