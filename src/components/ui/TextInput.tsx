@@ -25,7 +25,7 @@ export function TextInput({ accessibilityLabel, className, style, ...inputProps 
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
-      className={clsx('min-w-0 font-regular text-primary placeholder:text-secondary', className)}
+      className={clsx('min-w-0 font-regular text-primary', className)}
       style={[styles.input, style]}
       {...inputProps}
     />
