@@ -52,5 +52,12 @@ export default defineConfig<object, HarnessOptions>({
       timeout: 300_000,
       use: { hasDemoData: true, hasSafeAreaInsets: true, deviceScaleFactor: 2 },
     },
+    {
+      name: 'benchmark',
+      testDir: './e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+      timeout: 900_000,
+      use: { actionTimeout: 60_000 },
+    },
   ],
 });

@@ -8,6 +8,10 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// Metro bundles the source, whose gesture callbacks Babel turns into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -50,6 +54,11 @@ jest.mock('expo-font', () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Real sockets update the stores at any time, outside act(), which React would report each time.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 AppState.currentState = 'active';
 

@@ -11,6 +11,7 @@ import { useChatPreview } from '@/hooks/chats/useChatPreview';
 import { useIsMuted } from '@/hooks/chats/useChatState';
 import { useIsOnline } from '@/hooks/chats/usePresence';
 import { useStoryRing } from '@/hooks/stories/useStories';
+import { useToday } from '@/hooks/useToday';
 import type { Conversation } from '@/services/conversations';
 import { formatChatTime } from '@/utils/chatTime';
 import { getConversationTitle } from '@/utils/messageText';
@@ -37,7 +38,7 @@ export function ChatRow({ conversation, isDisabled = false, onLongPress }: ChatR
   const storyRing = useStoryRing(conversation.peer?.id);
   const isEmphasized = unreadCount > 0 && !isMuted;
   const title = getConversationTitle(conversation);
-  const time = formatChatTime(conversation.lastMessageAt);
+  const time = formatChatTime(conversation.lastMessageAt, useToday());
   const labelParts = [
     title,
     isOnline && t('common.online'),
@@ -61,7 +62,11 @@ export function ChatRow({ conversation, isDisabled = false, onLongPress }: ChatR
       className="bg-surface active:bg-pressed"
     >
       <View className="min-h-[74px] flex-row items-center gap-3 px-4 py-2">
-        <ConversationAvatar conversation={conversation} size={CHAT_AVATAR_SIZE} storyRing={storyRing === 'unseen' ? storyRing : undefined} />
+        <ConversationAvatar
+          conversation={conversation}
+          size={CHAT_AVATAR_SIZE}
+          storyRing={storyRing === 'unseen' ? storyRing : undefined}
+        />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
             <View className="flex-1 flex-row items-center gap-1">

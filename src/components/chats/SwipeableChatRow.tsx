@@ -14,7 +14,11 @@ import { getConversationTitle } from '@/utils/messageText';
 import { ChatRow } from './ChatRow';
 import { MuteSheet } from './MuteSheet';
 
-const FILL_CLASSES = { accent: 'bg-accent-fill', muted: 'bg-muted-fill' } as const;
+const FILL_CLASSES = {
+  accent: 'bg-accent-fill',
+  deep: 'bg-accent-fill-deep',
+  muted: 'bg-muted-fill',
+} as const;
 
 interface SwipeButtonProps {
   action: { label: string; icon: IconName; onPress: () => void };
@@ -31,7 +35,7 @@ function SwipeButton({ action, fill, isRevealed, onClose }: SwipeButtonProps) {
   }
 
   return (
-    <View className="w-20">
+    <View className="w-[72px]">
       {isRevealed && (
         <Pressable
           role="button"
@@ -73,17 +77,14 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({ id }: { id: str
     <>
       <Swipeable
         ref={swipeableRef}
-        overshootLeft={false}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setIsRevealed(true)}
         onSwipeableClose={() => setIsRevealed(false)}
-        renderLeftActions={
-          conversation.isArchived
-            ? undefined
-            : () => <SwipeButton action={pinAction} fill="accent" {...buttonProps} />
-        }
         renderRightActions={() => (
           <View className="flex-row">
+            {!conversation.isArchived && (
+              <SwipeButton action={pinAction} fill="deep" {...buttonProps} />
+            )}
             <SwipeButton action={muteAction} fill="muted" {...buttonProps} />
             <SwipeButton action={archiveAction} fill="accent" {...buttonProps} />
           </View>

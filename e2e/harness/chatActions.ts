@@ -1,0 +1,36 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getButton, getField } from './authActions';
+
+const LONG_PRESS_MS = 700;
+
+/** A row of the chats list. Its label is the title, then its status and preview, with commas. */
+export function getChatRow(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${title},`) });
+}
+
+export async function chooseChatAction(page: Page, title: string, action: string): Promise<void> {
+  await getChatRow(page, title).click({ delay: LONG_PRESS_MS });
+  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+}
+
+export async function swipeChatRow(page: Page, title: string): Promise<void> {
+  const row = getChatRow(page, title);
+  await row.hover({ position: { x: 330, y: 30 } });
+  const { y } = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(80, y + 30, { steps: 10 });
+  await page.mouse.up();
+}
+
+/** Sends `text` from the open conversation, and waits until the composer has cleared. */
+export async function submitMessage(page: Page, text: string): Promise<void> {
+  await getField(page, 'Message').fill(text);
+  await getButton(page, 'Send').click();
+  await page.getByTestId('message').getByText(text).waitFor();
+}
+
+/** Waits until the device has stored `text`, so that a restart finds it. */
+export async function waitForStoredText(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);
+}
