@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -26,9 +26,6 @@ export function ComposerInput({ text, onChangeText, onCursorMove, trailing }: Co
   const { inputRef } = useConversationView();
   const { closeTray } = useComposerTray();
   const { fontScale, height: windowHeight } = useWindowDimensions();
-  const [contentHeight, setContentHeight] = useState(0);
-  const singleLineHeight = LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING;
-  const height = text === '' ? singleLineHeight : Math.max(contentHeight, singleLineHeight);
   const maxHeight = Math.min(
     MAX_LINE_COUNT * LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING,
     windowHeight * MAX_WINDOW_HEIGHT_RATIO,
@@ -46,11 +43,10 @@ export function ComposerInput({ text, onChangeText, onCursorMove, trailing }: Co
         value={text}
         onChangeText={onChangeText}
         onSelectionChange={({ nativeEvent }) => onCursorMove(nativeEvent.selection.end)}
-        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
         onFocus={closeTray}
         textAlignVertical="top"
         className="relative flex-1"
-        style={[styles.input, { height, maxHeight }]}
+        style={[styles.input, { maxHeight }]}
       />
       {trailing}
     </View>

@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import { createBodies, sendTexts } from '../test/chat/conversations';
+import { test } from './directChatFixture';
+import { expect, sendMessage } from './fixtures';
+import { getMessage, sendText } from './harness/conversationActions';
+
+const NEWEST_BUTTON = { name: /^Go to the newest message/ };
+
+async function scrollList(page: Page, deltaY: number): Promise<void> {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, deltaY);
+}
+
+function getListHeight(page: Page): Promise<number> {
+  return page.getByTestId('message-list').evaluate((list) => list.scrollHeight);
+}
+
+test('the visible row stays in position when older messages are prepended', async ({
+  chat,
+  openApp,
+}) => {
+  const bodies = createBodies(100, 'Note').map((note, index) => note + '\nmore'.repeat(index % 5));
+  await sendTexts(chat.alex, chat.id, bodies);
+  let releasePage = () => {};
+  const pageReleased = new Promise<void>((resolve) => (releasePage = resolve));
+  const page = await openApp(chat.alex, chat);
+  await page.route(/beforeSequence/, (route) => pageReleased.then(() => route.fallback()));
+  await expect(getMessage(page, bodies[99]!)).toBeInViewport();
+  await expect(async () => {
+    await scrollList(page, -2000);
+    expect(await page.getByTestId('message-list').evaluate((list) => list.scrollTop)).toBe(0);
+    await expect(getMessage(page, 'Note 51')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  const visibleRow = getMessage(page, 'Note 56');
+  await visibleRow.hover();
+  const [boxBefore, heightBefore] = [await visibleRow.boundingBox(), await getListHeight(page)];
+
+  releasePage();
+
+  await expect.poll(() => getListHeight(page)).toBeGreaterThan(heightBefore * 1.5);
+  await expect(getMessage(page, bodies[49]!)).toBeAttached();
+  await expect.poll(async () => (await visibleRow.boundingBox())?.y).toBeCloseTo(boxBefore!.y, 0);
+});
+
+test('a chat opens at its first unread message, however far back', async ({ chat, openApp }) => {
+  await sendTexts(chat.maya, chat.id, createBodies(130, 'Note'));
+
+  const page = await openApp(chat.alex, chat);
+
+  await expect(getMessage(page, 'Note 1')).toBeInViewport();
+  await expect(page.getByText('130 new messages')).toBeInViewport();
+});
+
+test('scrolling down from an old message skips none', async ({ chat, openApp }) => {
+  const [firstNote] = await sendTexts(chat.alex, chat.id, createBodies(90, 'Note'));
+  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${firstNote!.id}` });
+  await expect(getMessage(page, 'Note 1')).toBeInViewport();
+  await page.route(/afterSequence/, async (route) => {
+    await expect(getMessage(page, 'Note 50')).toBeInViewport();
+    await route.fallback();
+  });
+
+  await scrollList(page, 10_000);
+
+  await expect(getMessage(page, 'Note 52')).toBeAttached();
+  await expect(getMessage(page, 'Note 50')).toBeInViewport();
+});
+
+test('a quote jumps to an old message and highlights it', async ({ chat, openApp }) => {
+  const notes = await sendTexts(chat.alex, chat.id, createBodies(200, 'Note'));
+  await sendMessage(chat.alex, chat.id, { body: 'Remember this?', replyToId: notes[39]!.id });
+  const page = await openApp(chat.alex, chat);
+
+  await page.getByTestId('message-quote').getByText('Note 40').click();
+
+  await expect(getMessage(page, 'Note 40').getByTestId('message-highlight')).toBeInViewport();
+});
+
+test('the button returns from an old message to the newest', async ({ chat, openApp }) => {
+  const notes = await sendTexts(chat.alex, chat.id, createBodies(200, 'Note'));
+  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${notes[39]!.id}` });
+  await expect(getMessage(page, 'Note 40')).toBeInViewport();
+
+  await page.getByRole('button', NEWEST_BUTTON).click();
+
+  await expect(getMessage(page, 'Note 200')).toBeInViewport();
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toBeHidden();
+});
+
+test('a message that arrives below the view is counted', async ({ chat, openApp }) => {
+  const notes = await sendTexts(chat.alex, chat.id, createBodies(45, 'Note'));
+  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${notes[4]!.id}` });
+  await expect(getMessage(page, 'Note 5')).toBeInViewport();
+
+  await sendMessage(chat.maya, chat.id, { body: 'Are you there?' });
+
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toHaveAccessibleName(/1 new message$/);
+  await expect(getMessage(page, 'Note 5')).toBeInViewport();
+});
+
+test('the list follows a message that arrives at its end', async ({ chat, openApp }) => {
+  await sendTexts(chat.alex, chat.id, createBodies(45, 'Note'));
+  const page = await openApp(chat.alex, chat);
+  await expect(getMessage(page, 'Note 45')).toBeInViewport();
+
+  await sendMessage(chat.maya, chat.id, { body: 'Are you there?' });
+
+  await expect(getMessage(page, 'Are you there?')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('sending from an old position shows the sent message', async ({ chat, openApp }) => {
+  const notes = await sendTexts(chat.alex, chat.id, createBodies(45, 'Note'));
+  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${notes[4]!.id}` });
+  await expect(getMessage(page, 'Note 5')).toBeInViewport();
+
+  await sendText(page, 'Back to now');
+
+  await expect(getMessage(page, 'Back to now')).toBeInViewport();
+});
+
+test("a search steps through the other user's messages, newest first", async ({
+  chat,
+  openApp,
+}) => {
+  await sendTexts(chat.maya, chat.id, ['The café opens at 9', ...createBodies(120, 'Note'), 'Cafe at 10?']);
+  const page = await openApp(chat.alex, chat);
+  await page.getByRole('button', { name: 'Search this chat' }).click();
+  await page.getByRole('searchbox', { name: 'Search this chat' }).fill('CAFE');
+  await expect(getMessage(page, 'Cafe at 10?').getByTestId('message-highlight')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Earlier result' }).click();
+
+  const olderResult = getMessage(page, 'The café opens at 9');
+  await expect(olderResult.getByTestId('message-highlight')).toBeInViewport();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+});
