@@ -164,7 +164,9 @@ test('an unsent message can be deleted offline', async ({ chat, openApp }) => {
 
 test('a message is listed under its local day and time', async ({ chat, database, openApp }) => {
   const { id } = await sendMessage(chat.maya, chat.id, { body: 'Good morning' });
-  await database.query(`UPDATE messages SET created_at = '2025-01-10T23:30:00Z' WHERE id = $1`, [id]);
+  await database.query(`UPDATE messages SET created_at = '2025-01-10T23:30:00Z' WHERE id = $1`, [
+    id,
+  ]);
 
   const page = await openApp(chat.alex, { path: chat.path, timezoneId: 'Asia/Tokyo' });
 
@@ -172,7 +174,11 @@ test('a message is listed under its local day and time', async ({ chat, database
   await expect(getMessage(page, 'Good morning')).toContainText('8:30');
 });
 
-test('a fast phone clock does not shorten the deletion window', async ({ chat, database, openApp }) => {
+test('a fast phone clock does not shorten the deletion window', async ({
+  chat,
+  database,
+  openApp,
+}) => {
   const { id } = await sendMessage(chat.alex, chat.id, { body: 'Sent 54 minutes ago' });
   await database.query(
     `UPDATE messages SET created_at = created_at - interval '54 minutes' WHERE id = $1`,
@@ -188,7 +194,10 @@ test('a fast phone clock does not shorten the deletion window', async ({ chat, d
   await expect(menu.getByRole('button', { name: 'Delete for everyone' })).toBeVisible();
 });
 
-test('five lines and Send stay on a screen shortened by the keyboard', async ({ chat, openApp }) => {
+test('five lines and Send stay on a screen shortened by the keyboard', async ({
+  chat,
+  openApp,
+}) => {
   await sendMessage(chat.maya, chat.id, { body: 'What do we need?' });
   const page = await openApp(chat.alex, { path: chat.path, viewport: { width: 360, height: 540 } });
 

@@ -123,7 +123,11 @@ test("a search steps through the other user's messages, newest first", async ({
   chat,
   openApp,
 }) => {
-  await sendTexts(chat.maya, chat.id, ['The café opens at 9', ...createBodies(120, 'Note'), 'Cafe at 10?']);
+  await sendTexts(chat.maya, chat.id, [
+    'The café opens at 9',
+    ...createBodies(120, 'Note'),
+    'Cafe at 10?',
+  ]);
   const page = await openApp(chat.alex, chat);
   await page.getByRole('button', { name: 'Search this chat' }).click();
   await page.getByRole('searchbox', { name: 'Search this chat' }).fill('CAFE');

@@ -6,7 +6,9 @@ export function getComposer(page: Page): Locator {
 
 /** The row whose own text is `text`. A reply that only quotes it does not match. */
 export function getMessage(page: Page, text: string): Locator {
-  const ownText = page.getByTestId('message-text').filter({ has: page.getByText(text, { exact: true }) });
+  const ownText = page
+    .getByTestId('message-text')
+    .filter({ has: page.getByText(text, { exact: true }) });
   return page.getByTestId('message').filter({ has: ownText });
 }
 

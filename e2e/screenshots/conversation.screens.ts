@@ -26,7 +26,10 @@ async function openChat(page: Page, title: string): Promise<void> {
 }
 
 async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click({ position: { x: 9, y: 9 } });
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close' })
+    .click({ position: { x: 9, y: 9 } });
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -86,7 +89,8 @@ test('kinds of text', async ({ chat, openApp }) => {
   const deleted = await sendMessage(maya, id, { body: 'Wrong chat' });
   await maya.api.delete(`/messages/${deleted.id}?scope=everyone`);
   const edited = await sendMessage(alex, id, { body: 'Map' });
-  const body = 'The map is here (https://example.org/A_(b)). Bring water, there is none on the way.';
+  const body =
+    'The map is here (https://example.org/A_(b)). Bring water, there is none on the way.';
   await alex.api.patch(`/messages/${edited.id}`, { body });
   await sendMessage(maya, id, { body: 'مرحبا، هل سنلتقي غدا في الصباح عند بوابة الحديقة؟' });
   await sendMessage(alex, id, { body: '🥳' });

@@ -14,12 +14,15 @@ function getPermissions(access, { ageMinutes = 0, ...fields } = {}) {
 test.each([
   [59, true],
   [61, false],
-])('after %d minutes, editing and deleting for everyone are allowed: %s', (ageMinutes, expected) => {
-  expect(getPermissions(DIRECT, { ageMinutes })).toMatchObject({
-    canEdit: expected,
-    canDeleteForEveryone: expected,
-  });
-});
+])(
+  'after %d minutes, editing and deleting for everyone are allowed: %s',
+  (ageMinutes, expected) => {
+    expect(getPermissions(DIRECT, { ageMinutes })).toMatchObject({
+      canEdit: expected,
+      canDeleteForEveryone: expected,
+    });
+  },
+);
 
 test.each([
   ['a peer', DIRECT, false],

@@ -31,9 +31,9 @@ export interface Snippet {
   after: string;
 }
 
-/** Splits one line of `text` at the first word of `query`, and shortens what precedes that. */
-export function createSnippet(text: string, query: string): Snippet {
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
+/** Splits `text` around the first occurrence of the first word of `query`. */
+export function splitAtMatch(text: string, query: string): Snippet {
+  const characters = [...text];
   const foldedCharacters = characters.map(foldText);
   // For each code unit of the folded text, the index of the character that produced it.
   const sourceIndexes = foldedCharacters.flatMap((folded, index) =>
@@ -41,14 +41,22 @@ export function createSnippet(text: string, query: string): Snippet {
   );
   const [word = ''] = splitQuery(query);
   const foldedIndex = word === '' ? -1 : foldedCharacters.join('').indexOf(word);
-  if (foldedIndex === -1) return { before: '', match: '', after: characters.join('') };
+  if (foldedIndex === -1) return { before: '', match: '', after: text };
 
   const start = sourceIndexes[foldedIndex] ?? 0;
   const end = sourceIndexes[foldedIndex + word.length] ?? characters.length;
-  const leadingText = characters.slice(Math.max(0, start - MAX_LEADING_LENGTH), start).join('');
   return {
-    before: start > MAX_LEADING_LENGTH ? `…${leadingText.replace(/^\S* /, '')}` : leadingText,
+    before: characters.slice(0, start).join(''),
     match: characters.slice(start, end).join(''),
     after: characters.slice(end).join(''),
   };
+}
+
+/** Splits one line of `text` at the first word of `query`, and shortens what precedes that. */
+export function createSnippet(text: string, query: string): Snippet {
+  const snippet = splitAtMatch(text.trim().replace(/\s+/g, ' '), query);
+  const leadingCharacters = [...snippet.before];
+  if (leadingCharacters.length <= MAX_LEADING_LENGTH) return snippet;
+  const leadingText = leadingCharacters.slice(-MAX_LEADING_LENGTH).join('');
+  return { ...snippet, before: `…${leadingText.replace(/^\S* /, '')}` };
 }

@@ -9,9 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useOnlineCount } from '@/hooks/chats/usePresence';
+import { useTypingText } from '@/hooks/chats/useTypingText';
 import { useConversationView } from '@/hooks/conversation/useConversationView';
 import { useOtherMembers } from '@/hooks/conversation/useMembers';
-import { useTypingText } from '@/hooks/conversation/useTypingText';
 import type { Conversation } from '@/services/conversations';
 import { getConversationTitle } from '@/utils/messageText';
 

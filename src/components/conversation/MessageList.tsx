@@ -1,5 +1,5 @@
 import type { ViewToken } from '@legendapp/list/react-native';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { List } from '@/components/ui/List';
@@ -67,14 +67,16 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   const anchor = useViewState((state) => state.anchor);
   const olderPaging = useHistoryPaging('older');
   const newerPaging = useHistoryPaging('newer');
-  const isEmpty = rows.length === 0 && !hasOlder;
 
-  useEffect(() => {
+  // The subscription ends with the list that it belongs to.
+  function trackEndPosition() {
     const list = listRef.current?.getState();
-    return list?.listen('isWithinMaintainScrollAtEndThreshold', (isAtEnd) =>
+    if (!list) return;
+    viewStore.setState({ isAtEnd: list.isWithinMaintainScrollAtEndThreshold });
+    list.listen('isWithinMaintainScrollAtEndThreshold', (isAtEnd) =>
       viewStore.setState({ isAtEnd }),
     );
-  }, [listRef, viewStore, anchor, isEmpty]);
+  }
 
   function handleViewableRowsChange({ viewableItems }: { viewableItems: ViewToken[] }) {
     const sequences = viewableItems.map(({ item }) => item.message?.sequenceNumber ?? 0);
@@ -83,7 +85,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
     }));
   }
 
-  if (isEmpty) return <EmptyConversation />;
+  if (rows.length === 0 && !hasOlder) return <EmptyConversation />;
   return (
     <>
       <List
@@ -104,6 +106,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer ? newerPaging.loadPage : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
+        onLoad={trackEndPosition}
         onViewableItemsChanged={handleViewableRowsChange}
         onScrollBeginDrag={() => viewStore.setState({ isTrayOpen: false })}
         contentContainerStyle={styles.content}

@@ -11,6 +11,8 @@ interface LinkedTextProps extends TextProps {
   text: string;
   /** Pass `onFill` inside an outgoing bubble. */
   linkTone?: TextTone;
+  /** A link takes the touch from the `Pressable` around the text, so it needs its own handler. */
+  onLinkLongPress?: () => void;
   /** Decorates the text between links, for example to highlight mentions. */
   renderPlainText?: (text: string) => ReactNode;
   /** Inline content after the text. */
@@ -21,6 +23,7 @@ interface LinkedTextProps extends TextProps {
 export function LinkedText({
   text,
   linkTone = 'accent',
+  onLinkLongPress,
   renderPlainText = (plainText) => plainText,
   style,
   children,
@@ -39,7 +42,7 @@ export function LinkedText({
             tone={linkTone}
             className="underline"
             onPress={() => openUrl(url)}
-            onLongPress={textProps.onLongPress}
+            onLongPress={onLinkLongPress}
           >
             {segmentText}
           </Text>

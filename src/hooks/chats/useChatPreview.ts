@@ -6,7 +6,6 @@ import type { Message } from '@/services/messages';
 import type { OutboxEntry } from '@/sync/outboxEntry';
 import { isTombstone } from '@/sync/thread';
 import {
-  getFirstName,
   getMessagePreview,
   getSenderLabel,
   type MessagePreview,
@@ -14,7 +13,7 @@ import {
 } from '@/utils/messageText';
 
 import { useChatState, useDraft } from './useChatState';
-import { useTypingUsers } from './usePresence';
+import { useTypingText } from './useTypingText';
 
 export type DeliveryStatus = 'pending' | 'failed' | 'sent' | 'seen';
 
@@ -42,24 +41,16 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
   const { t } = useTranslation();
   const { userId } = useAccountScope();
   const { id, type, lastMessage, lastMessageUsers, othersReadSequence } = conversation;
-  const typingUsers = useTypingUsers(id);
+  const typingText = useTypingText(conversation);
   const draftText = toSingleLine(useDraft(id)?.text ?? '');
   const entry = useChatState((state) => selectPreviewEntry(state.outbox[id]));
-
-  function getTypingText(displayName: string): string {
-    if (type === 'direct') return t('chats.typing');
-    if (typingUsers.length > 1) return t('chats.severalTyping', { count: typingUsers.length });
-    return t('chats.typingInGroup', { name: getFirstName(displayName) });
-  }
 
   function getDeliveryStatus({ sequenceNumber }: Message): DeliveryStatus {
     if (entry) return entry.errorCode ? 'failed' : 'pending';
     return sequenceNumber <= othersReadSequence ? 'seen' : 'sent';
   }
 
-  if (typingUsers[0]) {
-    return { ...EMPTY_PREVIEW, variant: 'typing', text: getTypingText(typingUsers[0].displayName) };
-  }
+  if (typingText) return { ...EMPTY_PREVIEW, variant: 'typing', text: typingText };
   if (draftText !== '' && conversation.unreadCount === 0 && !entry?.errorCode) {
     return { ...EMPTY_PREVIEW, variant: 'draft', prefix: t('chats.draftPrefix'), text: draftText };
   }

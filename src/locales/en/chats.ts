@@ -20,6 +20,7 @@ export const chats = {
   noMessages: 'No messages yet',
   typing: 'typing…',
   typingInGroup: '{{name}} is typing…',
+  twoTyping: '{{first}} and {{second}} are typing…',
   severalTyping: '{{count}} people are typing…',
   yesterday: 'Yesterday',
   unreadCount_one: '{{count}} unread message',

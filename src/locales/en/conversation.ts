@@ -3,7 +3,6 @@ export const conversation = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   membersOnline: '{{members}}, {{count}} online',
-  twoTyping: '{{first}} and {{second}} are typing…',
   searchChat: 'Search this chat',
   unreadMarker_one: '{{count}} new message',
   unreadMarker_other: '{{count}} new messages',

@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { LinkedText } from '@/components/ui/LinkedText';
-import { Text } from '@/components/ui/Text';
-import { useUsers } from '@/hooks/conversation/useMembers';
-import { useAccountScope } from '@/hooks/useAccountScope';
-import { splitMentions } from '@/utils/mentions';
 import { splitByDirection } from '@/utils/messageLayout';
 
+import { DecoratedText } from './DecoratedText';
 import { estimateMetaWidth, MessageMeta } from './MessageMeta';
 import type { MessageContentProps } from './types';
 
@@ -36,13 +32,8 @@ export function MessageText(props: MessageContentProps) {
           text={text}
           tone={isOwn ? 'onFill' : 'primary'}
           linkTone={isOwn ? 'onFill' : 'accent'}
-          onLongPress={onLongPress}
-          suppressHighlighting
-          renderPlainText={
-            message.mentionedUserIds.length > 0
-              ? (plainText) => <TextWithMentions {...props} text={plainText} />
-              : undefined
-          }
+          onLinkLongPress={onLongPress}
+          renderPlainText={(plainText) => <DecoratedText {...props} text={plainText} />}
         >
           {isMetaInline && index === blocks.length - 1 && (
             <View style={{ width: metaWidth + META_GAP, height: 1 }} />
@@ -56,33 +47,5 @@ export function MessageText(props: MessageContentProps) {
         <MessageMeta {...props} />
       </View>
     </View>
-  );
-}
-
-function TextWithMentions({
-  text,
-  message,
-  isOwn,
-  onLongPress,
-}: MessageContentProps & { text: string }) {
-  const { userId: ownUserId } = useAccountScope();
-  const mentionedUsers = useUsers(message.mentionedUserIds);
-
-  return splitMentions(text, mentionedUsers).map(({ text: segmentText, userId }, index) =>
-    userId ? (
-      <Text
-        key={index}
-        role="link"
-        weight="semibold"
-        tone={isOwn ? 'onFill' : 'accent'}
-        className={userId === ownUserId && !isOwn ? 'bg-accent-tint' : undefined}
-        onPress={() => router.push(`/user/${userId}`)}
-        onLongPress={onLongPress}
-      >
-        {segmentText}
-      </Text>
-    ) : (
-      segmentText
-    ),
   );
 }
