@@ -75,7 +75,7 @@ test('any emoji of the full keyboard is a reaction', async ({ chat, openApp }) =
   const page = await openApp(chat.alex, chat);
 
   await chooseMessageAction(page, 'I passed!', 'More reactions');
-  await page.getByText('😁').click();
+  await page.locator('[tabindex="0"]', { hasText: /^😁$/ }).click();
 
   await expect(page.getByRole('button', { name: 'Reactions: 😁 1' })).toBeVisible();
 });

@@ -33,6 +33,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
     .failOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
+      'worklet';
       const newDistance = Math.min(Math.max(-translationX, 0), MAX_DISTANCE);
       if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE) {
         scheduleOnRN(triggerHaptic, 'selection');
@@ -40,6 +41,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
       distance.set(newDistance);
     })
     .onEnd((_event, isCompleted) => {
+      'worklet';
       if (isCompleted && distance.get() >= REPLY_DISTANCE) scheduleOnRN(onReply);
       distance.set(withTiming(0, RETURN_ANIMATION));
     });
