@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
 import { createChat } from '@test/chat/conversations';
+import { waitForMessageList } from '@test/chat/messageList';
 import { createDirectConversation, createGroup, createUser, sendMessage } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
@@ -18,7 +19,7 @@ async function openGroupWithBlockedSender() {
   await sendMessage(dara, groupId, { body: 'No thanks', replyToId: original.id });
   await user.api.put(`/blocks/${viktor.id}`);
   await openChat(user, groupId);
-  await screen.findByText('No thanks');
+  await waitForMessageList();
 }
 
 test('a sent message gets one tick', async () => {
@@ -36,8 +37,9 @@ test('a link opens without the punctuation around it', async () => {
   const { user, peer, conversationId } = await createChat();
   await sendMessage(peer, conversationId, { body: '(https://example.org/A_(b)).' });
   await openChat(user, conversationId);
+  await waitForMessageList();
 
-  await userEvent.press(await screen.findByRole('link'));
+  await userEvent.press(screen.getByRole('link'));
 
   expect(openUrl).toHaveBeenCalledWith('https://example.org/A_(b)');
 });

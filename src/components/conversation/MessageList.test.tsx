@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 
 import { createBodies, createChat, sendTexts } from '@test/chat/conversations';
+import { waitForMessageList } from '@test/chat/messageList';
 import { API_URL, sendMessage } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
@@ -28,7 +29,7 @@ async function renderSettledChat() {
   const { user, peer, conversationId } = chat;
   await sendTexts(peer, conversationId, createBodies(5));
   await renderApp({ user, path: `/chat/${conversationId}` });
-  await screen.findByText('message 1');
+  await waitForMessageList();
   await waitFor(async () => {
     expect((await user.api.get(`/conversations/${conversationId}`)).data.unreadCount).toBe(0);
   });
