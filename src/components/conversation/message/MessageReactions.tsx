@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -29,10 +28,7 @@ export function MessageReactions({ message: { reactions }, onPress }: MessageRea
       aria-label={t('conversation.reactions.summary', { summary })}
       hitSlop={10}
       onPress={onPress}
-      className={clsx(
-        'mx-2.5 -mt-[7px] flex-row items-center gap-1 rounded-full border-2 border-page px-1.5 py-px active:opacity-70',
-        hasOwnReaction ? 'bg-accent-tint' : 'bg-bubble-incoming',
-      )}
+      className="mx-2.5 -mt-1.5 flex-row items-center gap-1 self-start rounded-full border-2 border-page bg-bubble-incoming px-1.5 py-px active:opacity-70"
     >
       <Text variant="footnote" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {counts
