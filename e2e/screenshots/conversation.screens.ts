@@ -40,11 +40,18 @@ test('direct chat', async ({ openDemoApp }) => {
   await expect(page.getByText('Online', { exact: true })).toBeVisible();
   await captureScreen(page, 'conversation-direct', { allSizes: true });
 
-  const typing = getComposer(mayaPage).pressSequentially('a'.repeat(600), { delay: 1000 });
+  const typing = getComposer(mayaPage).pressSequentially('a'.repeat(600), {
+    delay: 1000,
+    timeout: 0,
+  });
   await expect(page.getByTestId('typing-bubble')).toBeVisible();
   await captureScreen(page, 'conversation-typing');
   await Promise.allSettled([typing, mayaPage.close()]);
+});
 
+test('menus and search', async ({ openDemoApp }) => {
+  const page = await openDemoApp('alex');
+  await openChat(page, 'Maya Lindqvist');
   await openMessageMenu(page, 'That view! Which trail is it?');
   await captureScreen(page, 'conversation-message-menu', { allSizes: true });
   await page.getByRole('button', { name: 'Forward' }).click();
