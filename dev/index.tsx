@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './browser.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -1,6 +1,5 @@
 import { type AxiosInstance, create as createAxios, isAxiosError } from 'axios';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { Agent } from 'node:http';
 import { io } from 'socket.io-client';
 
 export interface Credentials {
@@ -19,9 +18,7 @@ export interface TestUser extends Credentials {
 
 function createApiClient(baseURL: string, token?: string): AxiosInstance {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  // A pooled connection that the server closed while this process was busy fails its next request.
-  const httpAgent = new Agent({ keepAlive: false });
-  const client = createAxios({ baseURL, headers, httpAgent, proxy: false });
+  const client = createAxios({ baseURL, headers, proxy: false });
   client.interceptors.response.use(undefined, (error) => {
     if (isAxiosError(error) && error.response) {
       const { config, status, data } = error.response;
