@@ -10,6 +10,7 @@ import type { SharedMessage } from '@/hooks/groups/useSharedMedia';
 import { useAccountScope } from '@/hooks/useAccountScope';
 
 import { describeSharedMessage } from './describeSharedMessage';
+import { SharedVoiceNote } from './SharedVoiceNote';
 
 export function SharedAttachmentRow({ message }: { message: SharedMessage }) {
   const { t } = useTranslation();
@@ -22,7 +23,11 @@ export function SharedAttachmentRow({ message }: { message: SharedMessage }) {
           <Text variant="footnote" weight="medium" tone="secondary" numberOfLines={1}>
             {t('groups.sharedMedia.caption', description)}
           </Text>
-          <FileAttachment media={message.media} isOutgoing={false} />
+          {message.kind === 'voice' ? (
+            <SharedVoiceNote message={message} />
+          ) : (
+            <FileAttachment media={message.media} isOutgoing={false} />
+          )}
         </View>
         <IconButton
           icon="chatbubble-outline"

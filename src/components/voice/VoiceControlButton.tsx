@@ -9,7 +9,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 interface VoiceControlButtonProps {
   control: TransferControl;
   isOnFill: boolean;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** Play, pause, download or upload progress. */
