@@ -61,7 +61,6 @@ function EditGroupForm({ group }: { group: Group }) {
         hint={t('groups.form.rulesHint')}
         characterLimit={MAX_GROUP_RULES_LENGTH}
         multiline
-        numberOfLines={7}
       />
       <DiscardGuard hasChanges={hasChanges} title={t('groups.form.discardEditTitle')} />
     </FormScreen>

@@ -18,7 +18,7 @@ export function SharedAttachmentRow({ message }: { message: SharedMessage }) {
 
   return (
     <View>
-      <View className="flex-row items-center gap-2 py-3 pe-2 ps-4">
+      <View className="flex-row items-end gap-2 py-3 pe-2 ps-4">
         <View className="flex-1 gap-1.5">
           <Text variant="footnote" weight="medium" tone="secondary" numberOfLines={1}>
             {t('groups.sharedMedia.caption', description)}
