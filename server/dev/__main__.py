@@ -5,6 +5,7 @@ import asyncio
 import logging
 import sys
 from contextlib import suppress
+from dataclasses import replace
 
 import asyncpg
 from sqlalchemy.exc import DBAPIError
@@ -15,6 +16,7 @@ from dev.catalogue import import_starter_catalogue
 from dev.config import DevSettings
 from dev.database import prepare_database
 from dev.demo import load_demo_data
+from dev.push import WebSocketPushSender
 from kinloop.app import create_app
 from kinloop.http_server import create_http_server
 from kinloop.logs import configure_logging
@@ -31,9 +33,12 @@ async def serve_dev_app(*, has_demo_data: bool) -> None:
     adapters = create_dev_adapters(settings)
     if has_demo_data:
         await load_demo_data(settings, adapters)
+    push_sender = WebSocketPushSender()
+    api = create_app(settings, replace(adapters, push_sender=push_sender))
+    api.include_router(push_sender.router)
     # The browser preview has another origin than the server.
     app = CORSMiddleware(
-        create_app(settings, adapters),
+        api,
         allow_origins=["*"],
         allow_methods=["*"],
         allow_headers=["*"],

@@ -16,6 +16,7 @@ from kinloop.realtime.publisher import SocketEventPublisher
 from kinloop.realtime.server import create_socket_server
 from kinloop.routers import list_routers
 from kinloop.schemas.common import ErrorResponse
+from kinloop.services.notification_dispatcher import run_notification_dispatcher
 from kinloop.services.unit_of_work import Runtime
 
 
@@ -57,6 +58,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     async with AsyncExitStack() as stack:
         stack.push_async_callback(runtime.engine.dispose)
+        if push_sender := runtime.adapters.push_sender:
+            await stack.enter_async_context(run_notification_dispatcher(runtime, push_sender))
         await stack.enter_async_context(run_gateway(app.state.socket_server, runtime))
         if runtime.settings.scheduler_enabled:
             await stack.enter_async_context(run_scheduler(runtime))

@@ -42,6 +42,7 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     redis_url: RedisDsn | None = None
+    push_relay_url: HttpUrl | None = None
     rate_limits_enabled: bool = True
     scheduler_enabled: bool = True
     # How often the sessions of open sockets are checked against the database.

@@ -5,16 +5,19 @@ from pydantic.json_schema import models_json_schema
 
 from kinloop import limits
 from kinloop.schemas.events import ClientEventAcknowledgements, ClientEvents, ServerEvents
+from kinloop.schemas.notifications import PushCancellation, PushNotification
 
 
 def build_openapi_document(api: FastAPI) -> dict[str, Any]:
-    """Return the OpenAPI document, with the Socket.IO event bodies and the shared limits."""
+    """Return the OpenAPI document, with Socket.IO events, push payloads and shared limits."""
     document = api.openapi()
     _, event_schemas = models_json_schema(
         [
             (ClientEvents, "validation"),
             (ClientEventAcknowledgements, "serialization"),
             (ServerEvents, "serialization"),
+            (PushCancellation, "serialization"),
+            (PushNotification, "serialization"),
         ],
         ref_template="#/components/schemas/{model}",
     )

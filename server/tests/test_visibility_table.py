@@ -47,6 +47,7 @@ def get_expected_surfaces(setting, relation):
         "comment by owner": can_interact,
         "like by owner": can_interact,
         "story view by owner": can_interact and not is_owner,
+        "inbox": can_interact and not is_owner,
         "search in shared chat": not is_blocked,
         "search in other chat": is_owner,
         "forwarded media": True,

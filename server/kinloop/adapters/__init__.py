@@ -7,6 +7,7 @@ from kinloop.adapters.email import EmailSender, SmtpEmailSender
 from kinloop.adapters.link_previews import HttpLinkPreviewFetcher, LinkPreviewFetcher
 from kinloop.adapters.media_storage import MediaStorage
 from kinloop.adapters.presence import MemoryPresenceStore, PresenceStore
+from kinloop.adapters.push import PushSender, create_push_sender
 from kinloop.adapters.rate_limiter import RateLimiter
 from kinloop.adapters.receipt_verifiers import create_receipt_verifiers
 from kinloop.adapters.receipts import ReceiptVerifier
@@ -20,6 +21,7 @@ class Adapters:
     link_preview_fetcher: LinkPreviewFetcher
     media_storage: MediaStorage
     presence_store: PresenceStore
+    push_sender: PushSender | None
     rate_limiter: RateLimiter
     receipt_verifiers: Mapping[StoreName, ReceiptVerifier]
 
@@ -31,6 +33,7 @@ def create_adapters(settings: Settings) -> Adapters:
         link_preview_fetcher=HttpLinkPreviewFetcher(),
         media_storage=MediaStorage(settings),
         presence_store=MemoryPresenceStore(),
+        push_sender=create_push_sender(settings),
         rate_limiter=RateLimiter(settings),
         receipt_verifiers=create_receipt_verifiers(settings),
     )

@@ -11,6 +11,7 @@ from apscheduler.triggers.cron import CronTrigger
 from apscheduler.triggers.interval import IntervalTrigger
 
 from kinloop.repositories.locks import try_advisory_lock
+from kinloop.services.activities import ActivityService
 from kinloop.services.codes import CodeService
 from kinloop.services.erasure import ErasureService
 from kinloop.services.media import MediaService
@@ -50,6 +51,11 @@ JOBS: list[Job] = [
         "delete_expired_stories",
         "0 * * * *",
         lambda work: StoryService(work).delete_expired_stories(),
+    ),
+    Job(
+        "delete_old_activities",
+        "45 3 * * *",
+        lambda work: ActivityService(work).delete_old_activities(),
     ),
     Job("delete_unused_media", "20 * * * *", lambda work: MediaService(work).delete_unused_media()),
 ]

@@ -12,6 +12,7 @@ from kinloop.schemas.read_positions import SeenEvent, SeenRequest
 from kinloop.schemas.stories import StoryEvent
 
 ServerEventName = Literal[
+    "activity:updated",
     "conversation:updated",
     "friendship:updated",
     "message:deleted",
@@ -32,6 +33,8 @@ ServerEventName = Literal[
 
 
 class ServerEvents(BaseModel):
+    # This inbox entry is new, or it and the older ones are read.
+    activity_updated: IdEvent = Field(alias="activity:updated")
     conversation_updated: IdEvent = Field(alias="conversation:updated")
     friendship_updated: IdEvent = Field(alias="friendship:updated")
     message_deleted: MessageResponse = Field(alias="message:deleted")

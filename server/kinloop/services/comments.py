@@ -6,11 +6,15 @@ from limits import parse
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
 from kinloop.exceptions import ConflictError, ForbiddenError, NotFoundError
+from kinloop.models.notifications import ActivityType
 from kinloop.models.posts import Comment, Post
 from kinloop.repositories import comments, posts
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.posts import CommentRequest, CommentResponse
+from kinloop.services.activities import ActivityService
+from kinloop.services.notification_queue import ContentDeleted
+from kinloop.services.notifications import NotificationService
 from kinloop.services.posts import PostService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -41,6 +45,9 @@ class CommentService(Service):
         )
         if comment:
             await self._publish_update(post, actor_id)
+            await ActivityService(self.work).record_activity(
+                ActivityType.COMMENT, comment.id, actor_id=actor_id, recipient_id=post.author_id
+            )
         else:
             comment = await self._get_repeated_comment(request.id, post_id, actor_id)
         return (await self._create_responses([comment], actor_id))[0]
@@ -56,6 +63,7 @@ class CommentService(Service):
             )
         comment.text = ""
         comment.deleted_at = get_current_time()
+        NotificationService(self.work).enqueue_event(ContentDeleted(comment.id, [post.author_id]))
         await self._publish_update(post, actor_id)
 
     async def _get_repeated_comment(

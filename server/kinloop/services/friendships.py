@@ -7,11 +7,13 @@ from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
 from kinloop.exceptions import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from kinloop.models.friendships import Friendship, FriendshipState
+from kinloop.models.notifications import ActivityType
 from kinloop.repositories import friendships, users
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.friendships import FriendshipQuery, FriendshipResponse
 from kinloop.schemas.pagination import Page
 from kinloop.schemas.users import RelationState
+from kinloop.services.activities import ActivityService
 from kinloop.services.presence import PresenceService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import (
@@ -53,6 +55,12 @@ class FriendshipService(Service):
             await friendships.delete_friendship_between(self.session, actor_id, addressee_id)
             friendship = await friendships.insert_friendship(self.session, actor_id, addressee_id)
             self._publish_update(friendship.id, [actor_id, addressee_id])
+            await ActivityService(self.work).record_activity(
+                ActivityType.FRIEND_REQUEST,
+                addressee_id,
+                actor_id=actor_id,
+                recipient_id=addressee_id,
+            )
         return (await self._create_responses([friendship], actor_id))[0]
 
     async def accept_request(self, friendship_id: UUID, *, actor_id: UUID) -> FriendshipResponse:

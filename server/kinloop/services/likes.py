@@ -3,12 +3,14 @@ from uuid import UUID
 from limits import parse
 
 from kinloop.adapters.rate_limiter import RateLimit
+from kinloop.models.notifications import ActivityType
 from kinloop.models.posts import Post
 from kinloop.repositories import likes
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.posts import PostResponse
 from kinloop.schemas.users import UserSummary
+from kinloop.services.activities import ActivityService
 from kinloop.services.posts import PostService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -23,6 +25,9 @@ class LikeService(Service):
         post = await post_service.get_visible_post(post_id, actor_id, should_lock=True)
         if await likes.insert_like(self.session, post_id, actor_id):
             self._publish_update(post, actor_id)
+            await ActivityService(self.work).record_activity(
+                ActivityType.LIKE, post.id, actor_id=actor_id, recipient_id=post.author_id
+            )
         return (await post_service.create_responses([post], actor_id))[0]
 
     async def unlike_post(self, post_id: UUID, *, actor_id: UUID) -> PostResponse:

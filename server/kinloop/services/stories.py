@@ -5,11 +5,15 @@ from uuid import UUID
 from kinloop import limits
 from kinloop.clock import get_current_time
 from kinloop.exceptions import ApiError, ForbiddenError, NotFoundError
+from kinloop.models.notifications import ActivityType
 from kinloop.models.stories import Story
 from kinloop.repositories import stories
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.stories import StoryEvent, StoryRequest, StoryResponse, StoryViewResponse
+from kinloop.services.activities import ActivityService
 from kinloop.services.media import VISUAL_KINDS, MediaService
+from kinloop.services.notification_queue import StoryPublished
+from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -61,6 +65,13 @@ class StoryService(Service):
             return
         await stories.upsert_view(self.session, story_id, actor_id, reaction)
         self.work.publish_event("story:viewed", StoryEvent.model_validate(story), [story.author_id])
+        if reaction:
+            await ActivityService(self.work).record_activity(
+                ActivityType.STORY_REACTION,
+                story.id,
+                actor_id=actor_id,
+                recipient_id=story.author_id,
+            )
 
     async def list_views(
         self, story_id: UUID, query: PageQuery, *, actor_id: UUID
@@ -100,6 +111,7 @@ class StoryService(Service):
         self.work.publish_event(
             "story:new", StoryEvent.model_validate(story), [author_id, *recipient_ids]
         )
+        NotificationService(self.work).enqueue_event(StoryPublished(story.id))
         return story
 
     async def _get_visible_story(self, story_id: UUID, viewer_id: UUID) -> Story:

@@ -14,6 +14,7 @@ from kinloop.config import Settings
 from kinloop.schemas.common import Schema
 from kinloop.schemas.events import ServerEventName
 from kinloop.schemas.messages import MessageResponse
+from kinloop.services.notification_queue import NotificationQueue
 
 logger = structlog.get_logger(__name__)
 
@@ -60,6 +61,7 @@ class Runtime:
     engine: AsyncEngine
     events: EventPublisher
     message_observers: list[MessageObserver] = field(default_factory=list)
+    notification_queue: NotificationQueue = field(default_factory=NotificationQueue)
 
     @asynccontextmanager
     async def open_unit_of_work(self) -> AsyncIterator["UnitOfWork"]:

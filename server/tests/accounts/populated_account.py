@@ -29,6 +29,8 @@ async def populate_profile(user):
     }
     read_json(await user.patch("/account", json=profile))
     await sign_in_second_device(user, deviceName=f"{MARKER} phone")
+    push_token = {"platform": "ios", "token": f"{MARKER}-token"}
+    read_json(await user.put(f"/push-tokens/{MARKER}-endpoint", json=push_token))
     await upload_media(user, "file", b"never sent", fileName=f"{MARKER}.txt")
 
 

@@ -130,6 +130,7 @@ async def probe_surfaces(scenario):
         "story view by owner": await is_listed(
             viewer, f"/stories/{scenario.viewer_story['id']}/views", owner_id
         ),
+        "inbox": await is_listed(viewer, "/activities", owner_id),
         "search in shared chat": await is_listed(
             viewer, "/messages/search", "shared", query="marm"
         ),

@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from kinloop.repositories import notifications
+from kinloop.schemas.notifications import (
+    NotificationSettings,
+    NotificationSettingsUpdate,
+    PushTokenRequest,
+)
+from kinloop.services.notification_queue import NotificationEvent
+from kinloop.services.sessions import AuthenticatedUser
+from kinloop.services.unit_of_work import Service
+
+
+class NotificationService(Service):
+    async def get_preferences(self, user_id: UUID) -> NotificationSettings:
+        preferences = await notifications.get_preferences(self.session, user_id)
+        return NotificationSettings.model_validate(preferences)
+
+    async def update_preferences(
+        self, user_id: UUID, update: NotificationSettingsUpdate
+    ) -> NotificationSettings:
+        preferences = await notifications.get_preferences(self.session, user_id)
+        for name, is_enabled in update.model_dump(exclude_none=True, by_alias=False).items():
+            setattr(preferences, name, is_enabled)
+        return NotificationSettings.model_validate(preferences)
+
+    async def register_push_token(
+        self, endpoint_id: str, request: PushTokenRequest, *, actor: AuthenticatedUser
+    ) -> None:
+        await notifications.replace_push_token(
+            self.session,
+            endpoint_id=endpoint_id,
+            session_id=actor.session_id,
+            user_id=actor.id,
+            platform=request.platform,
+            token=request.token,
+        )
+
+    async def delete_push_token(self, endpoint_id: str, *, actor_id: UUID) -> None:
+        await notifications.delete_push_token(self.session, endpoint_id, actor_id)
+
+    def enqueue_event(self, event: NotificationEvent) -> None:
+        """Hand `event` to the dispatcher after the commit, unless push is off."""
+
+        async def add_event() -> None:
+            self.work.runtime.notification_queue.add_event(event)
+
+        if self.adapters.push_sender:
+            self.work.run_after_commit(add_event)
