@@ -20,7 +20,7 @@ from kinloop.repositories.visibility import (
     select_friend_ids,
 )
 
-# These two statements run on every presence change and typing signal, so they are built once.
+# These statements run on every presence change and typing signal, so they are built once.
 _user_id = bindparam("user_id", type_=Uuid)
 _member = aliased(Membership, name="member")
 _shows_presence = exists().where(
@@ -43,6 +43,7 @@ _friends = select_friend_ids(_user_id).subquery()
 SELECT_WATCHER_IDS = (
     select(_friends.c.id).join(User, User.id == _user_id).where(can_view_profile(_friends.c.id))
 )
+SELECT_OFFLINE_WATCHER_IDS = select(_friends.c.id).where(_shows_presence)
 SELECT_TYPING_AUDIENCE = (
     select(User.display_name, func.array(_typing_recipient_ids.scalar_subquery()))
     .join_from(Conversation, Membership)
@@ -55,6 +56,11 @@ SELECT_TYPING_AUDIENCE = (
 async def list_watcher_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
     """Return the users who may see the presence of `user_id`."""
     return (await session.scalars(SELECT_WATCHER_IDS, {"user_id": user_id})).all()
+
+
+async def list_offline_watcher_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
+    """As `list_watcher_ids`, whatever the account's status: a suspension must end its presence."""
+    return (await session.scalars(SELECT_OFFLINE_WATCHER_IDS, {"user_id": user_id})).all()
 
 
 async def list_friend_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:

@@ -23,8 +23,11 @@ class PresenceService(Service):
     async def set_presence(self, user_id: UUID, connection_id: str, *, is_online: bool) -> None:
         store = self.adapters.presence_store
         update_store = store.add_connection if is_online else store.remove_connection
+        list_watchers = (
+            presence.list_watcher_ids if is_online else presence.list_offline_watcher_ids
+        )
         if await update_store(user_id, connection_id):
-            watcher_ids = await presence.list_watcher_ids(self.session, user_id)
+            watcher_ids = await list_watchers(self.session, user_id)
             self.work.run_after_commit(lambda: self._publish_state(user_id, watcher_ids))
 
     async def show_presence_between(self, first_id: UUID, second_id: UUID) -> None:
