@@ -1,5 +1,5 @@
 import { test } from './directChatFixture';
-import { createDirectConversation, expect, goOffline, sendMessage } from './fixtures';
+import { createDirectConversation, expect, goOffline, goOnline, sendMessage } from './fixtures';
 import {
   chooseMessageAction,
   getComposer,
@@ -208,4 +208,44 @@ test('five lines and Send stay on a screen shortened by the keyboard', async ({
     .toBe(0);
   await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('What do we need?').last()).toBeInViewport({ ratio: 1 });
+});
+
+test('a refused message is sent by Retry once the block is lifted', async ({ chat, openApp }) => {
+  const page = await openApp(chat.alex, chat);
+  await expect(page.getByText('Say hello to Maya.')).toBeVisible();
+  await goOffline(page);
+  await sendText(page, 'Are you there?');
+  await chat.maya.api.put(`/blocks/${chat.alex.id}`);
+  await goOnline(page);
+  await expect(getMessage(page, 'Are you there?')).toContainText("You can't message this user");
+  await chat.maya.api.delete(`/blocks/${chat.alex.id}`);
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByTestId('message-sent')).toBeVisible();
+});
+
+test("a group's owner deletes a member's message for everyone", async ({ createUser, openApp }) => {
+  const [owner, member] = [await createUser(), await createUser()];
+  const id = await createGroup(owner, [member]);
+  const message = await sendMessage(member, id, { body: 'Buy my tent' });
+  const page = await openApp(owner, { path: `/chat/${id}` });
+
+  await chooseMessageAction(page, 'Buy my tent', 'Delete for everyone');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect
+    .poll(async () => (await member.api.get(`/messages/${message.id}`)).data.deletedForAll)
+    .toBe(true);
+});
+
+test('the sender in a group sees how many have seen a message', async ({ createUser, openApp }) => {
+  const [sender, reader, absent] = [await createUser(), await createUser(), await createUser()];
+  const path = `/chat/${await createGroup(sender, [reader, absent])}`;
+  const page = await openApp(sender, { path });
+  await sendText(page, 'Trailhead at 7');
+
+  await openApp(reader, { path });
+
+  await expect(page.getByText('Seen by 1')).toBeVisible();
 });

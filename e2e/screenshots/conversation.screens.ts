@@ -197,3 +197,14 @@ test('group restrictions', async ({ createUser, openApp }) => {
   await expect(page.getByText("You're no longer in this group")).toBeVisible();
   await captureScreen(page, 'conversation-removed');
 });
+
+test('a deleted user', async ({ chat, database, openApp }) => {
+  await sendMessage(chat.maya, chat.id, { body: 'Goodbye for now' });
+  await database.query(
+    `UPDATE users SET handle = NULL, status = 'pendingDeletion', erased_at = now() WHERE id = $1`,
+    [chat.maya.id],
+  );
+  const page = await openApp(chat.alex, chat);
+  await expect(page.getByText('This account was deleted')).toBeVisible();
+  await captureScreen(page, 'conversation-deleted-user');
+});

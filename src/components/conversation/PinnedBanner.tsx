@@ -6,6 +6,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { usePinnedMessages } from '@/hooks/chats/useMessages';
 import { useNameContext } from '@/hooks/conversation/useMembers';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
@@ -46,10 +47,20 @@ export function PinnedBanner({ conversation }: { conversation: Conversation }) {
         >
           <Icon name="pin" size={18} tone="accent" />
           <View className="flex-1">
-            <Text variant="footnote" weight="semibold" tone="accent" numberOfLines={1}>
+            <Text
+              variant="footnote"
+              weight="semibold"
+              tone="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
-            <MessagePreviewText preview={getMessagePreview(message, nameContext)} tone="primary" />
+            <MessagePreviewText
+              preview={getMessagePreview(message, nameContext)}
+              tone="primary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            />
           </View>
         </Pressable>
         {canPinIn(conversation) && <UnpinButton message={message} />}

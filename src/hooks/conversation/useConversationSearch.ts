@@ -7,7 +7,7 @@ import { useMessageNavigation } from './useMessageNavigation';
 
 /** Searches the open conversation, and moves the list to the selected result, newest first. */
 export function useConversationSearch() {
-  const { conversationId } = useConversationView();
+  const { conversationId, viewStore } = useConversationView();
   const { jumpToMessage } = useMessageNavigation();
   const query = useViewState(({ searchText }) => searchText?.trim() ?? '');
   const results = useMessageSearch(query, conversationId);
@@ -19,7 +19,8 @@ export function useConversationSearch() {
 
   useEffect(() => {
     if (selectedId) void jumpToMessage(selectedId);
-  }, [selectedId, jumpToMessage]);
+    else viewStore.setState({ highlight: null });
+  }, [selectedId, jumpToMessage, viewStore]);
 
   return {
     hasQuery: query !== '',

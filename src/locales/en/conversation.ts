@@ -14,7 +14,7 @@ export const conversation = {
   emptyGroupMessage: 'Start the conversation.',
   unavailableTitle: "This chat isn't available",
   unavailableMessage: "It doesn't exist, or you're not part of it.",
-  notFriends: "{{name}} isn't in your friends",
+  notFriends: "{{name}} isn't your friend on Kinloop",
   wantsToBeFriends: '{{name}} wants to be your friend',
   menu: {
     viewProfile: 'View profile',

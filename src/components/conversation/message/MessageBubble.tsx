@@ -48,6 +48,8 @@ export function MessageBubble({
   // A caption or quote wraps to the width of the picture.
   const hasPicture = !message.deletedForAll && ['image', 'video'].includes(message.kind);
   const maxWidth = hasPicture ? pictureWidth : undefined;
+  const hasHeader = hasSenderName || message.isForwarded || message.replyToId !== null;
+  const isEdgeToEdge = hasPicture || message.kind === 'location';
 
   return (
     <Pressable
@@ -77,6 +79,7 @@ export function MessageBubble({
               <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
             </View>
           )}
+          {hasHeader && isEdgeToEdge && <View className="h-1" />}
           {children}
         </View>
       </View>
