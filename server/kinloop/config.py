@@ -41,6 +41,10 @@ class Settings(DatabaseSettings):
     media_directory: Path
     host: str = "127.0.0.1"
     port: int = 8000
+    # The addresses or networks, separated by commas, whose X-Forwarded-For header is believed.
+    trusted_proxies: str = "127.0.0.1,::1"
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
     redis_url: RedisDsn | None = None
     push_relay_url: HttpUrl | None = None
     rate_limits_enabled: bool = True

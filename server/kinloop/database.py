@@ -1,8 +1,18 @@
+from typing import Any
+
+import structlog
 from pydantic import PostgresDsn
-from sqlalchemy import make_url
+from sqlalchemy import Dialect, event, make_url
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
+from kinloop.exceptions import DatabaseUnavailableError
+
 POOL_SIZE = 20
+CONNECT_TIMEOUT_SECONDS = 20
+
+logger = structlog.get_logger(__name__)
 
 
 def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
@@ -18,5 +28,26 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
         # Statement parameters hold message text and email addresses.
         hide_parameters=True,
         # Compiling the visibility predicates with the JIT takes longer than running them.
-        connect_args={"server_settings": {"jit": "off"}},
+        connect_args={"server_settings": {"jit": "off"}, "timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def report_database_outages(engine: AsyncEngine) -> None:
+    """Make `engine` raise DatabaseUnavailableError when it cannot connect or loses a connection."""
+
+    @event.listens_for(engine.sync_engine, "do_connect")
+    def open_connection(
+        dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
+    ) -> DBAPIConnection:
+        try:
+            return dialect.connect(*arguments, **options)
+        except Exception as error:
+            logger.exception("database_connection_failed")
+            raise DatabaseUnavailableError from error
+
+    @event.listens_for(engine.sync_engine, "handle_error")
+    def handle_error(context: ExceptionContext) -> None:
+        # A cancelled statement also counts as a disconnect, and must stay a cancellation.
+        is_failure = isinstance(context.original_exception, Exception)
+        if is_failure and context.is_disconnect and not context.is_pre_ping:
+            raise DatabaseUnavailableError from context.original_exception

@@ -5,9 +5,10 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from kinloop.exceptions import ApiError, InvalidInputError
+from kinloop.exceptions import ApiError, DatabaseUnavailableError, InvalidInputError
 from kinloop.schemas.common import ErrorResponse
 
 
@@ -41,6 +42,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
         return await handle_api_error(request, convert_validation_errors(error.errors()))
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(request: Request, _error: PoolTimeoutError) -> JSONResponse:
+        return await handle_api_error(request, DatabaseUnavailableError())
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:

@@ -59,3 +59,8 @@ class RateLimitedError(TooManyRequestsError):
 
 class ServiceUnavailableError(ApiError):
     status_code = 503
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    def __init__(self) -> None:
+        super().__init__("database_unavailable", "The database is unavailable")

@@ -6,6 +6,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kinloop.error_handlers import create_error_response
+from kinloop.metrics import REQUEST_DURATION
 
 logger = structlog.get_logger(__name__)
 
@@ -48,10 +49,13 @@ class RequestContextMiddleware:
                     response = create_error_response(500, "server_error", "Internal server error")
                     await response(scope, receive, send_with_headers)
             # The route template is logged because a path or query can hold a token or search text.
+            route = getattr(scope.get("route"), "path", None)
+            duration_seconds = time.perf_counter() - start_time
+            REQUEST_DURATION.labels(scope["method"], route, status_code).observe(duration_seconds)
             logger.info(
                 "request",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
+                route=route,
                 status_code=status_code,
-                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+                duration_ms=round(duration_seconds * 1000, 1),
             )

@@ -15,6 +15,12 @@ class PresenceStore(Protocol):
     async def filter_online_users(self, user_ids: Collection[UUID]) -> list[UUID]:
         """Return those of `user_ids` who are online."""
 
+    async def renew_connections(self) -> list[UUID]:
+        """Keep this process's connections from expiring, and remove those that have expired.
+
+        Return the users who went online or offline as a result.
+        """
+
 
 class MemoryPresenceStore:
     """The store of a server that runs as one process."""
@@ -37,3 +43,16 @@ class MemoryPresenceStore:
 
     async def filter_online_users(self, user_ids: Collection[UUID]) -> list[UUID]:
         return [user_id for user_id in user_ids if user_id in self._connection_ids]
+
+    async def renew_connections(self) -> list[UUID]:
+        return []
+
+    def has_connection(self, user_id: UUID, connection_id: str) -> bool:
+        return connection_id in self._connection_ids.get(user_id, ())
+
+    def list_connections(self) -> list[tuple[UUID, str]]:
+        return [
+            (user_id, connection_id)
+            for user_id, connection_ids in self._connection_ids.items()
+            for connection_id in connection_ids
+        ]

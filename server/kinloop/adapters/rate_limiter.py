@@ -1,9 +1,13 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import partial
 
 from limits import RateLimitItem
 from limits.aio.storage import MemoryStorage
 from limits.aio.strategies import FixedWindowRateLimiter
+from redis.asyncio import Redis
 
+from kinloop.adapters.shared_redis import SharedRedis
 from kinloop.config import Settings
 from kinloop.exceptions import RateLimitedError
 
@@ -14,14 +18,40 @@ class RateLimit:
 
     name: str
     rate: RateLimitItem
+    # Whether the processes count together. Otherwise each counts alone, without a round trip.
+    is_shared: bool = True
 
 
 class RateLimiter:
-    def __init__(self, settings: Settings) -> None:
+    """Counts in fixed windows: in Redis, or in this process while Redis is absent or down."""
+
+    def __init__(self, settings: Settings, redis: SharedRedis | None) -> None:
         self._is_enabled = settings.rate_limits_enabled
-        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._redis = redis
+        self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
 
     async def enforce_limit(self, limit: RateLimit, key: object) -> None:
         """Count one use of `limit` by `key`, and raise RateLimitedError when it is exceeded."""
-        if self._is_enabled and not await self._limiter.hit(limit.rate, limit.name, str(key)):
+        [is_allowed] = await self.count_uses(limit, [key])
+        if not is_allowed:
             raise RateLimitedError(limit.name)
+
+    async def count_uses(self, limit: RateLimit, keys: Sequence[object]) -> list[bool]:
+        """Count one use for each of `keys`, and return for each whether it is within `limit`."""
+        if not self._is_enabled:
+            return [True] * len(keys)
+        if self._redis and limit.is_shared:
+            results = await self._redis.try_operation(partial(_count_shared_uses, limit, keys))
+            if results is not None:
+                return results
+        return [await self._local_limiter.hit(limit.rate, limit.name, str(key)) for key in keys]
+
+
+async def _count_shared_uses(limit: RateLimit, keys: Sequence[object], client: Redis) -> list[bool]:
+    """One round trip for all `keys`, where the Redis storage of `limits` makes one for each."""
+    pipeline = client.pipeline()
+    for key in keys:
+        counter_key = f"kinloop:rate:{limit.name}:{key}"
+        pipeline.set(counter_key, 0, ex=limit.rate.get_expiry(), nx=True).incr(counter_key)
+    use_counts = (await pipeline.execute())[1::2]
+    return [use_count <= limit.rate.amount for use_count in use_counts]

@@ -3,13 +3,15 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.cron import CronTrigger
 from apscheduler.triggers.interval import IntervalTrigger
 
+from kinloop.clock import get_current_time
+from kinloop.metrics import JOB_FINISH_TIME
 from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.activities import ActivityService
 from kinloop.services.codes import CodeService
@@ -21,6 +23,8 @@ from kinloop.services.stories import StoryService
 from kinloop.services.unit_of_work import Runtime, UnitOfWork
 
 MISFIRE_GRACE_SECONDS = 600
+# Intervals count from here, so that a job is due at the same times in every process.
+INTERVAL_START_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 
 logger = structlog.get_logger(__name__)
 
@@ -69,12 +73,25 @@ async def run_job(job: Job, runtime: Runtime) -> None:
             async with runtime.open_unit_of_work() as work:
                 await job.run(work)
             logger.info("job_finished", job=job.name)
+            JOB_FINISH_TIME.labels(job.name).set_to_current_time()
+
+
+async def run_scheduled_job(job: Job, runtime: Runtime) -> None:
+    """Run `job` unless another process has claimed this run."""
+    redis = runtime.adapters.redis
+    # Every process computes the same next time, however late its own scheduler is.
+    next_time = create_trigger(job.schedule).get_next_fire_time(None, get_current_time())
+    run_key = f"{job.name}:{next_time.isoformat()}"
+    if redis is None or await redis.claim_key(run_key, lifetime_seconds=MISFIRE_GRACE_SECONDS):
+        await run_job(job, runtime)
 
 
 def create_trigger(schedule: str | timedelta) -> CronTrigger | IntervalTrigger:
     if isinstance(schedule, str):
         return CronTrigger.from_crontab(schedule, timezone=UTC)
-    return IntervalTrigger(seconds=schedule.total_seconds(), timezone=UTC)
+    return IntervalTrigger(
+        seconds=schedule.total_seconds(), start_date=INTERVAL_START_TIME, timezone=UTC
+    )
 
 
 @asynccontextmanager
@@ -82,7 +99,7 @@ async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job in JOBS:
         scheduler.add_job(
-            run_job,
+            run_scheduled_job,
             create_trigger(job.schedule),
             args=[job, runtime],
             name=job.name,

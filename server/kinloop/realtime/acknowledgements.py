@@ -9,6 +9,7 @@ from pydantic import ValidationError
 
 from kinloop.error_handlers import convert_validation_errors
 from kinloop.exceptions import ApiError
+from kinloop.metrics import EVENT_ERRORS
 from kinloop.schemas.common import Schema
 from kinloop.schemas.events import EmptyAcknowledgement, ErrorAcknowledgement, EventError
 
@@ -33,6 +34,8 @@ async def acknowledge_event(handling: Awaitable[Schema | None]) -> dict[str, Any
     except Exception:
         logger.exception("event_failed")
         acknowledgement = ErrorAcknowledgement(error=INTERNAL_ERROR)
+    if isinstance(acknowledgement, ErrorAcknowledgement):
+        EVENT_ERRORS.labels(acknowledgement.error.code).inc()
     return acknowledgement.model_dump(mode="json")
 
 

@@ -7,15 +7,24 @@ from typing import Any
 
 import socketio
 import structlog
+from limits import parse
 
-from kinloop.exceptions import NotFoundError, UnauthorizedError
+from kinloop.adapters.rate_limiter import RateLimit
+from kinloop.exceptions import NotFoundError, ServiceUnavailableError, UnauthorizedError
+from kinloop.metrics import SOCKET_CONNECTIONS
 from kinloop.realtime.acknowledgements import INTERNAL_ERROR, acknowledge_event
 from kinloop.realtime.handlers import EVENT_HANDLERS, Connection, set_presence
 from kinloop.realtime.publisher import get_session_room, get_user_room
 from kinloop.schemas.common import Schema
 from kinloop.services.message_writer import MessageWriter
+from kinloop.services.presence import PresenceService
 from kinloop.services.sessions import SessionService
 from kinloop.services.unit_of_work import Runtime
+
+PRESENCE_RENEWAL_SECONDS = 20
+DRAIN_POLL_SECONDS = 0.05
+# For all events but `message:send`. A round trip to Redis could reorder a socket's events.
+EVENT_LIMIT = RateLimit("socket events", parse("3000/minute"), is_shared=False)
 
 logger = structlog.get_logger(__name__)
 
@@ -26,6 +35,8 @@ class Gateway:
         self._server = server
         self._runtime = runtime
         self._connections: dict[str, Connection] = {}
+        self._active_event_count = 0
+        self._is_draining = False
         server.on("connect", self._handle_connect)
         server.on("disconnect", self._handle_disconnect)
         server.on("ping", self._handle_ping)
@@ -44,6 +55,23 @@ class Gateway:
             except Exception:
                 logger.exception("session_check_failed")
 
+    async def renew_presence(self) -> None:
+        while True:
+            await asyncio.sleep(PRESENCE_RENEWAL_SECONDS)
+            try:
+                async with self._runtime.open_unit_of_work() as work:
+                    await PresenceService(work).renew_presence()
+            except Exception:
+                logger.exception("presence_renewal_failed")
+
+    async def drain_sockets(self) -> None:
+        """Refuse new events as retryable, acknowledge the accepted ones, and close every socket."""
+        self._is_draining = True
+        while self._active_event_count:  # noqa: ASYNC110 (an Event would cost time on each send)
+            await asyncio.sleep(DRAIN_POLL_SECONDS)
+        if self._server.eio.sockets:
+            await self._server.eio.disconnect()
+
     async def _handle_connect(self, sid: str, _environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
@@ -55,6 +83,7 @@ class Gateway:
             logger.exception("handshake_failed")
             raise socketio.exceptions.ConnectionRefusedError(INTERNAL_ERROR.code) from error
         self._connections[sid] = Connection(sid, user, self._runtime, self.writer)
+        SOCKET_CONNECTIONS.inc()
         await self._server.enter_room(sid, get_user_room(user.id))
         await self._server.enter_room(sid, get_session_room(user.session_id))
 
@@ -62,6 +91,7 @@ class Gateway:
         connection = self._connections.pop(sid, None)
         if connection is None:
             return
+        SOCKET_CONNECTIONS.dec()
         try:
             await set_presence(connection, is_online=False)
         except Exception:
@@ -74,22 +104,32 @@ class Gateway:
     async def _handle_event(
         self, name: str, sid: str, payload: object = None, *_arguments: object
     ) -> dict[str, Any]:
-        return await acknowledge_event(self._dispatch_event(name, sid, payload))
+        self._active_event_count += 1
+        try:
+            return await acknowledge_event(self._dispatch_event(name, sid, payload))
+        finally:
+            self._active_event_count -= 1
 
     async def _dispatch_event(self, name: str, sid: str, payload: object) -> Schema | None:
+        if self._is_draining:
+            raise ServiceUnavailableError("shutting_down", "The server is shutting down")
         connection = self._connections.get(sid)
         if connection is None:
             raise UnauthorizedError
         if name not in EVENT_HANDLERS:
             raise NotFoundError("Event")
+        if name != "message:send":
+            await self._runtime.adapters.rate_limiter.enforce_limit(EVENT_LIMIT, connection.user.id)
         return await EVENT_HANDLERS[name](connection, payload)
 
 
 @asynccontextmanager
-async def run_gateway(server: socketio.AsyncServer, runtime: Runtime) -> AsyncIterator[None]:
+async def run_gateway(server: socketio.AsyncServer, runtime: Runtime) -> AsyncIterator[Gateway]:
     gateway = Gateway(server, runtime)
-    async with gateway.writer.run():
+    async with server.manager.run(), gateway.writer.run():
         monitor_task = asyncio.create_task(gateway.monitor_sessions())
-        yield
+        renewal_task = asyncio.create_task(gateway.renew_presence())
+        yield gateway
         monitor_task.cancel()
+        renewal_task.cancel()
         await server.shutdown()

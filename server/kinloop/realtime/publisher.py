@@ -36,6 +36,4 @@ class SocketEventPublisher:
 
     async def close_sessions(self, session_ids: Collection[UUID]) -> None:
         for session_id in session_ids:
-            participants = self._server.manager.get_participants("/", get_session_room(session_id))
-            for sid, _ in list(participants):
-                await self._server.disconnect(sid)
+            await self._server.close_room(get_session_room(session_id))

@@ -51,10 +51,10 @@ class QueueingManager(socketio.AsyncManager):  # type: ignore[misc]
                 await self.server.eio.send_packet(transport_id, packet)
 
 
-def create_socket_server(settings: Settings) -> socketio.AsyncServer:
+def create_socket_server(settings: Settings, manager: QueueingManager) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=QueueingManager(),
+        client_manager=manager,
         serializer=TextPacket,
         transports=["websocket"],
         cors_allowed_origins=settings.get_allowed_origins(),

@@ -15,7 +15,8 @@ from limits import parse
 
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
-from kinloop.exceptions import RateLimitedError, ServiceUnavailableError
+from kinloop.exceptions import ServiceUnavailableError
+from kinloop.metrics import STORED_MESSAGES
 from kinloop.repositories import message_batches, message_reads
 from kinloop.repositories.message_batch_statement import Rejection
 from kinloop.repositories.message_batches import DraftResult, MessageDraft
@@ -123,11 +124,11 @@ class MessageWriter:
     async def _apply_rate_limit(self, batch: Sequence[PendingSend]) -> None:
         """Only mark the drafts, because a repeated id succeeds in spite of the limit."""
         rate_limiter = self._runtime.adapters.rate_limiter
-        for send in batch:
-            try:
-                await rate_limiter.enforce_limit(MESSAGE_LIMIT, send.draft.sender_id)
-            except RateLimitedError:
-                send.draft.is_rate_limited = True
+        results = await rate_limiter.count_uses(
+            MESSAGE_LIMIT, [send.draft.sender_id for send in batch]
+        )
+        for send, is_allowed in zip(batch, results, strict=True):
+            send.draft.is_rate_limited = not is_allowed
 
     async def _process_batch(self, batch: Sequence[PendingSend]) -> None:
         current_time = get_current_time()
@@ -156,6 +157,7 @@ class MessageWriter:
                 deliveries.append(MessageDelivery(outcome, result.member_ids))
             if not send.outcome.done():
                 send.outcome.set_result(outcome)
+        STORED_MESSAGES.inc(len(deliveries))
         for observer in self._runtime.message_observers:
             observer.observe_stored(deliveries)
         if stale_sends:

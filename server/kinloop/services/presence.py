@@ -23,12 +23,13 @@ class PresenceService(Service):
     async def set_presence(self, user_id: UUID, connection_id: str, *, is_online: bool) -> None:
         store = self.adapters.presence_store
         update_store = store.add_connection if is_online else store.remove_connection
-        list_watchers = (
-            presence.list_watcher_ids if is_online else presence.list_offline_watcher_ids
-        )
         if await update_store(user_id, connection_id):
-            watcher_ids = await list_watchers(self.session, user_id)
-            self.work.run_after_commit(lambda: self._publish_state(user_id, watcher_ids))
+            await self._announce_change(user_id, is_online=is_online)
+
+    async def renew_presence(self) -> None:
+        """Also announces that the users of a killed process are offline."""
+        for user_id in await self.adapters.presence_store.renew_connections():
+            await self._announce_change(user_id, is_online=await self._is_online(user_id))
 
     async def show_presence_between(self, first_id: UUID, second_id: UUID) -> None:
         """Tell two new friends whether the other is online."""
@@ -64,6 +65,13 @@ class PresenceService(Service):
             is_typing=request.is_typing is not False,
         )
         self.work.publish_event("typing", event, recipient_ids)
+
+    async def _announce_change(self, user_id: UUID, *, is_online: bool) -> None:
+        list_watchers = (
+            presence.list_watcher_ids if is_online else presence.list_offline_watcher_ids
+        )
+        watcher_ids = await list_watchers(self.session, user_id)
+        self.work.run_after_commit(lambda: self._publish_state(user_id, watcher_ids))
 
     async def _show_presence(self, user_id: UUID, friend_ids: Collection[UUID]) -> None:
         if await self._is_online(user_id):
