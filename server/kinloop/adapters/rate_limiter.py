@@ -52,6 +52,7 @@ async def _count_shared_uses(limit: RateLimit, keys: Sequence[object], client: R
     pipeline = client.pipeline()
     for key in keys:
         counter_key = f"kinloop:rate:{limit.name}:{key}"
-        pipeline.set(counter_key, 0, ex=limit.rate.get_expiry(), nx=True).incr(counter_key)
+        pipeline.set(counter_key, 0, ex=limit.rate.get_expiry(), nx=True)
+        pipeline.incr(counter_key)
     use_counts = (await pipeline.execute())[1::2]
     return [use_count <= limit.rate.amount for use_count in use_counts]

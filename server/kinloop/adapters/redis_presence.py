@@ -102,6 +102,7 @@ class RedisPresenceStore:
 async def _pop_expired_users(client: Redis) -> list[UUID]:
     now = get_current_time().timestamp()
     pipeline = client.pipeline()
-    pipeline.zrangebyscore(USERS_KEY, 0, now).zremrangebyscore(USERS_KEY, 0, now)
+    pipeline.zrangebyscore(USERS_KEY, 0, now)
+    pipeline.zremrangebyscore(USERS_KEY, 0, now)
     user_ids, _ = await pipeline.execute()
     return [UUID(user_id.decode()) for user_id in user_ids]

@@ -39,7 +39,7 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
 
     def __init__(self, redis: SharedRedis) -> None:
         # A channel spans all databases of a Redis, so its name has the database number.
-        database_number = redis.client.get_connection_kwargs().get("db", 0)
+        database_number = redis.client.connection_pool.connection_kwargs.get("db", 0)
         super().__init__(
             redis.url,
             channel=f"kinloop:events:{database_number}",
