@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from dev.api_client import read_json
+from dev.chat_client import build_message, open_direct_conversation, send_message
 from kinloop.models.stickers import Purchase
 from tests.support.app_store import UNRELATED_OID, AppStoreSigner, Authority, get_epoch_milliseconds
 from tests.support.stickers import (
@@ -219,3 +220,28 @@ async def test_notification_with_invalid_signature_is_refused(alice, client, pay
 
     assert response.status_code == 422
     assert await get_ownership(alice) == "owned"
+
+
+async def test_refunded_pack_cannot_be_sent(alice, bob, client, connect_socket):
+    await buy_pack(alice)
+    await notify_server(client, "REFUND")
+    sticker_id = (await get_pack(alice))["stickers"][0]["id"]
+    conversation_id = await open_direct_conversation(alice, bob)
+    socket = await connect_socket(alice)
+
+    result = await socket.call(
+        "message:send", build_message(conversation_id, kind="sticker", stickerId=sticker_id)
+    )
+
+    assert result["error"]["code"] == "sticker_not_owned"
+
+
+async def test_sent_sticker_stays_visible_after_refund(alice, bob, client):
+    await buy_pack(alice)
+    sticker = (await get_pack(alice))["stickers"][0]
+    conversation_id = await open_direct_conversation(alice, bob)
+    message = await send_message(alice, conversation_id, kind="sticker", stickerId=sticker["id"])
+
+    await notify_server(client, "REFUND")
+
+    assert read_json(await bob.get(f"/messages/{message['id']}"))["sticker"] == sticker
