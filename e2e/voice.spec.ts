@@ -2,7 +2,7 @@ import { createDirectConversation, expect, test } from './fixtures';
 import { holdMicrophone } from './harness/composerActions';
 import { sendDemoFile } from './harness/media';
 
-test('a held recording reaches the recipient, who plays it', async ({ createUser, openApp }) => {
+test('a held recording reaches the recipient', async ({ createUser, openApp }) => {
   const [sender, recipient] = await Promise.all([createUser(), createUser()]);
   const path = `/chat/${await createDirectConversation(sender, recipient)}`;
   const senderPage = await openApp(sender, { path });
@@ -11,9 +11,21 @@ test('a held recording reaches the recipient, who plays it', async ({ createUser
   await senderPage.mouse.up();
   await senderPage.getByTestId('message-sent').waitFor();
   const recipientPage = await openApp(recipient, { path });
-  await recipientPage.getByRole('button', { name: /^Play voice note/ }).click();
 
-  await expect(recipientPage.getByRole('button', { name: 'Pause voice note' })).toBeVisible();
+  await expect(recipientPage.getByRole('button', { name: /^Play voice note/ })).toBeVisible();
+});
+
+test('a note plays to its end and can be played again', async ({ createUser, openApp }) => {
+  const [user, peer] = await Promise.all([createUser(), createUser()]);
+  const conversationId = await createDirectConversation(user, peer);
+  await sendDemoFile(peer, conversationId, 'voice-note.m4a');
+  const page = await openApp(user, { path: `/chat/${conversationId}` });
+
+  await page.getByRole('button', { name: 'Play voice note, 0:12' }).click();
+  await page.getByRole('button', { name: 'Pause voice note' }).waitFor();
+  await page.getByRole('button', { name: 'Play voice note, 0:12' }).waitFor({ timeout: 60_000 });
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0:00 of 0:12');
 });
 
 test('a tap on the waveform seeks', async ({ createUser, openApp }) => {

@@ -57,7 +57,7 @@ function BrowserMapView({
   const pinOffset = pin && calculateOffset(camera, pin);
   return (
     <div
-      style={{ ...size, position: 'relative', overflow: 'hidden', touchAction: 'none' }}
+      style={{ ...size, position: 'relative', overflow: 'hidden', touchAction: 'none', userSelect: 'none' }}
       onPointerDown={handlePointerDown}
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}

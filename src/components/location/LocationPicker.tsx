@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -72,7 +72,8 @@ export function LocationPicker({ conversationId, onClose }: LocationPickerProps)
           >
             <MapPin />
           </InteractiveMap>
-          <View className="gap-4 px-4 pb-2 pt-4">
+          <View className="max-h-[55%] gap-4 px-4 pb-2 pt-4">
+<ScrollView alwaysBounceVertical={false}><View className="gap-4">
             {picker.isPermissionDenied && (
               <PermissionNote icon="navigate-outline" text={t('location.permissionDenied')} />
             )}
@@ -81,6 +82,7 @@ export function LocationPicker({ conversationId, onClose }: LocationPickerProps)
               title={getSummaryTitle()}
               detail={pin ? formatCoordinates(pin) : t('location.noPinHint')}
             />
+</View></ScrollView>
             <Button
               label={t('location.send')}
               isDisabled={!pin}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeNetwork } from '@test/adapters';
+import { waitForMessageList } from '@test/chat/messageList';
 import { createDirectConversation, createUser, sendDemoFile } from '@test/factories';
 import { createAudioPlayer } from '@test/mocks/audio';
 import { renderApp } from '@test/renderApp';
@@ -15,6 +16,7 @@ async function openChatWithNotes(noteCount: number, network = new FakeNetwork())
     messages.push(await sendDemoFile(peer, conversationId, 'voice-note.m4a'));
   }
   await renderApp({ user, path: `/chat/${conversationId}`, adapters: { network } });
+  await waitForMessageList();
   return { peer, messages };
 }
 

@@ -22,7 +22,7 @@ export const location = {
   sharedPin: 'Shared location',
   noPin: 'Choose a place',
   locating: 'Finding your position…',
-  noPinHint: 'Move or tap the map to place the pin',
+  noPinHint: 'Drag or tap the map',
   lookupFailed: "We couldn't find your position. You can still place the pin yourself.",
   permissionDenied: 'Location access is off. You can still place the pin yourself.',
   send: 'Send this location',
