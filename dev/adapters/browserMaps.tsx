@@ -57,7 +57,13 @@ function BrowserMapView({
   const pinOffset = pin && calculateOffset(camera, pin);
   return (
     <div
-      style={{ ...size, position: 'relative', overflow: 'hidden', touchAction: 'none', userSelect: 'none' }}
+      style={{
+        ...size,
+        position: 'relative',
+        overflow: 'hidden',
+        touchAction: 'none',
+        userSelect: 'none',
+      }}
       onPointerDown={handlePointerDown}
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}

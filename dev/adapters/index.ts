@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
+import { unavailableBilling } from '@/adapters/billing';
 
 import { devBilling } from '../TestPaymentSheet';
 import { browserFiles } from './browserFiles';
@@ -11,8 +12,10 @@ import { createBrowserVideoCapture } from './browserVideoCapture';
 import { consoleCrashReporter } from './consoleCrashReporter';
 
 function createBrowserAdapters(): Adapters {
+  // Set `localStorage['kinloop.billing'] = 'unavailable'` to preview the release app's store.
+  const hasBilling = localStorage.getItem('kinloop.billing') !== 'unavailable';
   return {
-    billing: devBilling,
+    billing: hasBilling ? devBilling : unavailableBilling,
     crashReporter: consoleCrashReporter,
     files: browserFiles,
     maps: browserMaps,

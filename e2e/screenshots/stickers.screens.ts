@@ -53,6 +53,19 @@ test('sticker store without content', async ({ createUser, openApp }) => {
   await captureScreen(page, 'sticker-pack-missing');
 });
 
+test('sticker store without billing', async ({ openDemoApp }) => {
+  const page = await openDemoApp('alex', {
+    path: '/stickers',
+    beforeLoad: (newPage) =>
+      newPage.addInitScript(() => localStorage.setItem('kinloop.billing', 'unavailable')),
+  });
+  await page.getByLabel('Unavailable, Party Time').waitFor();
+  await captureScreen(page, 'sticker-store-unavailable');
+
+  await page.getByRole('link', { name: /^Party Time/ }).click();
+  await captureScreen(page, 'sticker-pack-unavailable');
+});
+
 test('sticker tray', async ({ getDemoUser, openApp }) => {
   const [alex, dara] = await Promise.all([getDemoUser('alex'), getDemoUser('dara')]);
   const page = await openApp(alex, { path: `/chat/${await createDirectConversation(alex, dara)}` });

@@ -73,16 +73,18 @@ export function LocationPicker({ conversationId, onClose }: LocationPickerProps)
             <MapPin />
           </InteractiveMap>
           <View className="max-h-[55%] gap-4 px-4 pb-2 pt-4">
-<ScrollView alwaysBounceVertical={false}><View className="gap-4">
-            {picker.isPermissionDenied && (
-              <PermissionNote icon="navigate-outline" text={t('location.permissionDenied')} />
-            )}
-            <LocationSummary
-              icon={picker.isAtCurrentPosition ? 'navigate' : 'location'}
-              title={getSummaryTitle()}
-              detail={pin ? formatCoordinates(pin) : t('location.noPinHint')}
-            />
-</View></ScrollView>
+            <ScrollView alwaysBounceVertical={false}>
+              <View className="gap-4">
+                {picker.isPermissionDenied && (
+                  <PermissionNote icon="navigate-outline" text={t('location.permissionDenied')} />
+                )}
+                <LocationSummary
+                  icon={picker.isAtCurrentPosition ? 'navigate' : 'location'}
+                  title={getSummaryTitle()}
+                  detail={pin ? formatCoordinates(pin) : t('location.noPinHint')}
+                />
+              </View>
+            </ScrollView>
             <Button
               label={t('location.send')}
               isDisabled={!pin}
