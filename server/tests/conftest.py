@@ -1,5 +1,6 @@
 """Fixtures that every test shares: a migrated database, and the server on a real socket."""
 
+import asyncio
 from contextlib import AsyncExitStack
 from dataclasses import replace
 from itertools import count
@@ -9,12 +10,15 @@ import structlog
 from sqlalchemy import event, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.api_client import run_local_server, sign_up_user
+from dev.api_client import create_friendship, run_local_server, sign_up_user
+from dev.chat_client import open_direct_conversation
 from dev.config import DevSettings
 from dev.database import create_temporary_database
 from kinloop.config import Settings
 from kinloop.models.base import Base
 from tests.support.adapters import create_test_adapters
+from tests.support.chats import Chat
+from tests.support.locks import wait_for_lock_waiters
 from tests.support.sockets import SocketClient
 
 # A failing test shows the server's whole traceback, which release logs omit.
@@ -124,6 +128,18 @@ async def carol(create_user):
 
 
 @pytest.fixture
+async def friendship(alice, bob):
+    """The id of the accepted friendship between alice and bob."""
+    return await create_friendship(alice, bob)
+
+
+@pytest.fixture
+async def chat(alice, bob, friendship):
+    """The direct conversation of the friends alice and bob."""
+    return Chat(await open_direct_conversation(alice, bob))
+
+
+@pytest.fixture
 async def connect_socket(server):
     async with AsyncExitStack() as stack:
 
@@ -147,3 +163,19 @@ def executed_statements(runtime):
     event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def run_behind_statement(runtime, database):
+    """Run `statement`, commit once each request waits for a lock, and return their results."""
+
+    async def run(statement, *requests):
+        tasks = []
+        async with runtime.engine.begin() as connection:
+            await connection.execute(statement)
+            for request in requests:
+                tasks.append(asyncio.create_task(request))
+                await wait_for_lock_waiters(database, len(tasks))
+        return await asyncio.gather(*tasks)
+
+    return run

@@ -1,42 +1,22 @@
 """Requests that queue on the conversation's row lock, and so all start from the same state."""
 
-import asyncio
 from collections import Counter
 from uuid import UUID
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from dev.api_client import create_friendship
 from kinloop.limits import MAX_GROUP_MEMBER_COUNT
 from kinloop.models.conversations import Conversation
 from tests.support.groups import create_group
 
-WAITER_COUNT_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-POLL_INTERVAL_SECONDS = 0.01
-
 
 @pytest.fixture
-def run_queued(runtime, database):
-    """Hold the row lock until every request waits for it, in order. Return their results."""
-
-    async def wait_until_blocked(waiter_count):
-        while await database.scalar(WAITER_COUNT_QUERY) < waiter_count:  # noqa: ASYNC110
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-
+def run_queued(run_behind_statement):
     async def run(group, *requests):
-        tasks = []
-        async with runtime.engine.begin() as connection:
-            await connection.execute(
-                select(Conversation.id).where(Conversation.id == UUID(group.id)).with_for_update()
-            )
-            for request in requests:
-                tasks.append(asyncio.create_task(request))
-                await wait_until_blocked(len(tasks))
-        return await asyncio.gather(*tasks)
+        statement = select(Conversation.id).where(Conversation.id == UUID(group.id))
+        return await run_behind_statement(statement.with_for_update(), *requests)
 
     return run
 

@@ -96,14 +96,12 @@ async def test_unread_count_omits_own_read_deleted_and_hidden_messages(chat, ali
     assert (await chat.get_detail(bob))["unreadCount"] == 1
 
 
-async def test_blocked_members_message_is_collapsed_and_not_unread(
-    group_chat, bob, carol, bob_socket
-):
+async def test_blocked_members_message_is_collapsed_and_not_unread(group, bob, carol, bob_socket):
     await block_user(carol, bob)
 
-    await group_chat.send(carol)
+    await group.send(carol)
 
-    detail = await group_chat.get_detail(bob)
+    detail = await group.get_detail(bob)
     await bob_socket.flush_events()
     assert (detail["unreadCount"], detail["lastMessage"]["isCollapsed"]) == (0, True)
     assert bob_socket.list_events("message:new")[-1] == detail["lastMessage"]
@@ -116,25 +114,25 @@ async def test_block_gives_each_side_its_send_restriction(chat, alice, bob):
     assert (await chat.get_detail(bob))["sendRestriction"] == "userUnavailable"
 
 
-async def test_participants_name_former_member(group, group_chat, alice, bob):
+async def test_participants_name_former_member(group, alice, bob):
     await group.leave(bob)
 
-    participants = (await group_chat.get_detail(alice))["participants"]
+    participants = (await group.get_detail(alice))["participants"]
 
     states = {item["user"]["displayName"]: item["membershipState"] for item in participants}
     assert states == {"Alice": "active", "Bob": "left", "Carol": "active"}
 
 
-async def test_removed_member_sees_no_later_activity(group, group_chat, alice, bob, create_user):
+async def test_removed_member_sees_no_later_activity(group, alice, bob, create_user):
     newcomer = await create_user()
     await create_friendship(alice, newcomer)
     await group.remove_member(alice, bob)
-    expected_detail = await group_chat.get_detail(bob)
+    expected_detail = await group.get_detail(bob)
 
     await group.add_members(alice, newcomer)
-    await mark_seen(newcomer, await group_chat.send(alice))
+    await mark_seen(newcomer, await group.send(alice))
 
-    assert await group_chat.get_detail(bob) == expected_detail
+    assert await group.get_detail(bob) == expected_detail
 
 
 async def test_seen_reaches_sender_and_readers_other_device(

@@ -75,24 +75,24 @@ async def test_peer_cannot_delete_for_everyone(chat, alice, bob):
     assert read_error(await delete_message(bob, message)) == (403, "not_allowed")
 
 
-async def test_admin_deletes_old_message_of_another(group, group_chat, alice, bob, time_machine):
-    message = await group_chat.send(alice)
+async def test_admin_deletes_old_message_of_another(group, alice, bob, time_machine):
+    message = await group.send(alice)
     await group.set_role(alice, bob, "admin")
     advance_clock(time_machine, timedelta(days=2))
 
     assert (await delete_message(bob, message)).json()["deletedForAll"] is True
 
 
-async def test_removed_admin_cannot_delete(group, group_chat, alice, bob):
-    message = await group_chat.send(alice)
+async def test_removed_admin_cannot_delete(group, alice, bob):
+    message = await group.send(alice)
     await group.set_role(alice, bob, "admin")
     await group.remove_member(alice, bob)
 
     assert read_error(await delete_message(bob, message)) == (403, "not_member")
 
 
-async def test_system_message_cannot_be_deleted_for_everyone(group_chat, alice):
-    system_message = (await group_chat.get_history(alice))["items"][0]
+async def test_system_message_cannot_be_deleted_for_everyone(group, alice):
+    system_message = (await group.get_history(alice))["items"][0]
 
     assert read_error(await delete_message(alice, system_message)) == (403, "not_allowed")
 

@@ -52,16 +52,16 @@ async def test_two_positions_are_refused(chat, bob):
     assert response.status_code == 422
 
 
-async def test_new_member_reads_from_joining(group, group_chat, alice, create_user):
-    earlier = await group_chat.send(alice, "Earlier")
+async def test_new_member_reads_from_joining(group, alice, create_user):
+    earlier = await group.send(alice, "Earlier")
     newcomer = await create_user()
     await create_friendship(alice, newcomer)
 
     await group.add_members(alice, newcomer)
-    await group_chat.send(alice, "Later")
+    await group.send(alice, "Later")
 
-    assert list_bodies(await group_chat.get_history(newcomer)) == ["Later", None]
-    assert list_bodies(await group_chat.get_changes(newcomer)) == [None, "Later"]
+    assert list_bodies(await group.get_history(newcomer)) == ["Later", None]
+    assert list_bodies(await group.get_changes(newcomer)) == [None, "Later"]
     assert (await newcomer.get(f"/messages/{earlier['id']}")).status_code == 404
 
 

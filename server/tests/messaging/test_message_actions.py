@@ -33,10 +33,8 @@ async def test_reaction_can_be_removed(chat, alice, bob):
     assert (await get_message(alice, message))["reactions"] == []
 
 
-async def test_reaction_is_hidden_between_blocked_members(
-    group_chat, alice, bob, carol, bob_socket
-):
-    message = await group_chat.send(alice)
+async def test_reaction_is_hidden_between_blocked_members(group, alice, bob, carol, bob_socket):
+    message = await group.send(alice)
     await block_user(carol, bob)
 
     await add_reaction(carol, message, "👍")
@@ -53,9 +51,9 @@ async def test_blocked_peer_cannot_react(chat, alice, bob):
     assert read_error(await request_reaction(bob, message, "👍")) == (403, "cannot_message_user")
 
 
-async def test_member_reacts_in_admins_only_group(group, group_chat, alice, bob):
+async def test_member_reacts_in_admins_only_group(group, alice, bob):
     await group.update(alice, onlyAdminsSend=True)
-    message = await group_chat.send(alice)
+    message = await group.send(alice)
 
     assert (await request_reaction(bob, message, "👍")).status_code == 200
 
@@ -87,8 +85,8 @@ async def test_edit_without_difference_is_not_marked(chat, alice):
     assert (await edit_message(alice, message, message["body"])).json() == message
 
 
-async def test_edit_replaces_mentions(group_chat, alice, bob, carol):
-    message = await group_chat.send(alice, "@Bob", mentionedUserIds=[bob.id])
+async def test_edit_replaces_mentions(group, alice, bob, carol):
+    message = await group.send(alice, "@Bob", mentionedUserIds=[bob.id])
 
     response = await edit_message(alice, message, "@Carol", mentionedUserIds=[carol.id])
 
@@ -102,8 +100,8 @@ async def test_edit_is_refused_after_window(chat, alice, time_machine):
     assert read_error(await edit_message(alice, message, "Late")) == (403, "change_window_expired")
 
 
-async def test_owner_cannot_edit_members_message(group_chat, alice, bob):
-    message = await group_chat.send(bob)
+async def test_owner_cannot_edit_members_message(group, alice, bob):
+    message = await group.send(bob)
 
     assert read_error(await edit_message(alice, message, "Forged")) == (403, "not_allowed")
 
@@ -126,8 +124,8 @@ async def test_pinned_messages_are_listed_by_latest_pin(chat, alice, bob):
     assert [message["id"] for message in pinned] == [first["id"], second["id"]]
 
 
-async def test_only_admins_pin_in_group(group_chat, alice, bob):
-    message = await group_chat.send(bob)
+async def test_only_admins_pin_in_group(group, alice, bob):
+    message = await group.send(bob)
 
     assert read_error(await pin_message(bob, message)) == (403, "not_allowed")
     assert (await pin_message(alice, message)).json()["pinnedAt"] is not None

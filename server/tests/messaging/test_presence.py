@@ -25,12 +25,7 @@ async def list_typing_events(chat, typist_socket, observer_socket):
     return observer_socket.list_events("typing")
 
 
-@pytest.fixture
-async def friendship_id(alice, bob):
-    return await create_friendship(alice, bob)
-
-
-@pytest.mark.usefixtures("friendship_id")
+@pytest.mark.usefixtures("friendship")
 class TestFriends:
     async def test_foreground_connection_is_online(self, alice, bob, alice_socket, bob_socket):
         await set_presence(alice_socket, True)
@@ -106,10 +101,10 @@ async def test_only_me_profile_shows_no_typing(chat, alice, alice_socket, bob_so
     assert await list_typing_events(chat, alice_socket, bob_socket) == []
 
 
-async def test_typing_skips_blocked_member(group_chat, alice, bob, alice_socket, bob_socket):
+async def test_typing_skips_blocked_member(group, alice, bob, alice_socket, bob_socket):
     await block_user(bob, alice)
 
-    assert await list_typing_events(group_chat, alice_socket, bob_socket) == []
+    assert await list_typing_events(group, alice_socket, bob_socket) == []
 
 
 async def test_removed_member_neither_shows_nor_sees_typing(
@@ -135,7 +130,7 @@ class TestSessionCheck:
     async def server(self, start_server):
         return await start_server(session_check_seconds=0.05)
 
-    @pytest.mark.usefixtures("friendship_id")
+    @pytest.mark.usefixtures("friendship")
     async def test_suspension_closes_socket_and_ends_presence(
         self, alice, alice_socket, bob_socket, database
     ):

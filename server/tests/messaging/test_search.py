@@ -59,16 +59,16 @@ async def test_outsider_finds_nothing(chat, alice, carol):
     assert await search_bodies(carol, "secret") == []
 
 
-async def test_removed_member_finds_only_earlier_messages(group, group_chat, alice, bob):
-    await group_chat.send(alice, "Plan A")
+async def test_removed_member_finds_only_earlier_messages(group, alice, bob):
+    await group.send(alice, "Plan A")
     await group.remove_member(alice, bob)
-    await group_chat.send(alice, "Plan B")
+    await group.send(alice, "Plan B")
 
     assert await search_bodies(bob, "plan") == ["Plan A"]
 
 
-async def test_collapsed_message_is_not_found(group_chat, bob, carol):
-    await group_chat.send(carol, "Plan")
+async def test_collapsed_message_is_not_found(group, bob, carol):
+    await group.send(carol, "Plan")
     await block_user(bob, carol)
 
     assert await search_bodies(bob, "plan") == []

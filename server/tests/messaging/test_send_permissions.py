@@ -51,16 +51,16 @@ async def test_revoked_session_cannot_send_on_open_socket(chat, alice, alice_soc
     assert (await chat.get_send_error(alice_socket))["code"] == "unauthorized"
 
 
-async def test_removed_member_cannot_send(group, group_chat, alice, bob, bob_socket):
+async def test_removed_member_cannot_send(group, alice, bob, bob_socket):
     await group.remove_member(alice, bob)
 
-    assert (await group_chat.get_send_error(bob_socket))["code"] == "not_member"
+    assert (await group.get_send_error(bob_socket))["code"] == "not_member"
 
 
-async def test_admins_only_group_refuses_member(group, group_chat, alice, bob_socket):
+async def test_admins_only_group_refuses_member(group, alice, bob_socket):
     await group.update(alice, onlyAdminsSend=True)
 
-    assert (await group_chat.get_send_error(bob_socket))["code"] == "admins_only"
+    assert (await group.get_send_error(bob_socket))["code"] == "admins_only"
 
 
 async def test_reply_to_other_conversation_is_refused(chat, alice, carol, alice_socket):
@@ -157,18 +157,18 @@ async def test_reply_to_expired_story_is_refused(chat, bob, connect_socket, alic
     assert error["code"] == "story_unavailable"
 
 
-async def test_reply_to_story_in_group_is_refused(group_chat, bob, alice_socket):
+async def test_reply_to_story_in_group_is_refused(group, bob, alice_socket):
     story = await create_story(bob)
 
-    error = await group_chat.get_send_error(alice_socket, storyId=story["id"])
+    error = await group.get_send_error(alice_socket, storyId=story["id"])
 
     assert error["code"] == "story_unavailable"
 
 
-async def test_mentions_keep_only_current_members(group_chat, alice, bob, create_user):
+async def test_mentions_keep_only_current_members(group, alice, bob, create_user):
     outsider = await create_user()
 
-    message = await group_chat.send(alice, mentionedUserIds=[outsider.id, bob.id, bob.id])
+    message = await group.send(alice, mentionedUserIds=[outsider.id, bob.id, bob.id])
 
     assert message["mentionedUserIds"] == [bob.id]
 

@@ -64,16 +64,16 @@ async def test_console_row_deletion_invalidates_cache(chat, alice, bob, database
     assert (await chat.get_sync_state(bob))["cacheVersion"] == 1
 
 
-async def test_removed_member_gets_deletion_but_no_new_message(group, group_chat, alice, bob):
-    message = await group_chat.send(alice)
+async def test_removed_member_gets_deletion_but_no_new_message(group, alice, bob):
+    message = await group.send(alice)
     await group.remove_member(alice, bob)
-    cursor = (await group_chat.get_sync_state(bob))["changeSequence"]
+    cursor = (await group.get_sync_state(bob))["changeSequence"]
 
-    await group_chat.send(alice, "Later")
+    await group.send(alice, "Later")
     tombstone = (await delete_message(alice, message)).json()
 
-    assert (await group_chat.get_changes(bob, cursor))["items"] == [tombstone]
-    assert (await group_chat.get_sync_state(bob))["changeSequence"] == tombstone["changeSequence"]
+    assert (await group.get_changes(bob, cursor))["items"] == [tombstone]
+    assert (await group.get_sync_state(bob))["changeSequence"] == tombstone["changeSequence"]
 
 
 async def test_conversation_carries_its_sync_state(chat, alice, bob):

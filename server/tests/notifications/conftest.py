@@ -2,9 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from dev.api_client import create_friendship, read_json
-from dev.chat_client import open_direct_conversation
-from tests.support.chats import Chat
+from dev.api_client import read_json
 from tests.support.push_relay import Device, run_mock_relay
 
 
@@ -30,13 +28,3 @@ def register_device(relay, runtime):
         return Device(relay, runtime.notification_queue, request["token"])
 
     return register
-
-
-@pytest.fixture
-async def friendship(alice, bob):
-    return await create_friendship(alice, bob)
-
-
-@pytest.fixture
-async def chat(alice, bob):
-    return Chat(await open_direct_conversation(alice, bob))

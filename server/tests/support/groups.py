@@ -7,19 +7,12 @@ from dev.api_client import ApiUser, create_friendship, read_json
 from dev.chat_client import build_message
 from kinloop.models.conversations import Membership
 from kinloop.models.users import User
+from tests.support.chats import Chat
 
 
 @dataclass(frozen=True)
-class Group:
-    id: str
+class Group(Chat):
     owner: ApiUser
-
-    @property
-    def url(self):
-        return f"/conversations/{self.id}"
-
-    async def get_detail(self, viewer):
-        return read_json(await viewer.get(self.url))
 
     async def get_roles(self, viewer):
         members = await viewer.list_items(f"{self.url}/members")

@@ -3,9 +3,9 @@
 import pytest
 
 from dev.api_client import create_friendship, send_friend_request
+from tests.privacy.scenario import create_scenario, probe_surfaces
 from tests.support.stories import create_story
 from tests.support.users import block_user, suspend_user, update_privacy
-from tests.support.visibility import create_scenario, probe_surfaces
 
 SETTINGS = ["everyone", "friends", "onlyMe"]
 RELATIONS = ["owner", "friend", "pending", "stranger", "blocked", "blocker", "suspended"]

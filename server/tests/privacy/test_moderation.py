@@ -3,7 +3,6 @@
 import pytest
 from sqlalchemy import text
 
-from dev.api_client import create_friendship
 from dev.chat_client import open_direct_conversation, send_message
 from dev.posts import create_comment, create_post
 from dev.uploads import upload_image
@@ -12,10 +11,7 @@ from tests.support.jobs import run_named_job
 from tests.support.stories import create_story
 from tests.support.users import suspend_user
 
-
-@pytest.fixture(autouse=True)
-async def friendship(alice, bob):
-    await create_friendship(alice, bob)
+pytestmark = pytest.mark.usefixtures("friendship")
 
 
 @pytest.fixture
