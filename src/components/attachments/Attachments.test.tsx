@@ -30,8 +30,15 @@ function openConversation(networkType = 'wifi') {
   return renderApp({ user, path: `/chat/${conversationId}`, adapters });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+function canReceiveTouches(element) {
+  return !element || (element.props.pointerEvents !== 'none' && canReceiveTouches(element.parent));
+}
+
+/** The message list ignores touches until it has reached its initial scroll position. */
+async function pressButton(name: string) {
+  const getButton = () => screen.getByRole('button', { name, disabled: false });
+  await waitFor(() => expect(canReceiveTouches(getButton())).toBe(true));
+  fireEvent.press(getButton());
 }
 
 async function attachFrom(source: 'Gallery' | 'File', assets: object[]) {
@@ -140,7 +147,7 @@ test('the viewer shares the photo that it shows', async () => {
   await openConversation('cellular');
   await pressButton('Open photo');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Share', disabled: false }));
+  await pressButton('Share');
 
   expect(files.sharedFiles).toMatchObject([{ uri: expect.stringContaining(media.id) }]);
 });
