@@ -5,7 +5,7 @@ import {
   type TestUser,
 } from './fixtures';
 
-interface DirectChat {
+export interface DirectChat {
   alex: TestUser;
   maya: TestUser;
   id: string;

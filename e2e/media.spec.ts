@@ -2,45 +2,18 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
-import {
-  createDirectConversation,
-  createFriendship,
-  expect,
-  goOffline,
-  goOnline,
-  test as base,
-  type TestUser,
-} from './fixtures';
+import { test, type DirectChat } from './directChatFixture';
+import { expect, goOffline, goOnline } from './fixtures';
 import {
   attachFiles,
   presetDeviceSettings,
   simulateCellularNetwork,
 } from './harness/attachmentActions';
+import { sendText } from './harness/conversationActions';
 import { getDemoFilePath, sendDemoFile } from './harness/media';
 
-interface Chat {
-  id: string;
-  path: string;
-  sender: TestUser;
-  recipient: TestUser;
-}
-
-const test = base.extend<{ chat: Chat }>({
-  chat: async ({ createUser }, use) => {
-    const [sender, recipient] = await Promise.all([createUser(), createUser()]);
-    await createFriendship(sender, recipient);
-    const id = await createDirectConversation(sender, recipient);
-    await use({ id, path: `/chat/${id}`, sender, recipient });
-  },
-});
-
-async function listMessages({ id, recipient }: Chat) {
-  return (await recipient.api.get(`/conversations/${id}/messages`)).data.items.reverse();
-}
-
-async function sendText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+async function listMessages({ id, maya }: DirectChat) {
+  return (await maya.api.get(`/conversations/${id}/messages`)).data.items.reverse();
 }
 
 async function dragMouse(page: Page, [startX, startY]: number[], [endX, endY]: number[]) {
@@ -54,7 +27,7 @@ test('Acceptance check 11: on cellular in low-data mode, a video waits for a tap
   chat,
   openApp,
 }) => {
-  const page = await openApp(chat.recipient, {
+  const page = await openApp(chat.maya, {
     path: '/settings/data',
     beforeLoad: simulateCellularNetwork,
   });
@@ -67,7 +40,7 @@ test('Acceptance check 11: on cellular in low-data mode, a video waits for a tap
   });
   await page.goto(chat.path);
 
-  await sendDemoFile(chat.sender, chat.id, 'mountain-pan.mp4');
+  await sendDemoFile(chat.alex, chat.id, 'mountain-pan.mp4');
 
   const placeholder = page.getByRole('button', { name: /^Download video, \d+ KB$/ });
   await expect(placeholder).toBeVisible();
@@ -78,8 +51,8 @@ test('Acceptance check 11: on cellular in low-data mode, a video waits for a tap
 });
 
 test('a photo travels with its caption and opens in the viewer', async ({ chat, openApp }) => {
-  const senderPage = await openApp(chat.sender, { path: chat.path });
-  const recipientPage = await openApp(chat.recipient, { path: chat.path });
+  const senderPage = await openApp(chat.alex, chat);
+  const recipientPage = await openApp(chat.maya, chat);
 
   await attachFiles(senderPage, 'Gallery', getDemoFilePath('story-dogs.jpg'));
   await senderPage.getByLabel('Add a caption').fill('Waiting for a walk');
@@ -93,8 +66,8 @@ test('a photo travels with its caption and opens in the viewer', async ({ chat, 
 });
 
 test('a video travels and plays', async ({ chat, openApp }) => {
-  const senderPage = await openApp(chat.sender, { path: chat.path });
-  const recipientPage = await openApp(chat.recipient, { path: chat.path });
+  const senderPage = await openApp(chat.alex, chat);
+  const recipientPage = await openApp(chat.maya, chat);
 
   await attachFiles(senderPage, 'Gallery', getDemoFilePath('mountain-pan.mp4'));
   await senderPage.getByRole('button', { name: 'Send 1 item' }).click();
@@ -108,8 +81,8 @@ test('a video travels and plays', async ({ chat, openApp }) => {
 });
 
 test('a file of unknown type keeps its bytes and its name', async ({ chat, openApp }) => {
-  const senderPage = await openApp(chat.sender, { path: chat.path });
-  const recipientPage = await openApp(chat.recipient, { path: chat.path });
+  const senderPage = await openApp(chat.alex, chat);
+  const recipientPage = await openApp(chat.maya, chat);
   const file = { name: 'отчёт 報告.xyz', mimeType: '', buffer: Buffer.from([0, 255, 13, 10, 1]) };
 
   await attachFiles(senderPage, 'File', file);
@@ -123,7 +96,7 @@ test('a file of unknown type keeps its bytes and its name', async ({ chat, openA
 });
 
 test('low-data mode sends a rotated photo upright at 1280 pixels', async ({ chat, openApp }) => {
-  const page = await openApp(chat.sender, {
+  const page = await openApp(chat.alex, {
     path: chat.path,
     beforeLoad: (newPage) => presetDeviceSettings(newPage, { autoDownload: 'wifi', lowData: true }),
   });
@@ -146,7 +119,7 @@ test('text, a photo and text queued offline arrive in order after a restart', as
   chat,
   openApp,
 }) => {
-  const page = await openApp(chat.sender, { path: chat.path });
+  const page = await openApp(chat.alex, chat);
   await page.getByRole('button', { name: 'Attach' }).waitFor();
   await goOffline(page);
   await sendText(page, 'before');
@@ -154,7 +127,6 @@ test('text, a photo and text queued offline arrive in order after a restart', as
   await page.getByRole('button', { name: 'Send 1 item' }).click();
   await page.getByRole('button', { name: 'Cancel sending photo' }).waitFor();
   await sendText(page, 'after');
-  await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
 
   await page.reload();
   await goOnline(page);
@@ -165,8 +137,8 @@ test('text, a photo and text queued offline arrive in order after a restart', as
 });
 
 test('a downloaded photo stays viewable after an offline restart', async ({ chat, openApp }) => {
-  const { media } = await sendDemoFile(chat.sender, chat.id, 'story-dogs.jpg');
-  const page = await openApp(chat.recipient, { path: chat.path });
+  const { media } = await sendDemoFile(chat.alex, chat.id, 'story-dogs.jpg');
+  const page = await openApp(chat.maya, chat);
   const photo = page.getByRole('button', { name: 'Open photo' }).locator('img').last();
   await expect(photo).toHaveJSProperty('naturalWidth', media.width);
   await page.waitForFunction((id) => JSON.stringify(localStorage).includes(id), media.id);
@@ -181,9 +153,9 @@ test.describe('the viewer', () => {
   let page: Page;
 
   test.beforeEach(async ({ chat, openApp }) => {
-    await sendDemoFile(chat.sender, chat.id, 'fig-bowl.jpg', 'First');
-    await sendDemoFile(chat.sender, chat.id, 'mountain-trail.jpg', 'Second');
-    page = await openApp(chat.recipient, { path: chat.path });
+    await sendDemoFile(chat.alex, chat.id, 'fig-bowl.jpg', 'First');
+    await sendDemoFile(chat.alex, chat.id, 'mountain-trail.jpg', 'Second');
+    page = await openApp(chat.maya, chat);
     const secondMessage = page.getByTestId('message').filter({ hasText: 'Second' });
     await secondMessage.getByRole('button', { name: 'Open photo' }).click();
     await page.getByText('2 of 2').waitFor();

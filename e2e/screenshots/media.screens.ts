@@ -1,25 +1,9 @@
 import sharp from 'sharp';
 
-import {
-  captureScreen,
-  createDirectConversation,
-  createFriendship,
-  sendMessage,
-  test as base,
-  type TestUser,
-} from '../fixtures';
+import { test } from '../directChatFixture';
+import { captureScreen, sendMessage, type TestUser } from '../fixtures';
 import { attachFiles, presetDeviceSettings } from '../harness/attachmentActions';
 import { getDemoFilePath, sendDemoFile, uploadDemoFile } from '../harness/media';
-
-const test = base.extend<{ chat: { id: string; path: string; user: TestUser; peer: TestUser } }>({
-  chat: async ({ createUser }, use) => {
-    const user = await createUser({ displayName: 'Alex Rivera' });
-    const peer = await createUser({ displayName: 'Maya Lindqvist' });
-    await createFriendship(user, peer);
-    const id = await createDirectConversation(user, peer);
-    await use({ id, path: `/chat/${id}`, user, peer });
-  },
-});
 
 async function sendEachKind(sender: TestUser, conversationId: string) {
   await sendDemoFile(sender, conversationId, 'mountain-trail.jpg', 'Worth the 5 am start');
@@ -28,9 +12,9 @@ async function sendEachKind(sender: TestUser, conversationId: string) {
 }
 
 test('attachments and the viewer', async ({ chat, openApp }) => {
-  await sendEachKind(chat.peer, chat.id);
-  await sendDemoFile(chat.user, chat.id, 'Route notes.pdf');
-  const page = await openApp(chat.user, { path: chat.path });
+  await sendEachKind(chat.maya, chat.id);
+  await sendDemoFile(chat.alex, chat.id, 'Route notes.pdf');
+  const page = await openApp(chat.alex, chat);
   await page.getByRole('button', { name: 'Open Route notes.pdf' }).nth(1).waitFor();
   await captureScreen(page, 'media-bubbles', { allSizes: true });
 
@@ -44,8 +28,8 @@ test('attachments and the viewer', async ({ chat, openApp }) => {
 });
 
 test('attachments that wait for a tap', async ({ chat, openApp }) => {
-  await sendEachKind(chat.peer, chat.id);
-  const page = await openApp(chat.user, {
+  await sendEachKind(chat.maya, chat.id);
+  const page = await openApp(chat.alex, {
     path: chat.path,
     beforeLoad: (newPage) =>
       presetDeviceSettings(newPage, { autoDownload: 'never', lowData: false }),
@@ -66,26 +50,26 @@ test('attachments with extreme shapes and names', async ({ chat, openApp }) => {
   const screenshot = await sharp(getDemoFilePath('forest-stream.jpg'))
     .resize(1080, 8000)
     .toBuffer();
-  const image = await uploadDemoFile(chat.peer, 'screenshot.jpg', screenshot);
+  const image = await uploadDemoFile(chat.maya, 'screenshot.jpg', screenshot);
   const body = 'The whole trail description in one very long screenshot, in case we lose signal';
-  const message = await sendMessage(chat.peer, chat.id, { kind: 'image', mediaId: image.id, body });
+  const message = await sendMessage(chat.maya, chat.id, { kind: 'image', mediaId: image.id, body });
   const fileName = 'Hut booking confirmation and packing list for the long weekend (final).pdf';
-  const file = await uploadDemoFile(chat.user, fileName, Buffer.alloc(840_000));
-  await sendMessage(chat.user, chat.id, { kind: 'file', mediaId: file.id, body: 'And this' });
-  const reply = await uploadDemoFile(chat.user, 'mountain-trail.jpg');
-  await sendMessage(chat.user, chat.id, {
+  const file = await uploadDemoFile(chat.alex, fileName, Buffer.alloc(840_000));
+  await sendMessage(chat.alex, chat.id, { kind: 'file', mediaId: file.id, body: 'And this' });
+  const reply = await uploadDemoFile(chat.alex, 'mountain-trail.jpg');
+  await sendMessage(chat.alex, chat.id, {
     kind: 'image',
     mediaId: reply.id,
     replyToId: message.id,
   });
 
-  const page = await openApp(chat.user, { path: chat.path });
+  const page = await openApp(chat.alex, chat);
   await page.getByRole('button', { name: `Open ${fileName}` }).waitFor();
   await captureScreen(page, 'media-long-content', { allSizes: true });
 });
 
 test('sending attachments', async ({ chat, openApp }) => {
-  const page = await openApp(chat.user, { path: chat.path });
+  const page = await openApp(chat.alex, chat);
   await page.getByRole('button', { name: 'Attach' }).click();
   await page.getByRole('button', { name: 'Gallery' }).waitFor();
   await captureScreen(page, 'media-sheet', { allSizes: true });
@@ -106,7 +90,7 @@ test('sending attachments', async ({ chat, openApp }) => {
 });
 
 test('attachment sheet without camera access', async ({ chat, openApp }) => {
-  const page = await openApp(chat.user, { path: chat.path, permissions: [] });
+  const page = await openApp(chat.alex, { path: chat.path, permissions: [] });
   await page.getByRole('button', { name: 'Attach' }).click();
   await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
@@ -117,7 +101,7 @@ test('attachment sheet without camera access', async ({ chat, openApp }) => {
 
 test('data saving', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', { path: '/settings/data' });
-  await page.getByRole('switch', { name: 'Low-data mode' }).waitFor();
+  await page.getByRole('button', { name: /^Clear cache/, disabled: false }).waitFor();
   await captureScreen(page, 'settings-data', { allSizes: true });
 
   await page.getByRole('button', { name: /^Clear cache/ }).click();

@@ -52,6 +52,7 @@ export class MediaCache {
   private readonly states = new Map<string, MediaFileState>();
   private readonly downloads = new Map<string, Download>();
   private readonly listeners = new Map<string, Set<() => void>>();
+  private readonly sizeListeners = new Set<() => void>();
   private isPaused = false;
   private isClosed = false;
 
@@ -69,6 +70,11 @@ export class MediaCache {
 
   getTotalBytes(): number {
     return [...this.storedFiles.values()].reduce((total, file) => total + file.bytes, 0);
+  }
+
+  subscribeToTotalBytes(listener: () => void): () => void {
+    this.sizeListeners.add(listener);
+    return () => void this.sizeListeners.delete(listener);
   }
 
   /** A file with a subscriber is on screen, and is not evicted. */
@@ -211,5 +217,6 @@ export class MediaCache {
     if (state === ABSENT_STATE) this.states.delete(name);
     else this.states.set(name, state);
     this.listeners.get(name)?.forEach((listener) => listener());
+    this.sizeListeners.forEach((listener) => listener());
   }
 }

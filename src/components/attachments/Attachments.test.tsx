@@ -1,4 +1,5 @@
 import { FakeNetwork } from '@test/adapters';
+import { waitForMessageList } from '@test/chat/messageList';
 import {
   createDirectConversation,
   createFriendship,
@@ -30,15 +31,13 @@ function openConversation(networkType = 'wifi') {
   return renderApp({ user, path: `/chat/${conversationId}`, adapters });
 }
 
-function canReceiveTouches(element) {
-  return !element || (element.props.pointerEvents !== 'none' && canReceiveTouches(element.parent));
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-/** The message list ignores touches until it has reached its initial scroll position. */
-async function pressButton(name: string) {
-  const getButton = () => screen.getByRole('button', { name, disabled: false });
-  await waitFor(() => expect(canReceiveTouches(getButton())).toBe(true));
-  fireEvent.press(getButton());
+async function pressBubbleButton(name: string) {
+  await waitForMessageList();
+  await pressButton(name);
 }
 
 async function attachFrom(source: 'Gallery' | 'File', assets: object[]) {
@@ -104,7 +103,7 @@ test('Cancel removes an uploading file from the chat and from the phone', async 
   await openConversation();
   await attachFrom('File', [createDocumentAsset()]);
 
-  await pressButton('Cancel sending Route notes.pdf');
+  await pressBubbleButton('Cancel sending Route notes.pdf');
 
   await waitFor(() => expect(files.listUris('file:///document/')).toEqual([]));
   expect(screen.queryByText('Route notes.pdf')).toBeNull();
@@ -115,7 +114,7 @@ test('Retry sends a file whose upload was refused', async () => {
   await openConversation();
   await attachFrom('File', [createDocumentAsset()]);
 
-  await pressButton('Retry sending Route notes.pdf');
+  await pressBubbleButton('Retry sending Route notes.pdf');
 
   await waitFor(async () => expect(await listReceivedMessages()).toHaveLength(1));
 });
@@ -124,7 +123,7 @@ test('on cellular a file downloads on a tap, then opens in the system viewer', a
   await sendDemoFile(peer, conversationId, 'Route notes.pdf');
   await openConversation('cellular');
 
-  await pressButton('Download Route notes.pdf, 1 KB');
+  await pressBubbleButton('Download Route notes.pdf, 1 KB');
 
   await waitFor(() =>
     expect(files.openedFiles).toMatchObject([
@@ -145,7 +144,7 @@ test('a file that downloads automatically does not open', async () => {
 test('the viewer shares the photo that it shows', async () => {
   const { media } = await sendDemoFile(peer, conversationId, 'story-dogs.jpg');
   await openConversation('cellular');
-  await pressButton('Open photo');
+  await pressBubbleButton('Open photo');
 
   await pressButton('Share');
 
@@ -155,7 +154,7 @@ test('the viewer shares the photo that it shows', async () => {
 test('the viewer closes when its photo is deleted', async () => {
   const message = await sendDemoFile(peer, conversationId, 'story-dogs.jpg');
   await openConversation();
-  await pressButton('Open photo');
+  await pressBubbleButton('Open photo');
   await screen.findByRole('button', { name: 'Share' });
 
   await peer.api.delete(`/messages/${message.id}?scope=everyone`);

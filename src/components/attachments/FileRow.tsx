@@ -49,12 +49,7 @@ export function FileRow({ fileName, control, isOutgoing, onLongPress }: FileRowP
         )}
       </View>
       <View className="shrink">
-        <Text
-          weight="medium"
-          tone={isOutgoing ? 'onFill' : 'primary'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
+        <Text weight="medium" tone={isOutgoing ? 'onFill' : 'primary'} numberOfLines={2}>
           {fileName}
         </Text>
         <Text variant="footnote" tone={isOutgoing ? 'onFillMuted' : 'secondary'} numberOfLines={1}>

@@ -74,6 +74,7 @@ export function ViewerPage({
                 aria-label={t('media.photo')}
                 accessibilityActions={[{ name: 'zoom', label: t('media.zoom') }]}
                 onAccessibilityAction={toggleZoomAtCenter}
+                pointerEvents="box-only"
                 className="flex-1"
               >
                 <MediaImage media={media} downloadMode={downloadMode} contentFit="contain" />

@@ -57,6 +57,7 @@ export function DataSavingScreen() {
           icon="trash-outline"
           label={t('media.settings.clearCache')}
           value={cacheSize}
+          isDisabled={cacheBytes === 0}
           onPress={() => setIsConfirmingClear(true)}
         />
       </SettingsSection>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,10 @@ export function useDataSavingSettings() {
   const { t } = useTranslation();
   const { deviceSettings, mediaCache, adapters } = useAccountScope();
   const settings = useStore(deviceSettings);
-  const [cacheBytes, setCacheBytes] = useState(() => mediaCache.getTotalBytes());
+  const cacheBytes = useSyncExternalStore(
+    (listener) => mediaCache.subscribeToTotalBytes(listener),
+    () => mediaCache.getTotalBytes(),
+  );
 
   return {
     ...settings,
@@ -25,7 +28,6 @@ export function useDataSavingSettings() {
     async clearCache(): Promise<void> {
       try {
         await Promise.all([mediaCache.clearFiles(), adapters.files.deleteTemporaryFiles()]);
-        setCacheBytes(0);
         showToast(t('media.settings.cleared'));
       } catch {
         showToast(t('errors.unknown'));

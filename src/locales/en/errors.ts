@@ -37,7 +37,7 @@ export const errors = {
   attachment_missing: 'This file is no longer on your phone',
   file_too_large: 'Files and videos can be up to 100 MB',
   image_too_large: 'Photos can be up to 100 megapixels',
-  invalid_media: "This file is damaged or in a format that Kinloop can't use",
+  invalid_media: 'This file is damaged or not supported',
   media_unavailable: 'This upload has expired. Please try again.',
   storage_unavailable: "Kinloop can't take uploads right now. Please try again later.",
   upload_incomplete: 'The upload was interrupted. Please try again.',
