@@ -99,8 +99,11 @@ test('attachment sheet without camera access', async ({ chat, openApp }) => {
   await captureScreen(page, 'media-sheet-denied');
 });
 
-test('data saving', async ({ openDemoApp }) => {
-  const page = await openDemoApp('alex', { path: '/settings/data' });
+test('data saving', async ({ chat, openApp }) => {
+  await sendEachKind(chat.maya, chat.id);
+  const page = await openApp(chat.alex, chat);
+  await page.getByRole('button', { name: 'Open Route notes.pdf' }).waitFor();
+  await page.goto('/settings/data');
   await page.getByRole('button', { name: /^Clear cache/, disabled: false }).waitFor();
   await captureScreen(page, 'settings-data', { allSizes: true });
 
