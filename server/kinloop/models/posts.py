@@ -8,6 +8,8 @@ from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
 
 
 class Post(Base):
+    """Setting `deleted_at` fires a trigger that removes the text, link, likes and comments."""
+
     __tablename__ = "posts"
     __table_args__ = (Index(None, "author_id", "created_at", "id"),)
 
@@ -47,6 +49,8 @@ class Like(Base):
 
 
 class Comment(Base):
+    """Setting `deleted_at` fires a trigger that removes the text."""
+
     __tablename__ = "comments"
     __table_args__ = (Index(None, "post_id", "created_at", "id"),)
 

@@ -20,7 +20,7 @@ async def insert_comment(
     return await session.scalar(statement.on_conflict_do_nothing().returning(Comment))
 
 
-async def find_visible_comment(
+async def lock_visible_comment(
     session: AsyncSession, comment_id: UUID, viewer_id: UUID
 ) -> tuple[Comment, Post] | None:
     """A comment stays reachable for its author when the post no longer is."""
@@ -32,6 +32,7 @@ async def find_visible_comment(
             can_view_comment(viewer_id),
             or_(Comment.author_id == viewer_id, can_view_post(viewer_id)),
         )
+        .with_for_update(of=Comment)
     )
     row = (await session.execute(statement)).first()
     return (row.Comment, row.Post) if row else None

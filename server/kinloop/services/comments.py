@@ -53,7 +53,7 @@ class CommentService(Service):
         return (await self._create_responses([comment], actor_id))[0]
 
     async def delete_comment(self, comment_id: UUID, *, actor_id: UUID) -> None:
-        found = await comments.find_visible_comment(self.session, comment_id, actor_id)
+        found = await comments.lock_visible_comment(self.session, comment_id, actor_id)
         if found is None:
             raise NotFoundError("Comment")
         comment, post = found
@@ -69,7 +69,7 @@ class CommentService(Service):
     async def _get_repeated_comment(
         self, comment_id: UUID, post_id: UUID, author_id: UUID
     ) -> Comment:
-        found = await comments.find_visible_comment(self.session, comment_id, author_id)
+        found = await comments.lock_visible_comment(self.session, comment_id, author_id)
         comment = found[0] if found else None
         if comment is None or (comment.post_id, comment.author_id) != (post_id, author_id):
             raise ConflictError("id_taken", "id belongs to another comment", field="id")

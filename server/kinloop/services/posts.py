@@ -7,15 +7,17 @@ from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.exceptions import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from kinloop.models.media import MediaKind, MediaObject
 from kinloop.models.posts import Post
-from kinloop.repositories import posts
+from kinloop.repositories import comments, posts
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.links import LinkPreview
 from kinloop.schemas.media import Media
-from kinloop.schemas.pagination import Page, PageQuery
+from kinloop.schemas.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from kinloop.schemas.posts import PostEvent, PostRequest, PostResponse
 from kinloop.schemas.users import UserSummary
 from kinloop.services.link_previews import LinkPreviewService
 from kinloop.services.media import MediaService
+from kinloop.services.notification_queue import ContentDeleted
+from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -68,6 +70,7 @@ class PostService(Service):
         if post.author_id != actor_id:
             raise ForbiddenError("not_author", "Only the author can delete a post")
         reader_ids = await posts.list_reader_ids(self.session, post)
+        await self._cancel_comment_notifications(post)
         media_ids = await posts.erase_post(self.session, post)
         await MediaService(self.work).delete_unreferenced_media(media_ids)
         self.work.publish_event("post:deleted", IdEvent(id=post_id), reader_ids)
@@ -83,6 +86,15 @@ class PostService(Service):
             _create_response(post, authors[post.author_id], photos[post.id], details[post.id])
             for post in rows
         ]
+
+    async def _cancel_comment_notifications(self, post: Post) -> None:
+        """One page is enough, because a device displays fewer notifications than that."""
+        query = PageQuery(limit=MAX_PAGE_SIZE)
+        page = await comments.list_comments(self.session, post.id, post.author_id, query)
+        for comment in page.records:
+            if comment.author_id != post.author_id:
+                deletion = ContentDeleted(comment.id, [post.author_id])
+                NotificationService(self.work).enqueue_event(deletion)
 
     async def _insert_post(self, request: PostRequest, author_id: UUID) -> None:
         await self.adapters.rate_limiter.enforce_limit(POST_LIMIT, author_id)

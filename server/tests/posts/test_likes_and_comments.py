@@ -2,7 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from dev.api_client import create_friendship, read_json
 from dev.posts import create_comment, create_post, like_post
@@ -162,3 +162,15 @@ async def test_comment_author_deletes_it_after_losing_access(alice, bob, carol, 
     read_json(await bob.delete(f"/comments/{comment['id']}"))
 
     assert await list_comment_texts(carol, post) == []
+
+
+async def test_comment_deletion_that_overlaps_post_deletion_is_not_found(
+    bob, post, run_behind_statement
+):
+    comment = await create_comment(bob, post)
+
+    [response] = await run_behind_statement(
+        delete(Comment), bob.delete(f"/comments/{comment['id']}")
+    )
+
+    assert response.status_code == 404

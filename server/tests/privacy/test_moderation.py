@@ -1,12 +1,14 @@
 """The statements that docs/privacy-and-moderation.md gives the moderator console."""
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from dev.chat_client import open_direct_conversation, send_message
 from dev.posts import create_comment, create_post
 from dev.uploads import upload_image
+from kinloop.models.posts import Comment, Post
 from tests.support.accounts import log_in
+from tests.support.groups import create_group
 from tests.support.jobs import run_named_job
 from tests.support.stories import create_story
 from tests.support.users import suspend_user
@@ -100,3 +102,35 @@ async def test_cleared_profile_applies_on_next_request(alice, bob, run_statement
 
     profile = (await bob.get(f"/users/{alice.id}")).json()
     assert (profile["bio"], profile["avatarUrl"]) == ("", None)
+
+
+async def test_removed_post_keeps_no_text_link_or_comment(alice, bob, database, run_statement):
+    post = await create_post(alice, "Abuse", linkUrl="https://example.org/fig-tart")
+    await create_comment(bob, post)
+
+    await run_statement("UPDATE posts SET deleted_at = now() WHERE id = :id", post["id"])
+
+    row = await database.scalar(select(Post))
+    assert (row.text, row.link_url, row.link_title, row.link_description) == ("", None, None, None)
+    assert await database.scalar(select(Comment)) is None
+
+
+async def test_removed_comment_keeps_no_text(alice, bob, database, run_statement):
+    comment = await create_comment(alice, await create_post(bob), "Abuse")
+
+    await run_statement("UPDATE comments SET deleted_at = now() WHERE id = :id", comment["id"])
+
+    assert await database.scalar(select(Comment.text)) == ""
+
+
+async def test_cleared_group_changes_sync_state(alice, run_statement):
+    group = await create_group(alice, name="Abuse")
+    previous_state = await group.get_sync_state(alice)
+
+    await run_statement(
+        "UPDATE conversations SET name = 'Group', rules = NULL, photo_media_id = NULL, "
+        "invite_token = NULL WHERE id = :id",
+        group.id,
+    )
+
+    assert (await group.get_sync_state(alice))["fingerprint"] != previous_state["fingerprint"]
