@@ -32,7 +32,7 @@ class StoryPublished:
 
 @dataclass(slots=True)
 class ContentDeleted:
-    """The message or comment `content_id` is gone for `recipient_ids`."""
+    """The message, comment or story `content_id` is gone for `recipient_ids`."""
 
     content_id: UUID
     recipient_ids: Collection[UUID]

@@ -7,12 +7,12 @@ from kinloop.clock import get_current_time
 from kinloop.exceptions import ApiError, ForbiddenError, NotFoundError
 from kinloop.models.notifications import ActivityType
 from kinloop.models.stories import Story
-from kinloop.repositories import stories
+from kinloop.repositories import stories, users
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.stories import StoryEvent, StoryRequest, StoryResponse, StoryViewResponse
 from kinloop.services.activities import ActivityService
 from kinloop.services.media import VISUAL_KINDS, MediaService
-from kinloop.services.notification_queue import StoryPublished
+from kinloop.services.notification_queue import ContentDeleted, StoryPublished
 from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -34,6 +34,7 @@ class StoryService(Service):
 
     async def create_story(self, request: StoryRequest, *, actor_id: UUID) -> StoryResponse:
         """Publish a story. A repeated request for the same media returns the stored story."""
+        await users.lock_user(self.session, actor_id)
         [media] = await MediaService(self.work).get_attachable_media(
             [request.media_id], owner_id=actor_id, kinds=VISUAL_KINDS
         )
@@ -47,13 +48,17 @@ class StoryService(Service):
         story = await stories.find_story_by_media(self.session, media.id, actor_id)
         if story is None:
             story = await self._publish_story(request, actor_id)
+        story.audience = request.audience  # The author can change it before a retry.
         return (await self._create_responses([story], actor_id))[0]
 
     async def delete_story(self, story_id: UUID, *, actor_id: UUID) -> None:
+        # Two deletions that both hold the story's share lock would deadlock.
+        await users.lock_user(self.session, actor_id)
         story = await self._get_own_story(story_id, actor_id)
         recipient_ids = await stories.list_recipient_ids(self.session, story)
         await stories.delete_story(self.session, story.id)
         await MediaService(self.work).delete_unreferenced_media([story.media_id])
+        NotificationService(self.work).enqueue_event(ContentDeleted(story.id, recipient_ids))
         self.work.publish_event(
             "story:deleted", StoryEvent.model_validate(story), [actor_id, *recipient_ids]
         )
@@ -151,4 +156,5 @@ class StoryService(Service):
                 view_count=view_counts.get(story.id, 0) if story.id in own_ids else None,
             )
             for story in rows
+            if story.media_id in media  # A listed story can be deleted between the queries.
         ]

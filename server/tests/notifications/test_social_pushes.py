@@ -127,3 +127,24 @@ async def test_deleting_comment_cancels_its_notification(alice, bob, register_de
     read_json(await bob.delete(f"/comments/{comment['id']}"))
 
     assert (await device.list_payloads())[-1]["cancelledId"] == notification["id"]
+
+
+async def test_deleting_post_cancels_notification_of_its_comment(alice, bob, register_device):
+    device = await register_device(alice)
+    post = await create_post(alice)
+    await create_comment(bob, post)
+    [notification] = await device.list_payloads()
+
+    read_json(await alice.delete(f"/posts/{post['id']}"))
+
+    assert (await device.list_payloads())[-1].get("cancelledId") == notification["id"]
+
+
+async def test_deleting_story_cancels_its_notification(alice, bob, register_device):
+    device = await register_device(alice)
+    story = await create_story(bob)
+    [notification] = await device.list_payloads()
+
+    read_json(await bob.delete(f"/stories/{story['id']}"))
+
+    assert (await device.list_payloads())[-1].get("cancelledId") == notification["id"]

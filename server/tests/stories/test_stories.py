@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
-from dev.api_client import create_friendship
+from dev.api_client import create_friendship, read_json
 from dev.uploads import upload_image, upload_media
 from kinloop.models.media import MediaObject
+from kinloop.models.stories import Story
 from tests.support.jobs import run_named_job
 from tests.support.media_files import create_video
 from tests.support.stories import create_story, view_story
@@ -167,3 +168,43 @@ async def test_deletion_removes_media_for_author_too(story, alice):
     response = await alice.get(f"/media/{story['mediaId']}/content")
 
     assert response.status_code == 404
+
+
+async def test_overlapping_repeats_publish_one_story(alice, run_behind_statement):
+    request = {"mediaId": await upload_image(alice), "audience": "friends"}
+
+    await run_behind_statement(
+        text("LOCK TABLE stories IN SHARE MODE"),
+        alice.post("/stories", json=request),
+        alice.post("/stories", json=request),
+    )
+
+    assert len(await list_story_ids(alice)) == 1
+
+
+async def test_repeated_request_applies_its_narrower_audience(alice, carol):
+    await update_privacy(alice, storiesVis="everyone")
+    story = await create_story(alice, "everyone")
+
+    request = {"mediaId": story["mediaId"], "audience": "friends"}
+    read_json(await alice.post("/stories", json=request))
+
+    assert (await carol.get(f"/stories/{story['id']}")).status_code == 404
+
+
+async def test_overlapping_deletions_do_not_deadlock(alice, story, run_behind_statement):
+    path = f"/stories/{story['id']}"
+
+    responses = await run_behind_statement(
+        select(Story).with_for_update(), alice.delete(path), alice.delete(path)
+    )
+
+    assert [response.status_code for response in responses] == [204, 404]
+
+
+async def test_list_omits_story_that_is_deleted_during_request(bob, story, run_behind_statement):
+    statement = text("DO $$ BEGIN LOCK TABLE media_objects; DELETE FROM media_objects; END $$")
+
+    [story_ids] = await run_behind_statement(statement, list_story_ids(bob))
+
+    assert story_ids == []
