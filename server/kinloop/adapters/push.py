@@ -82,7 +82,10 @@ class GorushPushSender:
                 pushes = [push for push, _ in failures if push.token not in invalid_tokens]
                 if not pushes:
                     return invalid_tokens
-        logger.warning("pushes_dropped", push_count=len(pushes), error=failures[-1][1])
+        # A connection error quotes the APNs URL, which ends in the token.
+        push, error = failures[-1]
+        masked_error = error.replace(push.token, "***")
+        logger.warning("pushes_dropped", push_count=len(pushes), error=masked_error)
         return invalid_tokens
 
     async def _post_all(

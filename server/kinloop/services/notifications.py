@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from kinloop.exceptions import UnauthorizedError
 from kinloop.repositories import notifications
 from kinloop.schemas.notifications import (
     NotificationSettings,
@@ -27,6 +28,8 @@ class NotificationService(Service):
     async def register_push_token(
         self, endpoint_id: str, request: PushTokenRequest, *, actor: AuthenticatedUser
     ) -> None:
+        if not await notifications.lock_device_session(self.session, actor.session_id):
+            raise UnauthorizedError
         await notifications.replace_push_token(
             self.session,
             endpoint_id=endpoint_id,

@@ -104,3 +104,12 @@ def test_start_up_logs_missing_relay(settings):
 
     assert sender is None
     assert "PUSH_RELAY_URL" in str(logs)
+
+
+async def test_log_omits_token_that_relay_error_quotes(sender, relay):
+    relay.errors_by_token["a1b2c3"] = ['Post "/3/device/a1b2c3": timeout'] * 3
+
+    with capture_logs() as logs:
+        await sender.send_pushes([create_push("a1b2c3")])
+
+    assert [entry["error"] for entry in logs] == ['Post "/3/device/***": timeout']

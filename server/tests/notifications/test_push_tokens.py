@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import delete
 
 from dev.api_client import read_json
+from kinloop.models.sessions import DeviceSession
 from tests.support.push_relay import update_preferences
 
 
@@ -82,3 +84,13 @@ async def test_malformed_token_is_refused(alice, token):
     response = await alice.put("/push-tokens/phone", json={"platform": "ios", "token": token})
 
     assert (response.is_client_error, response.json()["field"]) == (True, "token")
+
+
+async def test_registration_that_overlaps_sign_out_is_unauthorized(alice, run_behind_statement):
+    request = {"platform": "ios", "token": "token"}
+
+    [response] = await run_behind_statement(
+        delete(DeviceSession), alice.put("/push-tokens/phone", json=request)
+    )
+
+    assert response.status_code == 401
