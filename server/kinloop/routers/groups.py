@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from kinloop.dependencies import CurrentUser, inject_service
-from kinloop.schemas.conversations import ConversationDetail, Participant
-from kinloop.schemas.groups import AddMembersRequest, GroupUpdate, MemberUpdate
+from kinloop.schemas.conversations import ConversationDetail
+from kinloop.schemas.groups import AddMembersRequest, GroupUpdate, Member, MemberUpdate
 from kinloop.schemas.pagination import Page
 from kinloop.services.group_members import GroupMemberService
 from kinloop.services.groups import GroupService
@@ -25,7 +25,7 @@ async def update_group(
 @router.get("/members")
 async def list_members(
     conversation_id: UUID, user: CurrentUser, service: MemberServiceDependency
-) -> Page[Participant]:
+) -> Page[Member]:
     return await service.list_members(conversation_id, user.id)
 
 

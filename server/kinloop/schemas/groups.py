@@ -7,7 +7,7 @@ from pydantic import Field
 from kinloop import limits
 from kinloop.models.conversations import MemberRole
 from kinloop.schemas.common import Schema
-from kinloop.schemas.conversations import GroupName
+from kinloop.schemas.conversations import GroupName, Participant
 from kinloop.schemas.fields import limit_text
 
 GroupRules = Annotated[str, limit_text(limits.MAX_GROUP_RULES_LENGTH, allow_empty=True)]
@@ -20,6 +20,11 @@ class GroupUpdate(Schema):
     photo_media_id: UUID | None = None
     rules: GroupRules | None = None
     only_admins_send: bool | None = None
+
+
+class Member(Participant):
+    conversation_id: UUID
+    user_id: UUID
 
 
 class AddMembersRequest(Schema):

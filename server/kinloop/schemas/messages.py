@@ -154,6 +154,7 @@ class HistoryPage(Page[MessageResponse]):
 
 class ChangesQuery(Schema):
     after_change_sequence: SequenceNumber = 0
+    cursor: SequenceNumber | None = Field(default=None, description="Replaces afterChangeSequence")
     limit: int = Field(default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 

@@ -9,7 +9,8 @@ from kinloop.limits import MAX_GROUP_MEMBER_COUNT
 from kinloop.models.conversations import Conversation, MemberRole, Membership
 from kinloop.models.users import UserStatus
 from kinloop.repositories import conversations, groups, users
-from kinloop.schemas.conversations import ConversationDetail, MembershipState, Participant
+from kinloop.schemas.conversations import ConversationDetail, MembershipState
+from kinloop.schemas.groups import Member
 from kinloop.schemas.pagination import Page
 from kinloop.schemas.system_events import MembersEvent, RoleChangedEvent, SimpleEvent, SystemEvent
 from kinloop.services.conversations import ConversationService
@@ -26,13 +27,13 @@ class GroupFullError(ConflictError):
 
 
 class GroupMemberService(Service):
-    async def list_members(self, conversation_id: UUID, viewer_id: UUID) -> Page[Participant]:
+    async def list_members(self, conversation_id: UUID, viewer_id: UUID) -> Page[Member]:
         """Return the current members, oldest first. They always fit on one page."""
         detail = await ConversationService(self.work).get_conversation(conversation_id, viewer_id)
         if detail.membership_state != MembershipState.ACTIVE:
             raise NotFoundError("Members")
         members = [
-            participant
+            Member(**dict(participant), conversation_id=detail.id, user_id=participant.user.id)
             for participant in detail.participants
             if participant.membership_state == MembershipState.ACTIVE
         ]

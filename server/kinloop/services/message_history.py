@@ -78,13 +78,14 @@ class MessageHistoryService(Service):
     async def list_changes(
         self, conversation_id: UUID, query: ChangesQuery, viewer_id: UUID
     ) -> ChangesPage:
+        after_sequence = query.cursor or query.after_change_sequence
         # Every change up to the counter is committed, so reading it first skips none.
         access = await ConversationService(self.work).get_access(conversation_id, viewer_id)
         changes = await message_reads.list_changes(
             self.session,
             conversation_id,
             viewer_id,
-            first_sequence=max(query.after_change_sequence, access.membership.joined_sequence) + 1,
+            first_sequence=max(after_sequence, access.membership.joined_sequence) + 1,
             last_sequence=access.counter,
             limit=query.limit + 1,
         )

@@ -155,3 +155,11 @@ async def test_former_admin_rejoins_as_member(alice, bob):
     await group.add_members(alice, bob)
 
     assert (await group.get_roles(bob))[bob.id] == "member"
+
+
+async def test_member_list_has_fields_of_membership(alice):
+    group = await create_group(alice)
+
+    [member] = await alice.list_items(f"{group.url}/members")
+
+    assert (member["conversationId"], member["userId"]) == (group.id, alice.id)

@@ -130,3 +130,12 @@ async def test_sync_state_does_not_reveal_declined_request(alice, bob):
     await bob.post(f"/friendships/{friendship_id}/decline")
 
     assert await chat.get_sync_state(alice) == previous_state
+
+
+async def test_changes_accept_next_cursor_as_every_list_does(chat, alice, bob):
+    await chat.send_many(alice, 3)
+    first_page = await chat.get_changes(bob, limit=2)
+
+    second_page = await chat.get_changes(bob, limit=2, cursor=first_page["nextCursor"])
+
+    assert (list_bodies(second_page), second_page["nextCursor"]) == (["2"], None)
