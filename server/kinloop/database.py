@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from kinloop.exceptions import DatabaseUnavailableError
 
+DEADLOCK_SQLSTATE = "40P01"
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 20
 
@@ -33,7 +34,7 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
 
 
 def report_database_outages(engine: AsyncEngine) -> None:
-    """Make `engine` raise DatabaseUnavailableError when it cannot connect or loses a connection."""
+    """Make `engine` raise DatabaseUnavailableError for a connection failure or a deadlock."""
 
     @event.listens_for(engine.sync_engine, "do_connect")
     def open_connection(
@@ -47,6 +48,10 @@ def report_database_outages(engine: AsyncEngine) -> None:
 
     @event.listens_for(engine.sync_engine, "handle_error")
     def handle_error(context: ExceptionContext) -> None:
+        # The moderator console can lock rows in another order than the server does.
+        if getattr(context.original_exception, "sqlstate", None) == DEADLOCK_SQLSTATE:
+            logger.warning("database_deadlock")
+            raise DatabaseUnavailableError from context.original_exception
         # A cancelled statement also counts as a disconnect, and must stay a cancellation.
         is_failure = isinstance(context.original_exception, Exception)
         if is_failure and context.is_disconnect and not context.is_pre_ping:

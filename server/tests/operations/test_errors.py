@@ -3,6 +3,7 @@ import logging
 
 import pytest
 import structlog
+from sqlalchemy import text
 
 from kinloop.logs import configure_logging
 from kinloop.services.account import AccountService
@@ -61,3 +62,14 @@ async def test_fault_is_logged_with_request_id_and_without_its_message(alice, mo
     assert response.json()["code"] == "server_error"
     assert line["request_id"] == response.headers["X-Request-Id"]
     assert alice.email not in json.dumps(line)
+
+
+async def test_deadlock_is_a_503_that_can_be_retried(alice, monkeypatch):
+    async def raise_deadlock(service, _user_id):
+        await service.session.execute(text("DO $$ BEGIN RAISE deadlock_detected; END $$"))
+
+    monkeypatch.setattr(AccountService, "get_account", raise_deadlock)
+
+    response = await alice.get("/account")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
