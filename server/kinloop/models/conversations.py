@@ -35,8 +35,8 @@ class Conversation(Base):
     invite_token: Mapped[str | None] = mapped_column(unique=True)
     # The counter that each message insert or update increments.
     change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
-    # The counter at the latest system message, which every change to the members has.
-    system_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # Advances with each system message and block, so that a send which overlaps one is rechecked.
+    access_version: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[CreationTime]
     last_message_at: Mapped[CreationTime]
 

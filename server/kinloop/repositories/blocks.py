@@ -1,7 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, intersect, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,21 +38,15 @@ async def list_blocks(
     )
 
 
-async def advance_shared_cache_versions(
-    session: AsyncSession, first_id: UUID, second_id: UUID
-) -> Sequence[UUID]:
-    """Advance both users' cache_version in the conversations they share; return those ids."""
-    shared_ids = intersect(
-        select(Membership.conversation_id).where(Membership.user_id == first_id),
-        select(Membership.conversation_id).where(Membership.user_id == second_id),
-    )
-    result = await session.scalars(
+async def is_blocked_by(session: AsyncSession, user_id: UUID, blocker_id: UUID) -> bool:
+    return await session.get(Block, (blocker_id, user_id)) is not None
+
+
+async def advance_cache_versions(
+    session: AsyncSession, conversation_ids: Collection[UUID], user_ids: Collection[UUID]
+) -> None:
+    await session.execute(
         update(Membership)
-        .where(
-            Membership.user_id.in_([first_id, second_id]),
-            Membership.conversation_id.in_(shared_ids),
-        )
+        .where(Membership.conversation_id.in_(conversation_ids), Membership.user_id.in_(user_ids))
         .values(cache_version=Membership.cache_version + 1)
-        .returning(Membership.conversation_id)
     )
-    return result.unique().all()

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, select
+from sqlalchemy import ColumnElement, Select, case, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -64,14 +64,35 @@ async def find_access(
     return ConversationAccess(conversation, membership, counter, send_restriction)
 
 
-async def lock_conversation(session: AsyncSession, conversation_id: UUID) -> Conversation | None:
-    """Serialize changes to the conversation, its members and its messages, until the commit."""
-    return await session.scalar(
+def select_for_update(*conditions: ColumnElement[bool]) -> Select[Conversation]:
+    """Serialize changes to the conversations, their members and their messages, until the commit.
+
+    Every transaction locks users first, then conversations in id order, then the other rows.
+    """
+    return (
         select(Conversation)
-        .where(Conversation.id == conversation_id)
+        .where(*conditions)
+        .order_by(Conversation.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
+
+
+def has_membership(user_id: UUID, *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """The user is or was a member of the enclosing statement's Conversation row."""
+    return exists().where(
+        Membership.conversation_id == Conversation.id, Membership.user_id == user_id, *conditions
+    )
+
+
+async def lock_conversation(session: AsyncSession, conversation_id: UUID) -> Conversation | None:
+    return await session.scalar(select_for_update(Conversation.id == conversation_id))
+
+
+async def lock_conversations_of(session: AsyncSession, *user_ids: UUID) -> Sequence[Conversation]:
+    """Lock the conversations in which each of `user_ids` is or was a member."""
+    statement = select_for_update(*(has_membership(user_id) for user_id in user_ids))
+    return (await session.scalars(statement)).all()
 
 
 async def lock_membership(

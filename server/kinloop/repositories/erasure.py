@@ -27,16 +27,6 @@ async def lock_due_user(session: AsyncSession, user_id: UUID, cutoff_time: datet
     return await session.scalar(statement.with_for_update(key_share=True))
 
 
-async def lock_conversations(session: AsyncSession, user_id: UUID) -> None:
-    """Lock in id order, as the message writer does, so that the two cannot deadlock."""
-    await session.execute(
-        select(Conversation.id)
-        .where(Conversation.id.in_(_select_conversation_ids(user_id)))
-        .order_by(Conversation.id)
-        .with_for_update(key_share=True)
-    )
-
-
 async def delete_user_rows(session: AsyncSession, user_id: UUID) -> None:
     skipped_names = {model.__tablename__ for model in SEPARATELY_ERASED_MODELS}
     for table in reversed(Base.metadata.sorted_tables):

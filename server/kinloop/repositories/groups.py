@@ -1,13 +1,14 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
 from kinloop.models.conversations import Conversation, ConversationType, MemberRole, Membership
 from kinloop.models.users import User, UserStatus
+from kinloop.repositories.conversations import has_membership, select_for_update
 from kinloop.repositories.visibility import are_friends, can_interact
 
 IS_CURRENT_MEMBER = Membership.left_sequence.is_(None)
@@ -28,23 +29,20 @@ async def lock_visible_conversation(
     session: AsyncSession, conversation_id: UUID, viewer_id: UUID
 ) -> Conversation | None:
     """Lock the conversation if `viewer_id` is or was a member."""
-    statement = _select_for_update().where(
-        Conversation.id == conversation_id, _has_membership(Membership.user_id == viewer_id)
-    )
+    statement = select_for_update(Conversation.id == conversation_id, has_membership(viewer_id))
     return await session.scalar(statement)
 
 
 async def lock_groups_of_member(session: AsyncSession, user_id: UUID) -> Sequence[Conversation]:
-    """Lock in id order, as the message writer does, so that the two cannot deadlock."""
-    statement = _select_for_update().where(
+    statement = select_for_update(
         Conversation.type == ConversationType.GROUP,
-        _has_membership(Membership.user_id == user_id, IS_CURRENT_MEMBER),
+        has_membership(user_id, IS_CURRENT_MEMBER),
     )
-    return (await session.scalars(statement.order_by(Conversation.id))).all()
+    return (await session.scalars(statement)).all()
 
 
 async def lock_group_by_invite(session: AsyncSession, token: str) -> Conversation | None:
-    return await session.scalar(_select_for_update().where(Conversation.invite_token == token))
+    return await session.scalar(select_for_update(Conversation.invite_token == token))
 
 
 async def find_group_by_invite(session: AsyncSession, token: str) -> Conversation | None:
@@ -128,12 +126,3 @@ async def find_successor(session: AsyncSession, owner: Membership) -> Membership
         .limit(1)
     )
     return await session.scalar(statement)
-
-
-def _select_for_update() -> Select[Conversation]:
-    statement = select(Conversation).with_for_update(key_share=True)
-    return statement.execution_options(populate_existing=True)
-
-
-def _has_membership(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    return exists().where(Membership.conversation_id == Conversation.id, *conditions)

@@ -145,7 +145,7 @@ def _check_draft(draft: CTE, *, has_references: bool) -> Select[*tuple[Any, ...]
     latest = aliased(Conversation, name="latest")
     # The lock makes counter order equal commit order, and returns the row's newest version.
     locked = (
-        select(latest.change_sequence, latest.system_sequence)
+        select(latest.change_sequence, latest.access_version)
         .where(latest.id == Conversation.id)
         .with_for_update(key_share=True)
         .lateral("locked")
@@ -158,8 +158,8 @@ def _check_draft(draft: CTE, *, has_references: bool) -> Select[*tuple[Any, ...]
         (stored_id.correlate(draft).scalar_subquery().is_not(None), Rejection.DUPLICATE_ID.value),
         (draft.c.is_rate_limited, Rejection.RATE_LIMITED.value),
         (Membership.user_id.is_(None), Rejection.NOT_FOUND.value),
-        # The members changed while this statement waited for the lock.
-        (locked.c.system_sequence != Conversation.system_sequence, Rejection.STALE_SNAPSHOT.value),
+        # The members or their blocks changed while this statement waited for the lock.
+        (locked.c.access_version != Conversation.access_version, Rejection.STALE_SNAPSHOT.value),
         else_=func.coalesce(SEND_RESTRICTION, _check_references(draft) if has_references else None),
     )
     mentioned_ids = (

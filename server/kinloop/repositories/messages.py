@@ -29,7 +29,7 @@ async def insert_system_message(
     session: AsyncSession, conversation: Conversation, actor_id: UUID, event: SystemEvent
 ) -> Message:
     conversation.change_sequence += 1
-    conversation.system_sequence = conversation.change_sequence
+    conversation.access_version += 1
     conversation.last_message_at = get_current_time()
     message = Message(
         id=uuid4(),

@@ -16,7 +16,6 @@ from kinloop.repositories.visibility import (
     can_view_comment,
     can_view_post,
     can_view_story,
-    has_blocked,
 )
 from kinloop.schemas.reports import ReportRequest
 
@@ -34,10 +33,6 @@ async def find_target(
     statement = _select_target(request.target_type, request.target_id, reporter_id)
     row = (await session.execute(statement)).first()
     return ReportTarget(*row) if row else None
-
-
-async def is_blocked_by(session: AsyncSession, user_id: UUID, blocker_id: UUID) -> bool:
-    return bool(await session.scalar(select(has_blocked(blocker_id, user_id))))
 
 
 async def insert_report(

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from kinloop.dependencies import CurrentUser, PageParameters, inject_service
 from kinloop.schemas.pagination import Page
-from kinloop.schemas.users import UserSummary
+from kinloop.schemas.users import BlockedUser
 from kinloop.services.blocks import BlockService
 
 router = APIRouter(prefix="/blocks", tags=["blocks"])
@@ -15,7 +15,7 @@ BlockServiceDependency = Annotated[BlockService, inject_service(BlockService)]
 @router.get("")
 async def list_blocked_users(
     page: PageParameters, user: CurrentUser, service: BlockServiceDependency
-) -> Page[UserSummary]:
+) -> Page[BlockedUser]:
     return await service.list_blocked_users(user.id, page)
 
 

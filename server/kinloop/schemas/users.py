@@ -27,6 +27,14 @@ class UserSummary(Schema):
         return build_content_path(self.avatar_media_id)
 
 
+class BlockedUser(UserSummary):
+    """The blocked user, with the fields of the block."""
+
+    blocker_id: UUID
+    blocked_id: UUID
+    created_at: datetime
+
+
 class RelationState(StrEnum):
     SELF = "self"
     NONE = "none"

@@ -1,25 +1,23 @@
 from uuid import UUID
 
 from kinloop.exceptions import InvalidInputError, NotFoundError
-from kinloop.repositories import blocks, users
+from kinloop.models.friendships import Block
+from kinloop.repositories import blocks, conversations, users
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.pagination import Page, PageQuery
-from kinloop.schemas.users import UserSummary
+from kinloop.schemas.users import BlockedUser
 from kinloop.services.friendships import FriendshipService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService, create_user_summary
 
 
 class BlockService(Service):
-    async def list_blocked_users(self, actor_id: UUID, query: PageQuery) -> Page[UserSummary]:
+    async def list_blocked_users(self, actor_id: UUID, query: PageQuery) -> Page[BlockedUser]:
         page = await blocks.list_blocks(self.session, actor_id, query)
         blocked_ids = [block.blocked_id for block in page.records]
         viewed_users = await users.list_viewed_users(self.session, blocked_ids, actor_id)
         viewed_by_id = {viewed.user.id: viewed for viewed in viewed_users}
-        items = [
-            create_user_summary(viewed_by_id[block.blocked_id], is_name_known=block.is_name_known)
-            for block in page.records
-        ]
+        items = [_create_response(block, viewed_by_id[block.blocked_id]) for block in page.records]
         return Page(items=items, next_cursor=page.next_cursor)
 
     async def block_user(self, blocked_id: UUID, *, actor_id: UUID) -> None:
@@ -40,9 +38,19 @@ class BlockService(Service):
 
     async def _invalidate_caches(self, first_id: UUID, second_id: UUID) -> None:
         """Make both users' devices fetch again whatever they hold of each other."""
-        shared_ids = await blocks.advance_shared_cache_versions(self.session, first_id, second_id)
-        for conversation_id in shared_ids:
-            self.work.publish_event(
-                "conversation:updated", IdEvent(id=conversation_id), [first_id, second_id]
-            )
+        user_ids = [first_id, second_id]
+        shared = await conversations.lock_conversations_of(self.session, *user_ids)
+        await blocks.advance_cache_versions(self.session, [row.id for row in shared], user_ids)
+        for conversation in shared:
+            conversation.access_version += 1
+            self.work.publish_event("conversation:updated", IdEvent(id=conversation.id), user_ids)
         UserService(self.work).publish_pair_update(first_id, second_id)
+
+
+def _create_response(block: Block, blocked: users.ViewedUser) -> BlockedUser:
+    return BlockedUser(
+        **dict(create_user_summary(blocked, is_name_known=block.is_name_known)),
+        blocker_id=block.blocker_id,
+        blocked_id=block.blocked_id,
+        created_at=block.created_at,
+    )

@@ -5,7 +5,7 @@ import structlog
 
 from kinloop.clock import get_current_time
 from kinloop.models.users import User
-from kinloop.repositories import codes, erasure
+from kinloop.repositories import codes, conversations, erasure
 from kinloop.schemas.common import IdEvent
 from kinloop.services.account_deletion import ERASURE_DELAY
 from kinloop.services.emails import create_erasure_email
@@ -47,7 +47,7 @@ class ErasureService(Service):
         self.work.run_after_commit(lambda: self.adapters.email_sender.send_email(email))
 
     async def _erase_from_conversations(self, user_id: UUID) -> None:
-        await erasure.lock_conversations(self.session, user_id)
+        await conversations.lock_conversations_of(self.session, user_id)
         await GroupMemberService(self.work).leave_all_groups(user_id)
         await erasure.remove_attachments(self.session, user_id)
         await erasure.remove_group_photos(self.session, user_id)

@@ -8,6 +8,7 @@ from kinloop.clock import get_current_time
 from kinloop.exceptions import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from kinloop.models.friendships import Friendship, FriendshipState
 from kinloop.models.notifications import ActivityType
+from kinloop.models.users import UserStatus
 from kinloop.repositories import friendships, users
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.friendships import FriendshipQuery, FriendshipResponse
@@ -40,10 +41,8 @@ class FriendshipService(Service):
         await self.adapters.rate_limiter.enforce_limit(FRIEND_REQUEST_LIMIT, actor_id)
         await users.lock_users(self.session, [actor_id, addressee_id])
 
-        received = await friendships.list_friendships_with(self.session, addressee_id, [actor_id])
-        if received and received[0].requester_id == addressee_id:
-            # The addressee has a request open too, so the two requests cross.
-            return await self._accept(received[0], actor_id)
+        if crossing_request := await self._lock_crossing_request(addressee_id, actor_id):
+            return await self._accept(crossing_request, actor_id)
         if not await users.is_user_findable(self.session, addressee_id, actor_id):
             raise NotFoundError("User")
 
@@ -88,12 +87,17 @@ class FriendshipService(Service):
             await self.end_friendship(friendship.requester_id, friendship.addressee_id)
 
     async def end_friendship(self, first_id: UUID, second_id: UUID) -> None:
-        """Delete the pair's friendship or request, if there is one."""
-        deleted_id = await friendships.delete_friendship_between(self.session, first_id, second_id)
-        if deleted_id:
-            self._publish_update(deleted_id, [first_id, second_id])
-            PresenceService(self.work).hide_presence_between(first_id, second_id)
-            UserService(self.work).publish_pair_update(first_id, second_id)
+        """End the pair's friendship or request. A declined one keeps its row, for the cooldown."""
+        friendship = await friendships.find_friendship_between(self.session, first_id, second_id)
+        if friendship is None:
+            return
+        if friendship.state == FriendshipState.DECLINED:
+            friendship.is_cancelled = True
+        else:
+            await friendships.delete_friendship_between(self.session, first_id, second_id)
+        self._publish_update(friendship.id, [first_id, second_id])
+        PresenceService(self.work).hide_presence_between(first_id, second_id)
+        UserService(self.work).publish_pair_update(first_id, second_id)
 
     async def _accept(self, friendship: Friendship, actor_id: UUID) -> FriendshipResponse:
         friendship.state = FriendshipState.ACCEPTED
@@ -103,6 +107,15 @@ class FriendshipService(Service):
             friendship.requester_id, friendship.addressee_id
         )
         return (await self._create_responses([friendship], actor_id))[0]
+
+    async def _lock_crossing_request(self, addressee_id: UUID, actor_id: UUID) -> Friendship | None:
+        """Return the request to the actor that the active addressee still sees as sent."""
+        friendship = await friendships.find_friendship_between(self.session, actor_id, addressee_id)
+        if friendship is None or friendship.requester_id != addressee_id:
+            return None
+        if (await users.get_user(self.session, addressee_id)).status != UserStatus.ACTIVE:
+            return None
+        return await friendships.lock_visible_friendship(self.session, friendship.id, addressee_id)
 
     async def _lock_friendship(self, friendship_id: UUID, actor_id: UUID) -> Friendship:
         friendship = await friendships.lock_visible_friendship(

@@ -5,7 +5,7 @@ from limits import parse
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.exceptions import InvalidInputError, NotFoundError
 from kinloop.models.reports import ReportTargetType
-from kinloop.repositories import reports, users
+from kinloop.repositories import blocks, reports, users
 from kinloop.schemas.reports import ReportRequest, ReportResponse
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -26,9 +26,9 @@ class ReportService(Service):
         return ReportResponse.model_validate(report)
 
     async def _knows_user(self, reporter_id: UUID, user_id: UUID) -> bool:
-        """Return whether the user shows in the reporter's search, chats, requests or blocks."""
+        """Return whether the reporter can find the user, has blocked them, or sees their name."""
         return (
             await users.is_user_findable(self.session, user_id, reporter_id)
-            or await reports.is_blocked_by(self.session, user_id, reporter_id)
+            or await blocks.is_blocked_by(self.session, user_id, reporter_id)
             or await UserService(self.work).is_name_known(user_id, reporter_id)
         )

@@ -8,7 +8,7 @@ from pydantic import StringConstraints, TypeAdapter
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.exceptions import NotFoundError
 from kinloop.models.friendships import Friendship, FriendshipState
-from kinloop.repositories import friendships, users
+from kinloop.repositories import friendships, user_names, users
 from kinloop.repositories.users import ViewedUser
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.pagination import Page, encode_cursor
@@ -89,12 +89,13 @@ class UserService(Service):
         return UserProfile(**dict(ProfileFields.model_validate(user)), relation=relations[user_id])
 
     async def is_name_known(self, user_id: UUID, viewer_id: UUID) -> bool:
-        """Return whether the viewer sees the display name on a profile, in a chat or a request."""
+        """Return whether the viewer sees the display name anywhere."""
         relations = await self.load_relations([user_id], viewer_id)
         return (
             relations[user_id].state == RelationState.REQUEST_RECEIVED
             or user_id in await users.list_contact_ids(self.session, viewer_id)
             or await users.find_visible_user(self.session, user_id, viewer_id) is not None
+            or await user_names.is_named_in_content(self.session, user_id, viewer_id)
         )
 
     async def search_users(self, query: UserSearchQuery, viewer_id: UUID) -> Page[UserSearchResult]:

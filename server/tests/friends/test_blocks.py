@@ -1,4 +1,13 @@
+import asyncio
+from uuid import UUID
+
+import pytest
+
 from dev.api_client import create_friendship, send_friend_request
+from dev.posts import create_comment, create_post, like_post
+from kinloop.services.blocks import BlockService
+from tests.support.locks import wait_for_lock_waiters
+from tests.support.stories import create_story, view_story
 from tests.support.users import block_user, update_privacy
 
 
@@ -49,3 +58,48 @@ async def test_block_tells_other_device_to_fetch_again(alice, bob, connect_socke
     await block_user(alice, bob)
 
     assert await socket.wait_for_event("user:updated") == {"id": alice.id}
+
+
+async def test_blocked_list_has_fields_of_block(alice, bob):
+    await block_user(alice, bob)
+
+    [item] = await alice.list_items("/blocks")
+
+    assert (item["blockerId"], item["blockedId"]) == (alice.id, bob.id)
+
+
+async def comment_on_post(author, reader):
+    await create_comment(reader, await create_post(author))
+
+
+async def like_new_post(author, reader):
+    await like_post(reader, await create_post(author))
+
+
+async def view_new_story(author, reader):
+    await view_story(reader, await create_story(author, "everyone"))
+
+
+@pytest.mark.parametrize("respond", [comment_on_post, like_new_post, view_new_story])
+async def test_blocked_list_keeps_name_and_hides_handle_of_private_responder(alice, bob, respond):
+    await update_privacy(alice, timelineVis="everyone", storiesVis="everyone")
+    await update_privacy(bob, profileVis="onlyMe")
+    await respond(alice, bob)
+
+    await block_user(alice, bob)
+
+    [item] = await alice.list_items("/blocks")
+    assert (item["displayName"], item["handle"]) == ("Bob", None)
+
+
+async def test_send_that_overlaps_block_is_refused(
+    chat, alice, bob, connect_socket, runtime, database
+):
+    socket = await connect_socket(bob)
+
+    async with runtime.open_unit_of_work() as work:
+        await BlockService(work).block_user(UUID(bob.id), actor_id=UUID(alice.id))
+        send = asyncio.create_task(chat.get_send_error(socket))
+        await wait_for_lock_waiters(database)
+
+    assert (await send)["code"] == "cannot_message_user"

@@ -1,8 +1,11 @@
 import asyncio
 from datetime import timedelta
 
+from sqlalchemy import delete
+
 from dev.api_client import create_friendship, read_json, send_friend_request
 from kinloop.clock import get_current_time
+from kinloop.models.friendships import Friendship
 from tests.support.users import block_user, suspend_user, update_privacy
 
 
@@ -164,3 +167,41 @@ async def test_query_count_is_independent_of_list_length(alice, create_user, exe
         statement_counts.append(len(executed_statements))
 
     assert statement_counts[0] == statement_counts[1]
+
+
+async def test_block_and_unblock_do_not_bypass_decline_cooldown(alice, bob):
+    await create_declined_request(alice, bob)
+    await block_user(alice, bob)
+    read_json(await alice.delete(f"/blocks/{bob.id}"))
+
+    await send_friend_request(alice, bob)
+
+    assert await list_user_ids(bob, "received") == []
+
+
+async def test_block_cancels_declined_request(alice, bob):
+    await create_declined_request(alice, bob)
+
+    await block_user(alice, bob)
+    read_json(await alice.delete(f"/blocks/{bob.id}"))
+
+    assert await list_user_ids(alice, "sent") == []
+
+
+async def test_request_does_not_cross_with_that_of_suspended_user(alice, bob, database):
+    await send_friend_request(bob, alice)
+    await suspend_user(database, bob)
+
+    response = await alice.post("/friendships", json={"addresseeId": bob.id})
+
+    assert response.status_code == 404
+
+
+async def test_request_does_not_cross_with_one_that_is_being_cancelled(
+    alice, bob, run_behind_statement
+):
+    await send_friend_request(bob, alice)
+
+    await run_behind_statement(delete(Friendship), send_friend_request(alice, bob))
+
+    assert await list_user_ids(bob, "received") == [alice.id]

@@ -110,3 +110,11 @@ async def test_reports_are_rate_limited(alice, bob, start_server):
         read_json(await send_report(reporter, "user", bob.id))
 
     assert (await send_report(reporter, "user", bob.id)).status_code == 429
+
+
+async def test_commenter_with_private_profile_can_be_reported(alice, bob):
+    await update_privacy(alice, timelineVis="everyone")
+    await update_privacy(bob, profileVis="onlyMe")
+    await create_comment(bob, await create_post(alice))
+
+    assert (await send_report(alice, "user", bob.id)).status_code == 201
