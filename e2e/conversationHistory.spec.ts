@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createBodies, sendTexts } from '../test/chat/conversations';
 import { test } from './directChatFixture';
@@ -6,14 +6,24 @@ import { expect, sendMessage } from './fixtures';
 import { getMessage, sendText } from './harness/conversationActions';
 
 const NEWEST_BUTTON = { name: /^Go to the newest message/ };
+const PAGING_REQUEST = /(before|after)Sequence/;
 
-async function scrollList(page: Page, deltaY: number): Promise<void> {
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, deltaY);
+/** Makes paging fail, so that the test chooses when a page arrives: at the press of a button. */
+function blockPaging(page: Page): Promise<unknown> {
+  return page.route(PAGING_REQUEST, (route) => route.abort());
 }
 
-function getListHeight(page: Page): Promise<number> {
-  return page.getByTestId('message-list').evaluate((list) => list.scrollHeight);
+/** Scrolls to the paging button named `name`, and lets the next paging request succeed. */
+async function scrollToPagingButton(page: Page, name: string, deltaY: number): Promise<Locator> {
+  const button = page.getByRole('button', { name });
+  await page.mouse.move(100, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, deltaY);
+    await expect(button).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
+  await button.hover();
+  await page.unroute(PAGING_REQUEST);
+  return button;
 }
 
 test('the visible row stays in position when older messages are prepended', async ({
@@ -22,25 +32,16 @@ test('the visible row stays in position when older messages are prepended', asyn
 }) => {
   const bodies = createBodies(100, 'Note').map((note, index) => note + '\nmore'.repeat(index % 5));
   await sendTexts(chat.alex, chat.id, bodies);
-  let releasePage = () => {};
-  const pageReleased = new Promise<void>((resolve) => (releasePage = resolve));
-  const page = await openApp(chat.alex, chat);
-  await page.route(/beforeSequence/, (route) => pageReleased.then(() => route.fallback()));
+  const page = await openApp(chat.alex, { path: chat.path, beforeLoad: blockPaging });
   await expect(getMessage(page, bodies[99]!)).toBeInViewport();
-  await expect(async () => {
-    await scrollList(page, -2000);
-    expect(await page.getByTestId('message-list').evaluate((list) => list.scrollTop)).toBe(0);
-    await expect(getMessage(page, 'Note 51')).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  const button = await scrollToPagingButton(page, 'Load earlier messages', -2000);
   const visibleRow = getMessage(page, 'Note 56');
-  await visibleRow.hover();
-  const [boxBefore, heightBefore] = [await visibleRow.boundingBox(), await getListHeight(page)];
+  const { y: expectedY } = (await visibleRow.boundingBox())!;
 
-  releasePage();
+  await button.click();
 
-  await expect.poll(() => getListHeight(page)).toBeGreaterThan(heightBefore * 1.5);
-  await expect(getMessage(page, bodies[49]!)).toBeAttached();
-  await expect.poll(async () => (await visibleRow.boundingBox())?.y).toBeCloseTo(boxBefore!.y, 0);
+  await expect(getMessage(page, bodies[49]!)).toBeInViewport();
+  await expect.poll(async () => (await visibleRow.boundingBox())?.y).toBeCloseTo(expectedY, 0);
 });
 
 test('a chat opens at its first unread message, however far back', async ({ chat, openApp }) => {
@@ -54,17 +55,15 @@ test('a chat opens at its first unread message, however far back', async ({ chat
 
 test('scrolling down from an old message skips none', async ({ chat, openApp }) => {
   const [firstNote] = await sendTexts(chat.alex, chat.id, createBodies(90, 'Note'));
-  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${firstNote!.id}` });
+  const path = `${chat.path}?messageId=${firstNote!.id}`;
+  const page = await openApp(chat.alex, { path, beforeLoad: blockPaging });
   await expect(getMessage(page, 'Note 1')).toBeInViewport();
-  await page.route(/afterSequence/, async (route) => {
-    await expect(getMessage(page, 'Note 50')).toBeInViewport();
-    await route.fallback();
-  });
+  const button = await scrollToPagingButton(page, 'Load newer messages', 2000);
 
-  await scrollList(page, 10_000);
+  await button.click();
 
-  await expect(getMessage(page, 'Note 52')).toBeAttached();
-  await expect(getMessage(page, 'Note 50')).toBeInViewport();
+  await expect(getMessage(page, 'Note 27')).toBeInViewport();
+  await expect(getMessage(page, 'Note 20')).toBeInViewport();
 });
 
 test('a quote jumps to an old message and highlights it', async ({ chat, openApp }) => {

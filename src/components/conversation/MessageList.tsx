@@ -7,6 +7,7 @@ import { useConversationRows } from '@/hooks/conversation/useConversationRows';
 import { useConversationView, useViewState } from '@/hooks/conversation/useConversationView';
 import { useHistoryPaging } from '@/hooks/conversation/useHistoryPaging';
 import { CENTER_VIEW_POSITION } from '@/hooks/conversation/useMessageNavigation';
+import { useShouldFollowEnd } from '@/hooks/conversation/useShouldFollowEnd';
 import {
   type ConversationRow,
   type ReadPosition,
@@ -65,6 +66,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   );
   const { listRef, viewStore } = useConversationView();
   const anchor = useViewState((state) => state.anchor);
+  const shouldFollowEnd = useShouldFollowEnd(hasNewer);
   const olderPaging = useHistoryPaging('older');
   const newerPaging = useHistoryPaging('newer');
 
@@ -91,7 +93,6 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
       <List
         key={anchor.generation}
         ref={listRef}
-        testID="message-list"
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
@@ -99,7 +100,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         {...getInitialScrollProps(rows, anchor.key)}
         alignItemsAtEnd
-        maintainScrollAtEnd={!hasNewer}
+        maintainScrollAtEnd={shouldFollowEnd}
         maintainScrollAtEndThreshold={FOLLOW_END_THRESHOLD}
         maintainVisibleContentPosition={POSITION_ANCHORING}
         onStartReached={olderPaging.loadPage}
