@@ -34,6 +34,8 @@ export interface ConversationViewState {
   viewedAttachmentId: string | null;
   isTrayOpen: boolean;
   isAtEnd: boolean;
+  /** True once the user has scrolled, jumped or sent, after which the list opens nowhere else. */
+  hasNavigated: boolean;
   /** The highest `sequenceNumber` that has been read before, or displayed on this screen. */
   viewedSequence: number;
 }
@@ -54,6 +56,7 @@ export function createConversationViewStore(
     viewedAttachmentId: null,
     isTrayOpen: false,
     isAtEnd: true,
+    hasNavigated: false,
     viewedSequence,
   }));
 }

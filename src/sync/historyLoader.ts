@@ -103,13 +103,17 @@ export class HistoryLoader {
     );
   }
 
-  /** Resolves once the displayed range holds the messages that directly follow `afterSequence`. */
-  showMessagesAfter(conversationId: string, afterSequence: number): Promise<void> {
+  /** Displays the messages that follow `afterSequence`, if `shouldShow` holds when they arrive. */
+  showMessagesAfter(
+    conversationId: string,
+    afterSequence: number,
+    shouldShow: () => boolean,
+  ): Promise<void> {
     return this.queue.runTask(conversationId, async () => {
       const cachedThread = this.cache.getThread(conversationId);
       if (!cachedThread?.hasOlder || getOldestSequence(cachedThread) <= afterSequence) return;
       await this.loadPage(conversationId, { afterSequence }, (thread, page) =>
-        showRange(thread, convertPageToRange(page), page.hasNewer),
+        shouldShow() ? showRange(thread, convertPageToRange(page), page.hasNewer) : thread,
       );
     });
   }

@@ -13,7 +13,7 @@ import {
 import { useConversationView } from './useConversationView';
 import { useMessageNavigation } from './useMessageNavigation';
 
-interface ConversationRows {
+export interface ConversationRows {
   rows: ConversationRow[];
   hasOlder: boolean;
   hasNewer: boolean;

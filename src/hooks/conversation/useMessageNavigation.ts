@@ -37,6 +37,7 @@ export function useMessageNavigation(): MessageNavigation {
 
     return {
       async jumpToMessage(messageId) {
+        viewStore.setState({ hasNavigated: true });
         if (isRowRendered(messageId)) {
           void listRef.current?.scrollToKey({ key: messageId, viewPosition: CENTER_VIEW_POSITION });
         } else {
@@ -51,14 +52,18 @@ export function useMessageNavigation(): MessageNavigation {
       },
 
       jumpToFirstUnread(lastReadSequence) {
-        return history.showMessagesAfter(conversationId, lastReadSequence).then(
-          () => openListAt(UNREAD_MARKER_KEY),
+        const shouldShow = () => !viewStore.getState().hasNavigated;
+        return history.showMessagesAfter(conversationId, lastReadSequence, shouldShow).then(
+          () => {
+            if (shouldShow()) openListAt(UNREAD_MARKER_KEY);
+          },
           // The list already shows the oldest unread message that the cache has.
           () => undefined,
         );
       },
 
       scrollToNewest() {
+        viewStore.setState({ hasNavigated: true });
         if (cache.getThread(conversationId)?.detachedRange) {
           history.showNewestMessages(conversationId);
           openListAt(null);

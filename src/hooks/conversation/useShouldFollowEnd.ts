@@ -7,12 +7,10 @@ import { useViewState } from './useConversationView';
  * not even by the page that joins it to the newest range: the reader would skip that page.
  */
 export function useShouldFollowEnd(hasNewer: boolean): boolean {
-  const generation = useViewState(({ anchor }) => anchor.generation);
-  const [pausedGeneration, setPausedGeneration] = useState<number | null>(null);
-  const isPaused = pausedGeneration === generation;
+  const [isPaused, setIsPaused] = useState(hasNewer);
   const hasLeftEnd = useViewState(({ isAtEnd }) => isPaused && !isAtEnd);
 
-  if (hasNewer && !isPaused) setPausedGeneration(generation);
-  if (!hasNewer && hasLeftEnd) setPausedGeneration(null);
-  return !hasNewer && !isPaused;
+  if (hasNewer && !isPaused) setIsPaused(true);
+  if (!hasNewer && hasLeftEnd) setIsPaused(false);
+  return !isPaused;
 }

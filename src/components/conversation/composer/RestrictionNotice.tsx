@@ -27,7 +27,7 @@ export function RestrictionNotice({ conversation }: { conversation: Conversation
     : t(RESTRICTION_TEXT_KEYS[sendRestriction], { name });
 
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center justify-center gap-x-3 px-4 py-1.5">
+    <View className="min-h-14 flex-row flex-wrap content-center items-center justify-center gap-x-3 px-4 py-1.5">
       <Text role="status" variant="subhead" tone="secondary" className="shrink text-center">
         {text}
       </Text>

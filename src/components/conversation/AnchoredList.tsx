@@ -1,0 +1,114 @@
+import type { ViewToken } from '@legendapp/list/react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { List } from '@/components/ui/List';
+import type { ConversationRows } from '@/hooks/conversation/useConversationRows';
+import { useConversationView } from '@/hooks/conversation/useConversationView';
+import { useHistoryPaging } from '@/hooks/conversation/useHistoryPaging';
+import { CENTER_VIEW_POSITION } from '@/hooks/conversation/useMessageNavigation';
+import { useShouldFollowEnd } from '@/hooks/conversation/useShouldFollowEnd';
+import { type ConversationRow, UNREAD_MARKER_KEY } from '@/utils/conversationRows';
+
+import { HistoryEdge } from './HistoryEdge';
+import { DaySeparator, SystemLine, UnreadMarker } from './ListMarkers';
+import { MessageRow } from './message/MessageRow';
+import { TypingBubble } from './TypingBubble';
+
+const ESTIMATED_ROW_HEIGHT = 56;
+// Thresholds are in list heights.
+const PAGING_THRESHOLD = 1;
+const FOLLOW_END_THRESHOLD = 0.2;
+// A day separator or the unread marker moves up when older messages arrive; a message never does.
+const POSITION_ANCHORING = {
+  data: true,
+  size: true,
+  shouldRestorePosition: (row: ConversationRow) => 'message' in row,
+};
+
+function renderRow({ item: row }: { item: ConversationRow }) {
+  switch (row.type) {
+    case 'day':
+      return <DaySeparator time={row.time} />;
+    case 'unread':
+      return <UnreadMarker count={row.count} />;
+    case 'system':
+      return <SystemLine message={row.message} />;
+    case 'message': {
+      const { type, key, ...rowData } = row;
+      return <MessageRow {...rowData} />;
+    }
+  }
+}
+
+function getInitialScrollProps(rows: ConversationRow[], anchorKey: string | null) {
+  const index = rows.findIndex(({ key }) => key === anchorKey);
+  if (index < 0) return { initialScrollAtEnd: true };
+  const viewPosition = anchorKey === UNREAD_MARKER_KEY ? 0 : CENTER_VIEW_POSITION;
+  return { initialScrollIndex: { index, viewPosition, viewPositionFallback: 'start' as const } };
+}
+
+interface AnchoredListProps extends ConversationRows {
+  anchorKey: string | null;
+}
+
+/** The virtualized list. It opens at `anchorKey`, and pages in both directions from there. */
+export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) {
+  const { listRef, viewStore } = useConversationView();
+  // The list finds its first position by index, so its rows stay fixed until it has arrived.
+  const [initialRange, setInitialRange] = useState(
+    currentRange.rows.length > 0 ? currentRange : null,
+  );
+  const { rows, hasOlder, hasNewer } = initialRange ?? currentRange;
+  const shouldFollowEnd = useShouldFollowEnd(hasNewer);
+  const olderPaging = useHistoryPaging('older');
+  const newerPaging = useHistoryPaging('newer');
+
+  function handleLoad() {
+    setInitialRange(null);
+    const list = listRef.current?.getState();
+    if (!list) return;
+    viewStore.setState({ isAtEnd: list.isWithinMaintainScrollAtEndThreshold });
+    // The subscription ends with the list that it belongs to.
+    list.listen('isWithinMaintainScrollAtEndThreshold', (isAtEnd) =>
+      viewStore.setState({ isAtEnd }),
+    );
+  }
+
+  function handleViewableRowsChange({ viewableItems }: { viewableItems: ViewToken[] }) {
+    const sequences = viewableItems.map(({ item }) => item.message?.sequenceNumber ?? 0);
+    viewStore.setState(({ viewedSequence }) => ({
+      viewedSequence: Math.max(viewedSequence, ...sequences),
+    }));
+  }
+
+  return (
+    <List
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
+      renderItem={renderRow}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      {...getInitialScrollProps(rows, anchorKey)}
+      alignItemsAtEnd
+      maintainScrollAtEnd={shouldFollowEnd}
+      maintainScrollAtEndThreshold={FOLLOW_END_THRESHOLD}
+      maintainVisibleContentPosition={POSITION_ANCHORING}
+      onStartReached={olderPaging.loadPage}
+      onStartReachedThreshold={PAGING_THRESHOLD}
+      onEndReached={hasNewer ? newerPaging.loadPage : undefined}
+      onEndReachedThreshold={PAGING_THRESHOLD}
+      onLoad={handleLoad}
+      onViewableItemsChanged={handleViewableRowsChange}
+      onScrollBeginDrag={() => viewStore.setState({ isTrayOpen: false, hasNavigated: true })}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={hasOlder ? <HistoryEdge direction="older" {...olderPaging} /> : null}
+      ListFooterComponent={
+        hasNewer ? <HistoryEdge direction="newer" {...newerPaging} /> : <TypingBubble />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 8 } });
