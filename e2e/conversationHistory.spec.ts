@@ -41,7 +41,10 @@ test('the visible row stays in position when older messages are prepended', asyn
   await button.click();
 
   await expect(getMessage(page, bodies[49]!)).toBeInViewport();
-  await expect.poll(async () => (await visibleRow.boundingBox())?.y).toBeCloseTo(expectedY, 0);
+  // Scroll offsets are whole pixels, and row positions are not.
+  await expect
+    .poll(async () => Math.abs((await visibleRow.boundingBox())!.y - expectedY))
+    .toBeLessThan(1);
 });
 
 test('a chat opens at its first unread message, however far back', async ({ chat, openApp }) => {

@@ -1,6 +1,5 @@
 import type { ViewToken } from '@legendapp/list/react-native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import type { ConversationRows } from '@/hooks/conversation/useConversationRows';
@@ -102,13 +101,10 @@ export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) 
       onLoad={handleLoad}
       onViewableItemsChanged={handleViewableRowsChange}
       onScrollBeginDrag={() => viewStore.setState({ isTrayOpen: false, hasNavigated: true })}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={hasOlder ? <HistoryEdge direction="older" {...olderPaging} /> : null}
+      ListHeaderComponent={<HistoryEdge direction="older" hasMore={hasOlder} {...olderPaging} />}
       ListFooterComponent={
-        hasNewer ? <HistoryEdge direction="newer" {...newerPaging} /> : <TypingBubble />
+        hasNewer ? <HistoryEdge direction="newer" hasMore {...newerPaging} /> : <TypingBubble />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: 8 } });

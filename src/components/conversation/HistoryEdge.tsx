@@ -7,14 +7,19 @@ import type { HistoryPaging } from '@/hooks/conversation/useHistoryPaging';
 
 interface HistoryEdgeProps extends HistoryPaging {
   direction: 'older' | 'newer';
+  hasMore: boolean;
 }
 
-/** The end of the loaded messages: a spinner, or a button after a failed load. */
-export function HistoryEdge({ direction, hasFailed, loadPage }: HistoryEdgeProps) {
+/**
+ * The end of the loaded messages: a spinner, or a button after a failed load. It keeps its height
+ * after the last page, because removing it would move the rows.
+ */
+export function HistoryEdge({ direction, hasMore, hasFailed, loadPage }: HistoryEdgeProps) {
   const { t } = useTranslation();
   return (
     <View className="min-h-14 items-center justify-center">
-      {hasFailed ? (
+      {hasMore && !hasFailed && <Spinner />}
+      {hasMore && hasFailed && (
         <Button
           label={t(direction === 'older' ? 'conversation.loadOlder' : 'conversation.loadNewer')}
           icon="refresh"
@@ -22,8 +27,6 @@ export function HistoryEdge({ direction, hasFailed, loadPage }: HistoryEdgeProps
           size="pill"
           onPress={loadPage}
         />
-      ) : (
-        <Spinner />
       )}
     </View>
   );
