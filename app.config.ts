@@ -48,7 +48,14 @@ const permissionPlugins: Plugins = [
     },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
-  ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: ACCENT_COLOR }],
+  [
+    'expo-notifications',
+    {
+      icon: './assets/brand/notification-icon.png',
+      color: ACCENT_COLOR,
+      enableBackgroundRemoteNotifications: true,
+    },
+  ],
 ];
 
 const config: ExpoConfig = {

@@ -2,8 +2,10 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createNativeAdapters } from '@/adapters/native';
+import { registerBackgroundPushTask } from '@/adapters/nativePushGateway';
 import { App } from '@/App';
 import { SecureApiGuard } from '@/components/app/SecureApiGuard';
+import { handlePushWithoutAccountScope } from '@/store/notifications';
 
 // RootLayout hides the splash screen when the first screen can render.
 void preventAutoHideAsync();
@@ -17,6 +19,8 @@ const links = {
 };
 
 adapters.crashReporter.startReporting();
+// A push can start the app without rendering it, so the task is defined outside every component.
+registerBackgroundPushTask((payload) => handlePushWithoutAccountScope(adapters, payload));
 
 registerRootComponent(() => (
   <SecureApiGuard apiUrl={apiUrl}>

@@ -29,7 +29,7 @@ export default defineConfig<object, HarnessOptions>({
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'UTC',
-    permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
+    permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write', 'notifications'],
     screenshot: 'only-on-failure',
     launchOptions: {
       // Without `chromium` on PATH, Playwright uses the browser from `playwright install`.

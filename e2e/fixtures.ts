@@ -36,6 +36,8 @@ export interface HarnessOptions {
 interface OpenAppOptions extends BrowserContextOptions {
   /** The route to open. Defaults to `/`. */
   path?: string;
+  /** Off by default, because a banner covers the header and repeats the text of a message. */
+  receivesPush?: boolean;
   /** Runs before the app loads, for example to call `page.route` or `page.clock.install`. */
   beforeLoad?: (page: Page) => Promise<unknown>;
 }
@@ -121,7 +123,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const pageErrors: string[] = [];
     const firstLineIndex = server.outputLines.length;
 
-    await use(async (user, { path = '/', beforeLoad, ...contextOptions } = {}) => {
+    await use(async (user, { path = '/', beforeLoad, receivesPush, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         baseURL: previewUrl,
         storageState: user && buildStorageState(previewUrl, user),
@@ -135,6 +137,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         globalThis.KINLOOP_API_URL = apiUrl;
       }, server.url);
       await installNetworkControl(context, server.url);
+      if (!receivesPush) await context.routeWebSocket(/\/dev\/pushes\//, () => {});
 
       const page = await context.newPage();
       if (hasSafeAreaInsets) {

@@ -6,6 +6,7 @@ import { nativeVideoCapture } from '@/adapters/videoCapture';
 
 import { createFakeBilling } from './fakeBilling';
 import { FakeFiles } from './fakeFiles';
+import { FakeNotificationDisplay, FakePushDevice } from './fakeNotifications';
 
 export class FakeNetwork implements NetworkMonitor {
   private listeners = new Set<(type: NetworkType) => void>();
@@ -40,9 +41,11 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
   return {
     billing: createFakeBilling(),
     crashReporter: { startReporting: jest.fn(), setUserId: jest.fn(), recordCrash: jest.fn() },
+    createPushGateway: new FakePushDevice().createGateway,
     files: new FakeFiles(),
     maps: { ...nativeMaps, prepareTiles: async () => 'file:///map-tiles' },
     network: new FakeNetwork(),
+    notificationDisplay: new FakeNotificationDisplay(),
     sessionStorage: new FakeSessionStorage(),
     videoCapture: nativeVideoCapture,
     ...overrides,

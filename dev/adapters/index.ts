@@ -7,9 +7,11 @@ import { devBilling } from '../TestPaymentSheet';
 import { browserFiles } from './browserFiles';
 import { browserMaps } from './browserMaps';
 import { browserNetwork } from './browserNetwork';
+import { browserNotificationDisplay } from './browserNotificationDisplay';
 import { browserSessionStorage } from './browserSessionStorage';
 import { createBrowserVideoCapture } from './browserVideoCapture';
 import { consoleCrashReporter } from './consoleCrashReporter';
+import { createFakePushGateway } from './fakePushGateway';
 
 function createBrowserAdapters(): Adapters {
   // Set `localStorage['kinloop.billing'] = 'unavailable'` to preview the release app's store.
@@ -17,9 +19,11 @@ function createBrowserAdapters(): Adapters {
   return {
     billing: hasBilling ? devBilling : unavailableBilling,
     crashReporter: consoleCrashReporter,
+    createPushGateway: createFakePushGateway,
     files: browserFiles,
     maps: browserMaps,
     network: browserNetwork,
+    notificationDisplay: browserNotificationDisplay,
     sessionStorage: browserSessionStorage,
     videoCapture: createBrowserVideoCapture(),
   };
@@ -33,6 +37,7 @@ function createPhoneAdapters(): Adapters {
     ...native.createNativeAdapters(),
     billing: devBilling,
     crashReporter: consoleCrashReporter,
+    createPushGateway: createFakePushGateway,
   };
 }
 

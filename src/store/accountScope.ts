@@ -4,9 +4,11 @@ import { RealtimeClient } from '@/services/realtime';
 import { PrefixedStorage } from '@/sync/storage';
 
 import type { AccountCore, CloseReason } from './accountCore';
+import { keepActivitiesCurrent } from './activities';
 import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
 import { type MediaDomain, openMediaDomain, removeDeletedAttachments } from './media';
+import { type Notifications, openNotifications } from './notifications';
 import { openPresence, type PresenceScope } from './presence';
 import { keepPostsCurrent } from './posts';
 import { createQueryClient, keepQueriesCurrent } from './queryClient';
@@ -18,6 +20,7 @@ import { openStickers, type Stickers } from './stickers';
 /** Everything that belongs to the signed-in account. No other account can reach it. */
 export interface AccountScope extends AccountCore, MediaDomain {
   chats: Chats;
+  notifications: Notifications;
   presence: PresenceScope;
   stickers: Stickers;
   voice: Voice;
@@ -70,6 +73,7 @@ export async function openAccountScope({
     ...core,
     ...media,
     chats,
+    notifications: openNotifications(core, chats),
     presence: openPresence(core),
     stickers: await openStickers(core),
     voice: await openVoice(core, chats.cache),
@@ -80,6 +84,7 @@ export async function openAccountScope({
     },
   };
 
+  keepActivitiesCurrent(scope);
   keepPostsCurrent(scope);
   keepStoriesCurrent(scope);
 

@@ -3,6 +3,7 @@
 from sqlalchemy import exists, select
 
 from dev.api_client import run_local_server
+from dev.demo.activities import backdate_activities
 from dev.demo.chats import create_chats
 from dev.demo.groups import create_groups
 from dev.demo.people import create_people
@@ -28,3 +29,4 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         await create_posts(server, people)
         await create_chats(people, await acquire_packs(people))
         await create_groups(people)
+        await backdate_activities(server, people["alex"])

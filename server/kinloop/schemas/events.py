@@ -33,7 +33,7 @@ ServerEventName = Literal[
 
 
 class ServerEvents(BaseModel):
-    # This inbox entry is new, or it and the older ones are read.
+    # This user's inbox changed. Sent to that user alone.
     activity_updated: IdEvent = Field(alias="activity:updated")
     conversation_updated: IdEvent = Field(alias="conversation:updated")
     friendship_updated: IdEvent = Field(alias="friendship:updated")

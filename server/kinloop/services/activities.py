@@ -34,9 +34,12 @@ class ActivityService(Service):
             recipient_id=recipient_id,
             renewable_before=get_current_time() - REPEAT_INTERVAL,
         )
+        self.publish_update(recipient_id)
         if activity_id:
-            self.work.publish_event("activity:updated", IdEvent(id=activity_id), [recipient_id])
             NotificationService(self.work).enqueue_event(ActivityRecorded(activity_id))
+
+    def publish_update(self, recipient_id: UUID) -> None:
+        self.work.publish_event("activity:updated", IdEvent(id=recipient_id), [recipient_id])
 
     async def list_activities(self, viewer_id: UUID, query: PageQuery) -> Page[ActivityResponse]:
         page = await activities.list_activities(self.session, viewer_id, query)
@@ -67,7 +70,7 @@ class ActivityService(Service):
         if newest is None:
             raise NotFoundError("Activity")
         await activities.mark_read_up_to(self.session, newest)
-        self.work.publish_event("activity:updated", IdEvent(id=activity_id), [actor_id])
+        self.publish_update(actor_id)
         return await self.count_unread(actor_id)
 
     async def delete_old_activities(self) -> None:

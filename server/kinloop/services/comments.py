@@ -63,6 +63,7 @@ class CommentService(Service):
             )
         comment.text = ""
         comment.deleted_at = get_current_time()
+        ActivityService(self.work).publish_update(post.author_id)
         NotificationService(self.work).enqueue_event(ContentDeleted(comment.id, [post.author_id]))
         await self._publish_update(post, actor_id)
 

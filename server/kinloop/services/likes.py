@@ -35,6 +35,7 @@ class LikeService(Service):
         post = await post_service.get_visible_post(post_id, actor_id)
         if await likes.delete_like(self.session, post_id, actor_id):
             self._publish_update(post, actor_id)
+            ActivityService(self.work).publish_update(post.author_id)
         return (await post_service.create_responses([post], actor_id))[0]
 
     async def list_likers(

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { AccountScopeContext } from '@/hooks/useAccountScope';
 import { useEntryRoutes } from '@/hooks/auth/useEntryRoutes';
 import { useSession } from '@/hooks/useAppEnvironment';
@@ -21,6 +22,7 @@ export function AccountLayout() {
           <Stack.Screen name="story/[userId]" options={{ animation: 'fade' }} />
           <Stack.Screen name="story/new" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
+        <NotificationHost />
       </QueryClientProvider>
     </AccountScopeContext>
   );

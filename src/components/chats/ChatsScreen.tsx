@@ -5,11 +5,13 @@ import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { ConfirmEmailPrompt } from '@/components/auth/ConfirmEmailPrompt';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useChatState } from '@/hooks/chats/useChatState';
 import { useFriendships } from '@/hooks/friends/useFriendships';
 
 import { ActiveChats } from './ActiveChats';
@@ -68,6 +70,7 @@ export function ChatsScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
+  const hasChats = useChatState((state) => Object.keys(state.conversations).length > 0);
 
   return (
     <Screen edges={['top']}>
@@ -89,6 +92,7 @@ export function ChatsScreen() {
       </View>
       <ConnectionBanner />
       {!isSearching && <ConfirmEmailPrompt />}
+      {!isSearching && hasChats && <NotificationPrompt />}
       {isSearching ? <ChatSearchResults searchText={searchText} /> : <ActiveChats />}
     </Screen>
   );

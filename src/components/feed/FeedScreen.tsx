@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivityButton } from '@/components/activity/ActivityButton';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { StoriesBar } from '@/components/story/StoriesBar';
 import { Banner } from '@/components/ui/Banner';
@@ -38,12 +39,15 @@ export function FeedScreen() {
       <LargeHeader
         title={t('common.feed')}
         right={
-          <IconButton
-            icon="create-outline"
-            variant="filled"
-            accessibilityLabel={t('feed.newPost')}
-            onPress={handleCompose}
-          />
+          <>
+            <ActivityButton />
+            <IconButton
+              icon="create-outline"
+              variant="filled"
+              accessibilityLabel={t('feed.newPost')}
+              onPress={handleCompose}
+            />
+          </>
         }
       />
       <ConnectionBanner />

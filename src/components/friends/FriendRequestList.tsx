@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
-import { Text } from '@/components/ui/Text';
 import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
 import { UserRow } from '@/components/user/UserRow';
 import { useFriendshipActions } from '@/hooks/friends/useFriendshipActions';
@@ -40,20 +40,6 @@ function RequestRow({ request: { id, user, requesterId } }: { request: Friendshi
   );
 }
 
-function SectionHeading({ title }: { title: string }) {
-  return (
-    <Text
-      role="heading"
-      variant="label"
-      weight="semibold"
-      tone="secondary"
-      className="px-4 pb-1 pt-4"
-    >
-      {title}
-    </Text>
-  );
-}
-
 function createSection(title: string, requests: Friendship[]): (string | Friendship)[] {
   return requests.length > 0 ? [title, ...requests] : [];
 }
@@ -83,7 +69,7 @@ export function FriendRequestList({ onFindFriends }: { onFindFriends: () => void
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item }) =>
-        typeof item === 'string' ? <SectionHeading title={item} /> : <RequestRow request={item} />
+        typeof item === 'string' ? <ListHeading title={item} /> : <RequestRow request={item} />
       }
     />
   );

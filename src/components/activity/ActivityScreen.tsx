@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
+import { ListHeading } from '@/components/ui/ListHeading';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { NextPageFooter } from '@/components/ui/NextPageFooter';
+import { Screen } from '@/components/ui/Screen';
+import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
+import { useActivities } from '@/hooks/notifications/useActivities';
+import type { Activity } from '@/services/activities';
+
+import { ActivityRow } from './ActivityRow';
+
+function ActivityList() {
+  const { t } = useTranslation();
+  const { activities, newIds } = useActivities();
+  const { loadStatus, loadError, reload, items } = activities;
+
+  if (loadStatus === 'loading') return <UserListSkeleton />;
+  if (loadStatus === 'error') return <LoadErrorState error={loadError} onRetry={reload} />;
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        artwork="bell"
+        title={t('notifications.activity.emptyTitle')}
+        message={t('notifications.activity.emptyMessage')}
+        action={{
+          label: t('feed.writePost'),
+          variant: 'tinted',
+          onPress: () => router.push('/post/new'),
+        }}
+      />
+    );
+  }
+
+  const isNew = (item: Activity) => !item.isRead || newIds.includes(item.id);
+  const sections = [
+    { title: t('notifications.activity.new'), items: items.filter(isNew) },
+    { title: t('notifications.activity.earlier'), items: items.filter((item) => !isNew(item)) },
+  ];
+  const rows = sections.flatMap((section) =>
+    section.items.length > 0 ? [section.title, ...section.items] : [],
+  );
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? <ListHeading title={item} /> : <ActivityRow activity={item} />
+      }
+      refreshing={activities.isRefreshing}
+      onRefresh={activities.refresh}
+      onEndReached={activities.loadNextPage}
+      ListHeaderComponent={<NotificationPrompt />}
+      ListFooterComponent={<NextPageFooter query={activities} />}
+    />
+  );
+}
+
+export function ActivityScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header
+        title={t('notifications.activity.title')}
+        right={
+          <IconButton
+            icon="settings-outline"
+            accessibilityLabel={t('notifications.openSettings')}
+            onPress={() => router.navigate('/settings/notifications')}
+          />
+        }
+      />
+      <ConnectionBanner />
+      <ActivityList />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { PromptCard } from '@/components/ui/PromptCard';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+import { useDismissal } from '@/hooks/useDismissal';
+
+/** Offers the system's permission prompt, until the user has answered or dismissed it. */
+export function NotificationPrompt() {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationPermission();
+  const { isDismissed, dismissPrompt } = useDismissal('isNotificationPromptDismissed');
+
+  if (isDismissed || permission !== 'undetermined') return null;
+  return (
+    <PromptCard
+      artwork="bell"
+      title={t('notifications.turnOn')}
+      message={t('notifications.promptMessage')}
+      dismissLabel={t('notifications.promptDismiss')}
+      onPress={() => void requestPermission().then(dismissPrompt)}
+      onDismiss={dismissPrompt}
+    />
+  );
+}
