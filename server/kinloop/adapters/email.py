@@ -49,11 +49,11 @@ class SmtpEmailSender:
                     use_tls=url.scheme == "smtps",
                     start_tls=url.scheme == "smtp" and url.host not in LOOPBACK_HOSTS,
                 )
-        except aiosmtplib.SMTPRecipientsRefused as error:
-            raise ApiError(
-                "email_refused", "The SMTP server refused the address", field="email"
-            ) from error
         except (aiosmtplib.SMTPException, OSError) as error:
+            if _is_address_refused(error):
+                raise ApiError(
+                    "email_refused", "The SMTP server refused the address", field="email"
+                ) from error
             logger.exception("email_failed")
             raise ServiceUnavailableError(
                 "email_unavailable", "The SMTP server did not accept the email"
@@ -70,3 +70,8 @@ class SmtpEmailSender:
         message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)
         message.set_content(email.text)
         return message
+
+
+def _is_address_refused(error: Exception) -> bool:
+    """A reply code below 500 is temporary, as in greylisting."""
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and error.recipients[0].code >= 500

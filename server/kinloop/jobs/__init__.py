@@ -15,6 +15,7 @@ from kinloop.metrics import JOB_FINISH_TIME
 from kinloop.repositories.locks import try_advisory_lock
 from kinloop.services.activities import ActivityService
 from kinloop.services.codes import CodeService
+from kinloop.services.emails import EmailService
 from kinloop.services.erasure import ErasureService
 from kinloop.services.media import MediaService
 from kinloop.services.purchases import PurchaseService
@@ -47,6 +48,11 @@ JOBS: list[Job] = [
         "retry_unsettled_purchases",
         timedelta(minutes=1),
         lambda work: PurchaseService(work).retry_unsettled_purchases(),
+    ),
+    Job(
+        "retry_pending_emails",
+        timedelta(minutes=1),
+        lambda work: EmailService(work).retry_pending_emails(),
     ),
     Job("poll_refunds", "35 * * * *", lambda work: PurchaseService(work).poll_refunds()),
     Job("erase_due_accounts", "10 * * * *", lambda work: ErasureService(work).erase_due_accounts()),

@@ -5,7 +5,8 @@ from kinloop.limits import ACCOUNT_ERASURE_DAYS
 from kinloop.models.users import UserStatus
 from kinloop.schemas.auth import Reauthentication
 from kinloop.services.credentials import CredentialService
-from kinloop.services.emails import create_deletion_email
+from kinloop.services.email_texts import create_deletion_email
+from kinloop.services.emails import EmailService
 from kinloop.services.group_members import GroupMemberService
 from kinloop.services.sessions import AuthenticatedUser, SessionService
 from kinloop.services.unit_of_work import Service
@@ -28,4 +29,4 @@ class AccountDeletionService(Service):
         await GroupMemberService(self.work).pass_on_ownership(user.id)
         await UserService(self.work).publish_user_update(user.id)
         email = create_deletion_email(user.email or "", user.deleted_at + ERASURE_DELAY)
-        self.work.run_after_commit(lambda: self.adapters.email_sender.send_email(email))
+        await EmailService(self.work).enqueue_email(email)

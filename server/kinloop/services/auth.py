@@ -6,7 +6,7 @@ from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
 from kinloop.exceptions import ApiError, ConflictError, ForbiddenError, InvalidInputError
 from kinloop.models.users import User, UserStatus
-from kinloop.repositories import users
+from kinloop.repositories import emails, users
 from kinloop.schemas.auth import (
     AuthResponse,
     CodeVerification,
@@ -124,6 +124,7 @@ class AuthService(Service):
         user.status = UserStatus.ACTIVE
         user.deleted_at = None
         if is_restored:
+            await emails.delete_emails_to(self.session, user.email or "")
             await UserService(self.work).publish_user_update(user.id)
         return AuthResponse(
             access_token=await SessionService(self.work).create_session(user.id, device_name),

@@ -11,7 +11,7 @@ from kinloop.clock import get_current_time
 from kinloop.exceptions import ApiError, TooManyRequestsError
 from kinloop.limits import CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_RESEND_SECONDS
 from kinloop.repositories import codes
-from kinloop.services.emails import create_code_email
+from kinloop.services.email_texts import create_code_email
 from kinloop.services.unit_of_work import Service
 
 CODE_LIFETIME = timedelta(minutes=CODE_LIFETIME_MINUTES)

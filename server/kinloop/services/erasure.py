@@ -8,7 +8,8 @@ from kinloop.models.users import User
 from kinloop.repositories import codes, conversations, erasure
 from kinloop.schemas.common import IdEvent
 from kinloop.services.account_deletion import ERASURE_DELAY
-from kinloop.services.emails import create_erasure_email
+from kinloop.services.email_texts import create_erasure_email
+from kinloop.services.emails import EmailService
 from kinloop.services.group_members import GroupMemberService
 from kinloop.services.media import MediaService
 from kinloop.services.unit_of_work import Service
@@ -44,7 +45,7 @@ class ErasureService(Service):
         clear_user(user)
         media_ids = await erasure.list_media_ids(self.session, user_id)
         await MediaService(self.work).delete_unreferenced_media(media_ids)
-        self.work.run_after_commit(lambda: self.adapters.email_sender.send_email(email))
+        await EmailService(self.work).enqueue_email(email)
 
     async def _erase_from_conversations(self, user_id: UUID) -> None:
         await conversations.lock_conversations_of(self.session, user_id)

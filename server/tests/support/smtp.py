@@ -34,10 +34,13 @@ class Mailbox:
 
 
 @asynccontextmanager
-async def run_smtp_server():
+async def run_smtp_server(implicit_tls_context=None, **smtp_options):
     mailbox = Mailbox()
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
+        lambda: SMTP(mailbox, hostname="localhost", **smtp_options),
+        "127.0.0.1",
+        0,
+        ssl=implicit_tls_context,
     )
     mailbox.url = f"smtp://127.0.0.1:{server.sockets[0].getsockname()[1]}"
     async with server:
