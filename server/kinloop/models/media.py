@@ -1,4 +1,5 @@
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -40,3 +41,12 @@ class MediaObject(Base):
     # The loudness of equal parts of a voice note, from 0 to 100.
     waveform: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     created_at: Mapped[CreationTime]
+
+
+class ReleasedFile(Base):
+    """The file of a deleted MediaObject, until it is deleted too. A trigger inserts the row."""
+
+    __tablename__ = "released_files"
+
+    media_id: Mapped[UUID] = mapped_column(primary_key=True)
+    storage_key: Mapped[str]

@@ -6,11 +6,13 @@ from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, true, u
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.conversations import Conversation, Membership
-from kinloop.models.media import MediaObject, MediaState
-from kinloop.models.messages import HiddenMessage, Message
+from kinloop.models.media import MediaObject, MediaState, ReleasedFile
+from kinloop.models.messages import Message
 from kinloop.models.posts import Post, PostPhoto
 from kinloop.models.stories import Story
 from kinloop.models.users import User
+from kinloop.repositories.conversations import has_membership
+from kinloop.repositories.message_views import is_hidden_from
 from kinloop.repositories.visibility import (
     can_read_message,
     can_view_post,
@@ -66,7 +68,6 @@ async def list_unused_media_ids(
 ) -> Sequence[UUID]:
     """Return unreferenced media that is old, or that belongs to removed content."""
     belongs_to_removed_content = or_(
-        exists().where(Message.media_id == MediaObject.id),
         exists().where(PostPhoto.media_id == MediaObject.id),
         exists().where(Post.link_media_id == MediaObject.id),
     )
@@ -78,22 +79,31 @@ async def list_unused_media_ids(
 
 async def delete_unreferenced_media(
     session: AsyncSession, media_ids: Collection[UUID]
-) -> Sequence[str]:
-    """Return the storage keys of the deleted rows."""
+) -> Sequence[UUID]:
+    """Return the ids of the deleted rows."""
     is_selected = MediaObject.id.in_(media_ids)
     # The lock waits for transactions that are attaching the media; the DELETE then sees their rows.
     await session.execute(
         select(MediaObject.id).where(is_selected).order_by(MediaObject.id).with_for_update()
     )
     statement = delete(MediaObject).where(is_selected, _is_unreferenced())
-    return (await session.scalars(statement.returning(MediaObject.storage_key))).all()
+    return (await session.scalars(statement.returning(MediaObject.id))).all()
 
 
-async def list_used_storage_keys(
-    session: AsyncSession, storage_keys: Collection[str]
-) -> Sequence[str]:
-    statement = select(MediaObject.storage_key).where(MediaObject.storage_key.in_(storage_keys))
-    return (await session.scalars(statement)).all()
+async def list_released_media_ids(session: AsyncSession) -> Sequence[UUID]:
+    return (await session.scalars(select(ReleasedFile.media_id))).all()
+
+
+async def delete_released_files(session: AsyncSession, media_ids: Collection[UUID]) -> set[str]:
+    """Return the storage keys that no other media shares."""
+    deleted = (
+        delete(ReleasedFile)
+        .where(ReleasedFile.media_id.in_(media_ids))
+        .returning(ReleasedFile.storage_key)
+        .cte()
+    )
+    is_shared = exists().where(MediaObject.storage_key == deleted.c.storage_key)
+    return set(await session.scalars(select(deleted.c.storage_key).where(~is_shared)))
 
 
 def _list_uses(
@@ -118,19 +128,11 @@ def _list_uses(
 
 
 def _has_visible_use(media_id: UUID, viewer_id: UUID) -> ColumnElement[bool]:
-    is_member = exists().where(
-        Membership.conversation_id == Conversation.id,
-        Membership.user_id == viewer_id,
-        Membership.left_sequence.is_(None),
-    )
-    is_hidden = exists().where(
-        HiddenMessage.message_id == Message.id, HiddenMessage.user_id == viewer_id
-    )
     uses = _list_uses(
         media_id,
         profile=can_view_profile(viewer_id),
-        group=is_member,
-        message=and_(can_read_message(viewer_id), ~is_hidden),
+        group=has_membership(viewer_id, Membership.left_sequence.is_(None)),
+        message=and_(can_read_message(viewer_id), ~is_hidden_from(viewer_id)),
         story=can_view_story(viewer_id),
         post=can_view_post(viewer_id),
     )

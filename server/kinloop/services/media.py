@@ -97,11 +97,11 @@ class MediaService(Service):
     async def delete_unreferenced_media(self, media_ids: Collection[UUID | None]) -> None:
         """Delete the rows that nothing refers to, and after the commit their unshared files."""
         for batch in split_into_batches([media_id for media_id in media_ids if media_id]):
-            storage_keys = await media_repository.delete_unreferenced_media(self.session, batch)
-            self.work.run_after_commit(partial(self._delete_unused_files, set(storage_keys)))
+            deleted_ids = await media_repository.delete_unreferenced_media(self.session, batch)
+            self.work.run_after_commit(partial(self._delete_released_files, deleted_ids))
 
     async def delete_unused_media(self) -> None:
-        """Delete abandoned uploads, and media whose last use was removed outside the API."""
+        """Delete abandoned uploads, and what the moderator console or a crash left behind."""
         cutoff = get_current_time() - UNUSED_MEDIA_LIFETIME
         media_ids = await media_repository.list_unused_media_ids(
             self.session, created_before=cutoff
@@ -109,6 +109,9 @@ class MediaService(Service):
         for batch in split_into_batches(media_ids):
             await self.delete_unreferenced_media(batch)
             await self.work.commit()
+        released_ids = await media_repository.list_released_media_ids(self.session)
+        for batch in split_into_batches(released_ids):
+            await self._delete_released_files(batch)
         await asyncio.to_thread(self.adapters.media_storage.delete_staging_areas_before, cutoff)
 
     async def _get_downloadable_media(self, media_id: UUID, viewer_id: UUID) -> MediaObject:
@@ -117,9 +120,8 @@ class MediaService(Service):
             raise NotFoundError("Media")
         return media
 
-    async def _delete_unused_files(self, storage_keys: set[str]) -> None:
-        # Checked after the commit, because two transactions can each delete one of two copies.
+    async def _delete_released_files(self, media_ids: Collection[UUID]) -> None:
+        # Sharing is checked after the commit: two transactions can each delete one of two copies.
         async with self.work.runtime.open_unit_of_work() as work:
-            used_keys = await media_repository.list_used_storage_keys(work.session, storage_keys)
-        unused_keys = storage_keys.difference(used_keys)
-        await asyncio.to_thread(self.adapters.media_storage.delete_files, unused_keys)
+            storage_keys = await media_repository.delete_released_files(work.session, media_ids)
+            await asyncio.to_thread(self.adapters.media_storage.delete_files, storage_keys)

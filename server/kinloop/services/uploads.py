@@ -66,6 +66,7 @@ class UploadService(Service):
             properties = await self._process_files(MediaKind.IMAGE, UNKNOWN_MIME, staging)
             request = UploadRequest(kind=MediaKind.IMAGE, mime=properties.mime, bytes=len(content))
             media = await self._insert_media(request, owner_id)
+            await self.work.commit()  # A rollback would leave the files without a row.
             await self._publish_media(media, properties, staging)
         return media
 

@@ -1,23 +1,28 @@
 """Who downloads media, and when it is deleted. Uses are written to the database directly."""
 
 from datetime import timedelta
-from uuid import UUID
+from unittest.mock import patch
+from uuid import UUID, uuid4
 
 import pytest
 from PIL import Image
 from sqlalchemy import delete, update
 
 from dev.api_client import create_friendship
+from dev.link_previews import SAMPLE_PAGE_URL
 from dev.uploads import create_upload, upload_image, upload_media
+from kinloop.adapters.media_storage import MediaStorage
 from kinloop.clock import get_current_time
 from kinloop.models.conversations import Conversation, ConversationType, Membership
-from kinloop.models.media import MediaKind
+from kinloop.models.media import MediaKind, MediaObject
 from kinloop.models.messages import HiddenMessage, Message, MessageKind
 from kinloop.models.posts import Post, PostPhoto
 from kinloop.models.stories import Story, StoryAudience
 from kinloop.models.users import User
 from kinloop.services.media import MediaService, UnattachableMediaError
 from kinloop.services.uploads import UploadService
+from tests.support.accounts import advance_clock
+from tests.support.jobs import run_named_job
 from tests.support.media_files import encode_image, list_stored_files
 from tests.support.users import block_user, update_privacy
 
@@ -87,11 +92,6 @@ async def can_download(user, media_id):
     }
     assert status_codes in [{200}, {404}]
     return status_codes == {200}
-
-
-async def run_cleanup_job(runtime):
-    async with runtime.open_unit_of_work() as work:
-        await MediaService(work).delete_unused_media()
 
 
 async def delete_unreferenced_media(runtime, media_id):
@@ -175,7 +175,7 @@ async def test_job_keeps_media_in_use(runtime, alice, media_id, add_use, time_ma
     await add_use(use)
     time_machine.move_to(get_current_time() + timedelta(days=2))
 
-    await run_cleanup_job(runtime)
+    await run_named_job(runtime, "delete_unused_media")
 
     assert await can_download(alice, media_id)
 
@@ -188,7 +188,7 @@ async def test_job_deletes_the_files_of_removed_content(
     await database.execute(REMOVALS[use]())
     time_machine.move_to(get_current_time() + timedelta(hours=25))
 
-    await run_cleanup_job(runtime)
+    await run_named_job(runtime, "delete_unused_media")
 
     assert list_stored_files(tmp_path) == []
 
@@ -200,7 +200,7 @@ async def test_job_deletes_an_abandoned_upload_after_a_day(
     target = await create_upload(alice, "file", 4)
     time_machine.move_to(get_current_time() + timedelta(hours=age_hours))
 
-    await run_cleanup_job(runtime)
+    await run_named_job(runtime, "delete_unused_media")
 
     assert (await alice.get(f"/media/{target['id']}")).status_code == status_code
 
@@ -209,7 +209,7 @@ async def test_job_deletes_the_staging_files_of_a_killed_process(runtime, tmp_pa
     runtime.adapters.media_storage.create_staging_area().source_path.write_bytes(b"partial")
     time_machine.move_to(get_current_time() + timedelta(hours=25))
 
-    await run_cleanup_job(runtime)
+    await run_named_job(runtime, "delete_unused_media")
 
     assert list_stored_files(tmp_path) == []
 
@@ -255,3 +255,29 @@ async def test_fetched_image_is_stored_for_its_owner(runtime, alice):
         media = await UploadService(work).store_image(content, owner_id=UUID(alice.id))
 
     assert await can_download(alice, media.id)
+
+
+async def test_job_deletes_file_of_row_that_console_deleted(runtime, database, media_id, tmp_path):
+    await database.execute(delete(MediaObject))
+
+    await run_named_job(runtime, "delete_unused_media")
+
+    assert list_stored_files(tmp_path) == []
+
+
+async def test_job_repeats_failed_file_deletion(runtime, media_id, tmp_path):
+    with patch.object(MediaStorage, "delete_files", side_effect=OSError):
+        await delete_unreferenced_media(runtime, media_id)
+
+    await run_named_job(runtime, "delete_unused_media")
+
+    assert list_stored_files(tmp_path) == []
+
+
+async def test_job_deletes_link_image_of_refused_post(alice, runtime, tmp_path, time_machine):
+    await alice.post("/posts", json={"linkUrl": SAMPLE_PAGE_URL, "mediaIds": [str(uuid4())]})
+    advance_clock(time_machine, timedelta(hours=25))
+
+    await run_named_job(runtime, "delete_unused_media")
+
+    assert list_stored_files(tmp_path) == []
