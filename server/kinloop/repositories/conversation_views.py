@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any, TypeAlias
 from uuid import UUID
 
@@ -23,7 +24,6 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from kinloop.clock import get_current_time
 from kinloop.limits import MAX_UNREAD_COUNT
 from kinloop.models.conversations import Conversation, Membership
 from kinloop.models.messages import Message, MessageKind
@@ -32,12 +32,14 @@ from kinloop.repositories.conversations import MEMBER_COUNTER
 from kinloop.repositories.friendships import select_relation_key
 from kinloop.repositories.message_views import is_collapsed_for, is_hidden_from
 from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.parameters import ANY_ID, CURRENT_TIME, VIEWER_ID
 from kinloop.repositories.send_permissions import (
     IS_PEER_MEMBERSHIP,
     SEND_RESTRICTION,
     peer_membership,
 )
 from kinloop.repositories.visibility import (
+    IdExpression,
     can_view_profile,
     is_blocked_between,
     is_in_membership_range,
@@ -87,7 +89,12 @@ LAST_MESSAGE_AT: ColumnElement[datetime] = case(
 
 async def list_sync_states(session: AsyncSession, viewer_id: UUID) -> Sequence[FieldRow]:
     """Return rows with the fields of ConversationSyncState."""
-    return (await session.execute(_select_sync_states(viewer_id).where(IS_LISTED))).all()
+    return (await session.execute(_select_listed_states(), {"viewer_id": viewer_id})).all()
+
+
+@cache
+def _select_listed_states() -> Select[*tuple[Any, ...]]:
+    return _select_sync_states().where(IS_LISTED)
 
 
 async def list_conversation_ids(
@@ -105,21 +112,27 @@ async def list_conversation_rows(
     session: AsyncSession, conversation_ids: Collection[UUID], viewer_id: UUID
 ) -> Sequence[FieldRow]:
     """Return, from one snapshot, the fields of ConversationResponse and the ids that it embeds."""
+    parameters = {"ids": list(conversation_ids), "viewer_id": viewer_id}
+    return (await session.execute(_select_conversation_rows(), parameters)).all()
+
+
+@cache
+def _select_conversation_rows() -> Select[*tuple[Any, ...]]:
     unread_messages = (
         _select_messages_in_range(Message.id)
         .where(
             Message.sequence_number > Membership.last_read_sequence,
-            Message.sender_id != viewer_id,
+            Message.sender_id != VIEWER_ID,
             Message.kind != MessageKind.SYSTEM,
             ~Message.deleted_for_all,
-            ~is_hidden_from(viewer_id),
-            ~is_collapsed_for(viewer_id),
+            ~is_hidden_from(VIEWER_ID),
+            ~is_collapsed_for(VIEWER_ID),
         )
         .limit(MAX_UNREAD_COUNT)
         .subquery()
     )
-    last_message_id = _select_newest(Message.id).where(~is_hidden_from(viewer_id))
-    statement = _select_sync_states(viewer_id).add_columns(
+    last_message_id = _select_newest(Message.id).where(~is_hidden_from(VIEWER_ID))
+    statement = _select_sync_states().add_columns(
         Conversation.type,
         Conversation.created_at,
         Membership.role,
@@ -134,7 +147,7 @@ async def list_conversation_rows(
             for name in ("member_count", "others_read_sequence", "others_read_at")
         ),
     )
-    return (await session.execute(statement.where(Conversation.id.in_(conversation_ids)))).all()
+    return statement.where(Conversation.id == ANY_ID)
 
 
 async def list_participant_rows(
@@ -162,11 +175,11 @@ async def list_participant_rows(
     return result.all()
 
 
-def _select_sync_states(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
-    participants = _summarize_participants(viewer_id).lateral("participants")
+def _select_sync_states() -> Select[*tuple[Any, ...]]:
+    participants = _summarize_participants().lateral("participants")
     fingerprint = _hash_values(
         participants.c.digest,
-        select_relation_key(viewer_id, peer_membership.user_id),
+        select_relation_key(VIEWER_ID, peer_membership.user_id),
         *_list_setting_columns(),
     )
     return (
@@ -181,13 +194,13 @@ def _select_sync_states(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
         .join_from(Conversation, Membership)
         .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
         .join(participants, true())
-        .where(Membership.user_id == viewer_id)
+        .where(Membership.user_id == VIEWER_ID)
     )
 
 
 def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
     """The fields that the fingerprint covers directly."""
-    is_muted = func.coalesce(Membership.muted_until > get_current_time(), False)
+    is_muted = func.coalesce(Membership.muted_until > CURRENT_TIME, False)
     return [
         func.coalesce(Membership.name_at_leaving, Conversation.name).label("name"),
         case((IS_ACTIVE, Conversation.photo_media_id)).label("photo_media_id"),
@@ -202,8 +215,8 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
     ]
 
 
-def _summarize_participants(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
-    is_other_reader = _is_other_reader(viewer_id)
+def _summarize_participants() -> Select[*tuple[Any, ...]]:
+    is_other_reader = _is_other_reader(VIEWER_ID)
     read_sequence = case((is_other_reader, _participant.last_read_sequence), else_=0)
     participant_hash = _hash_values(
         _participant.user_id,
@@ -213,7 +226,7 @@ def _summarize_participants(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
         read_sequence,
         User.display_name,
         User.handle.is_(None),
-        case((can_view_profile(viewer_id), func.concat(User.handle, User.avatar_media_id))),
+        case((can_view_profile(VIEWER_ID), func.concat(User.handle, User.avatar_media_id))),
     )
     has_read = and_(is_other_reader, _participant.last_read_sequence > _participant.joined_sequence)
     return (
@@ -231,7 +244,7 @@ def _summarize_participants(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
-def _is_other_reader(viewer_id: UUID) -> ColumnElement[bool]:
+def _is_other_reader(viewer_id: IdExpression) -> ColumnElement[bool]:
     """The participant is another user, whose read position the viewer may see."""
     return and_(
         IS_ACTIVE,

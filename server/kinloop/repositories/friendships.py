@@ -1,5 +1,6 @@
 from collections.abc import Collection, Sequence
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -16,9 +17,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kinloop.clock import get_current_time
 from kinloop.models.friendships import Friendship, FriendshipState
 from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.parameters import ANY_ID, CURRENT_TIME, VIEWER_ID
 from kinloop.repositories.visibility import IdExpression, can_interact
 from kinloop.schemas.friendships import FriendshipFilter, FriendshipQuery
 
@@ -38,13 +39,13 @@ async def find_friendship_between(
     session: AsyncSession, first_id: UUID, second_id: UUID
 ) -> Friendship | None:
     """Return the pair's row in any state, whether or not its users can see it."""
-    return await session.scalar(select(Friendship).where(_is_between(first_id, [second_id])))
+    return await session.scalar(select(Friendship).where(_is_between(first_id, second_id)))
 
 
 async def delete_friendship_between(
     session: AsyncSession, first_id: UUID, second_id: UUID
 ) -> UUID | None:
-    statement = delete(Friendship).where(_is_between(first_id, [second_id]))
+    statement = delete(Friendship).where(_is_between(first_id, second_id))
     return await session.scalar(statement.returning(Friendship.id))
 
 
@@ -58,8 +59,13 @@ async def lock_visible_friendship(
 async def list_friendships_with(
     session: AsyncSession, viewer_id: UUID, other_ids: Collection[UUID]
 ) -> Sequence[Friendship]:
-    statement = _select_visible_friendships(viewer_id).where(_is_between(viewer_id, other_ids))
-    return (await session.scalars(statement)).all()
+    parameters = {"ids": list(other_ids), "viewer_id": viewer_id}
+    return (await session.scalars(_select_friendships_with_ids(), parameters)).all()
+
+
+@cache
+def _select_friendships_with_ids() -> Select[Friendship]:
+    return _select_visible_friendships(VIEWER_ID).where(_is_between(VIEWER_ID, ANY_ID))
 
 
 async def list_friendships(
@@ -79,18 +85,20 @@ async def list_friendships(
     )
 
 
-def select_relation_key(viewer_id: UUID, other_id: SQLColumnExpression[UUID]) -> ScalarSelect[str]:
+def select_relation_key(
+    viewer_id: IdExpression, other_id: SQLColumnExpression[UUID]
+) -> ScalarSelect[str]:
     """A value that changes exactly when the viewer's relation to the other user does."""
     return (
         _select_visible_friendships(viewer_id)
         .with_only_columns(func.concat(Friendship.id, Friendship.state == FriendshipState.ACCEPTED))
-        .where(_is_between(viewer_id, [other_id]))
+        .where(_is_between(viewer_id, other_id))
         .correlate_except(Friendship)
         .scalar_subquery()
     )
 
 
-def _select_visible_friendships(viewer_id: UUID) -> Select[Friendship]:
+def _select_visible_friendships(viewer_id: IdExpression) -> Select[Friendship]:
     """A declined request stays visible to its requester alone, until the cooldown ends."""
     is_requester = Friendship.requester_id == viewer_id
     other_id = case((is_requester, Friendship.addressee_id), else_=Friendship.requester_id)
@@ -101,15 +109,15 @@ def _select_visible_friendships(viewer_id: UUID) -> Select[Friendship]:
             and_(
                 is_requester,
                 ~Friendship.is_cancelled,
-                Friendship.declined_at > get_current_time() - DECLINE_COOLDOWN,
+                Friendship.declined_at > CURRENT_TIME - DECLINE_COOLDOWN,
             ),
         ),
         can_interact(viewer_id, other_id),
     )
 
 
-def _is_between(user_id: UUID, other_ids: Collection[IdExpression]) -> ColumnElement[bool]:
+def _is_between(user_id: IdExpression, other_id: IdExpression) -> ColumnElement[bool]:
     return or_(
-        and_(Friendship.requester_id == user_id, Friendship.addressee_id.in_(other_ids)),
-        and_(Friendship.addressee_id == user_id, Friendship.requester_id.in_(other_ids)),
+        and_(Friendship.requester_id == user_id, Friendship.addressee_id == other_id),
+        and_(Friendship.addressee_id == user_id, Friendship.requester_id == other_id),
     )

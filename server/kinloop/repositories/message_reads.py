@@ -2,10 +2,26 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, cast, func, literal, or_, select, true
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Integer,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,13 +35,21 @@ from kinloop.repositories.message_views import (
     parse_message,
     select_readable_messages,
 )
-from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.pagination import RecordPage, fetch_page, sort_candidates
+from kinloop.repositories.parameters import ANY_ID, VIEWER_ID
 from kinloop.repositories.search_terms import build_search_query
-from kinloop.repositories.visibility import can_read_message, is_in_membership_range
+from kinloop.repositories.visibility import IdExpression, can_read_message, is_in_membership_range
 from kinloop.schemas.messages import MessageResponse, MessageSearchQuery
 from kinloop.schemas.pagination import Page, PageQuery
 
 IS_UPDATED = Message.change_sequence > Message.sequence_number
+
+_conversation_id = bindparam("conversation_id", type_=Uuid)
+_sequence_range = (
+    bindparam("first_sequence", type_=BigInteger),
+    bindparam("last_sequence", type_=BigInteger),
+)
+_limit = bindparam("limit", type_=Integer)
 
 
 @dataclass(frozen=True)
@@ -46,8 +70,15 @@ async def find_message(
 async def load_messages(
     session: AsyncSession, message_ids: Collection[UUID], viewer_id: UUID
 ) -> dict[UUID, MessageResponse]:
-    statement = select_readable_messages(viewer_id).where(Message.id.in_(message_ids))
-    return {message.id: message for message in await _fetch_messages(session, statement)}
+    messages = await _fetch_messages(
+        session, _select_messages_by_id(), ids=list(message_ids), viewer_id=viewer_id
+    )
+    return {message.id: message for message in messages}
+
+
+@cache
+def _select_messages_by_id() -> Select[*tuple[Any, ...]]:
+    return select_readable_messages(VIEWER_ID).where(Message.id == ANY_ID)
 
 
 async def find_sent_message(
@@ -71,17 +102,29 @@ async def list_history(
     is_newest_first: bool,
 ) -> list[MessageResponse]:
     """Return messages between the two sequence numbers, inclusive, from one end."""
-    statement = (
-        select_readable_messages(viewer_id)
+    return await _fetch_messages(
+        session,
+        _select_history(is_newest_first=is_newest_first),
+        conversation_id=conversation_id,
+        viewer_id=viewer_id,
+        first_sequence=first_sequence,
+        last_sequence=last_sequence,
+        limit=limit,
+    )
+
+
+@cache
+def _select_history(*, is_newest_first: bool) -> Select[*tuple[Any, ...]]:
+    return (
+        select_readable_messages(VIEWER_ID)
         .where(
-            Message.conversation_id == conversation_id,
-            Message.sequence_number.between(first_sequence, last_sequence),
-            ~is_hidden_from(viewer_id),
+            Message.conversation_id == _conversation_id,
+            Message.sequence_number.between(*_sequence_range),
+            ~is_hidden_from(VIEWER_ID),
         )
         .order_by(Message.sequence_number.desc() if is_newest_first else Message.sequence_number)
-        .limit(limit)
+        .limit(_limit)
     )
-    return await _fetch_messages(session, statement)
 
 
 async def list_changes(
@@ -94,16 +137,38 @@ async def list_changes(
     limit: int,
 ) -> list[MessageResponse]:
     """Return the messages whose latest change lies between the two sequences, inclusive."""
-    # The two sequences are equal until a message is updated, and each case has its own index.
-    is_inserted = and_(~IS_UPDATED, Message.sequence_number.between(first_sequence, last_sequence))
-    is_updated = and_(IS_UPDATED, Message.change_sequence.between(first_sequence, last_sequence))
-    statement = (
-        select_readable_messages(viewer_id)
-        .where(Message.conversation_id == conversation_id, or_(is_inserted, is_updated))
-        .order_by(Message.change_sequence)
-        .limit(limit)
+    return await _fetch_messages(
+        session,
+        _select_changes(),
+        conversation_id=conversation_id,
+        viewer_id=viewer_id,
+        first_sequence=first_sequence,
+        last_sequence=last_sequence,
+        limit=limit,
     )
-    return await _fetch_messages(session, statement)
+
+
+@cache
+def _select_changes() -> Select[*tuple[Any, ...]]:
+    # The two sequences are equal until a message is updated, and each case has its own index.
+    cases = [(~IS_UPDATED, Message.sequence_number), (IS_UPDATED, Message.change_sequence)]
+    candidate_ids = union_all(
+        *(
+            select(Message.id)
+            .where(Message.conversation_id == _conversation_id, _filter_readable(VIEWER_ID))
+            .where(condition, sequence.between(*_sequence_range))
+            .order_by(sequence)
+            .limit(_limit)
+            .correlate(None)
+            for condition, sequence in cases
+        )
+    )
+    return (
+        select_readable_messages(VIEWER_ID)
+        .where(Message.id == any_(func.array(candidate_ids.scalar_subquery())))
+        .order_by(Message.change_sequence)
+        .limit(_limit)
+    )
 
 
 async def list_message_variants(
@@ -138,11 +203,24 @@ async def search_messages(
     session: AsyncSession, query: MessageSearchQuery, viewer_id: UUID
 ) -> Page[MessageResponse]:
     terms = cast(literal(build_search_query(query.query)), TSQUERY)
-    statement = _select_listed_ids(viewer_id, Message.search_vector.bool_op("@@")(terms))
-    if query.conversation_id:
-        statement = statement.where(Message.conversation_id == query.conversation_id)
+    # With the ids as values, PostgreSQL intersects the two indexes before it reads any message.
+    own_ids = select(Membership.conversation_id).where(Membership.user_id == viewer_id)
+    searched_ids = (
+        [query.conversation_id] if query.conversation_id else await session.scalars(own_ids)
+    )
+    matches = sort_candidates(
+        select(Message.id, Message.created_at).where(
+            Message.conversation_id == ANY_ID, Message.search_vector.bool_op("@@")(terms)
+        ),
+        query,
+    )
     page = await fetch_page(
-        session, statement, query, time_column=Message.created_at, id_column=Message.id
+        session,
+        _select_listed_ids(viewer_id, Message.id == matches.c.id),
+        query,
+        time_column=matches.c.created_at,
+        id_column=matches.c.id,
+        parameters={"ids": list(searched_ids)},
     )
     return await _load_page(session, page, viewer_id)
 
@@ -187,10 +265,15 @@ def _select_listed_ids(viewer_id: UUID, *conditions: ColumnElement[bool]) -> Sel
     """A list other than the history omits hidden and collapsed messages."""
     return select(Message.id).where(
         *conditions,
-        can_read_message(viewer_id),
+        _filter_readable(viewer_id),
         ~is_hidden_from(viewer_id),
         ~is_collapsed_for(viewer_id),
     )
+
+
+def _filter_readable(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """IS TRUE keeps PostgreSQL from joining, which would read every message before the limit."""
+    return can_read_message(viewer_id).is_(True)
 
 
 async def _load_page(
@@ -202,6 +285,6 @@ async def _load_page(
 
 
 async def _fetch_messages(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: object
 ) -> list[MessageResponse]:
-    return [parse_message(row) for row in await session.execute(statement)]
+    return [parse_message(row) for row in await session.execute(statement, parameters)]

@@ -113,7 +113,7 @@ SHARED_COLUMNS: Sequence[SQLColumnExpression[Any]] = (
 )
 
 
-def select_readable_messages(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_readable_messages(viewer_id: IdExpression) -> Select[*tuple[Any, ...]]:
     """Select rows for `parse_message`."""
     columns = [*SHARED_COLUMNS, *list_viewer_columns(viewer_id)]
     return select(*columns).where(can_read_message(viewer_id))

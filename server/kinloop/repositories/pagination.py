@@ -1,11 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import Select, SQLColumnExpression, Subquery, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.schemas.pagination import PageQuery, encode_cursor
@@ -42,6 +42,25 @@ def limit_to_page(
     return statement.order_by(*order).limit(page.limit + 1)
 
 
+def sort_candidates(
+    statement: Select[UUID, datetime], page: PageQuery, *, is_newest_first: bool = True
+) -> Subquery:
+    """Sort the ids and times of `statement` in the order of `page`, without a limit.
+
+    A page that joins the result evaluates its costly conditions only until it is full. OFFSET 0
+    keeps PostgreSQL from evaluating them for every candidate before the sort.
+    """
+    id_column, time_column = statement.selected_columns
+    ordered = limit_to_page(
+        statement,
+        page,
+        time_column=time_column,
+        id_column=id_column,
+        is_newest_first=is_newest_first,
+    )
+    return ordered.limit(None).offset(0).subquery()
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[Record],
@@ -50,6 +69,7 @@ async def fetch_page(
     time_column: SQLColumnExpression[datetime],
     id_column: SQLColumnExpression[UUID],
     is_newest_first: bool = True,
+    parameters: Mapping[str, object] | None = None,
 ) -> RecordPage[Record]:
     """Fetch one page of the single entity or column of `statement`, ordered by time and id."""
     statement = limit_to_page(
@@ -59,7 +79,7 @@ async def fetch_page(
         id_column=id_column,
         is_newest_first=is_newest_first,
     )
-    result = await session.execute(statement.add_columns(time_column, id_column))
+    result = await session.execute(statement.add_columns(time_column, id_column), parameters)
     rows = result.all()
     has_next_page = len(rows) > page.limit
     return RecordPage(

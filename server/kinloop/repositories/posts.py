@@ -1,9 +1,10 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, func, literal, select, true, union_all
+from sqlalchemy import Select, delete, exists, func, select, true, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +12,8 @@ from kinloop.clock import get_current_time
 from kinloop.models.media import MediaObject
 from kinloop.models.posts import Comment, Like, Post, PostPhoto
 from kinloop.models.users import PrivacySettings, User, Visibility
-from kinloop.repositories.pagination import RecordPage, fetch_page, limit_to_page
+from kinloop.repositories.pagination import RecordPage, fetch_page, limit_to_page, sort_candidates
+from kinloop.repositories.parameters import ANY_ID, VIEWER_ID
 from kinloop.repositories.visibility import (
     IdExpression,
     can_interact,
@@ -22,6 +24,9 @@ from kinloop.repositories.visibility import (
 )
 from kinloop.schemas.links import LinkPreview
 from kinloop.schemas.pagination import PageQuery
+
+IS_VISIBLE = can_view_post(VIEWER_ID)
+FEED_AUTHORS = union_all(*select_friend_ids(VIEWER_ID).selects, select(VIEWER_ID)).subquery()
 
 
 @dataclass(frozen=True)
@@ -79,22 +84,10 @@ async def list_feed_posts(
 
     A page of N posts has at most N authors, and they are the N whose latest posts are newest.
     """
-    authors = union_all(
-        *select_friend_ids(viewer_id).selects, select(literal(viewer_id))
-    ).subquery()
-    latest_post = _select_author_posts(authors.c.id, page).limit(1).lateral()
-    # OFFSET 0 keeps PostgreSQL from evaluating the visibility of every friend before the sort.
-    ranked = (
-        select(latest_post)
-        .join_from(authors, latest_post, true())
-        .order_by(latest_post.c.created_at.desc(), latest_post.c.id.desc())
-        .offset(0)
-        .subquery()
-    )
+    latest_post = _select_author_posts(FEED_AUTHORS.c.id, page).limit(1).lateral()
+    ranked = sort_candidates(select(latest_post).join_from(FEED_AUTHORS, latest_post, true()), page)
     recent_authors = limit_to_page(
-        select(ranked.c.author_id).where(
-            can_view_owner_content(viewer_id, ranked.c.author_id, PrivacySettings.timeline_vis)
-        ),
+        select(Post.author_id).join(ranked, ranked.c.id == Post.id).where(IS_VISIBLE),
         page,
         time_column=ranked.c.created_at,
         id_column=ranked.c.id,
@@ -108,13 +101,18 @@ async def list_feed_posts(
     )
     statement = select(Post).where(Post.id.in_(page_ids))
     return await fetch_page(
-        session, statement, page, time_column=Post.created_at, id_column=Post.id
+        session,
+        statement,
+        page,
+        time_column=Post.created_at,
+        id_column=Post.id,
+        parameters={"viewer_id": viewer_id},
     )
 
 
-def _select_author_posts(author_id: IdExpression, page: PageQuery) -> Select[UUID, UUID, datetime]:
+def _select_author_posts(author_id: IdExpression, page: PageQuery) -> Select[UUID, datetime]:
     statement = (
-        select(Post.id, Post.author_id, Post.created_at)
+        select(Post.id, Post.created_at)
         .where(Post.author_id == author_id, Post.deleted_at.is_(None))
         .correlate_except(Post)
     )
@@ -146,26 +144,33 @@ async def list_reader_ids(session: AsyncSession, post: Post) -> set[UUID]:
 async def load_details(
     session: AsyncSession, post_ids: Collection[UUID], viewer_id: UUID
 ) -> dict[UUID, PostDetails]:
+    result = await session.execute(
+        _select_details(), {"ids": list(post_ids), "viewer_id": viewer_id}
+    )
+    return {row[0]: PostDetails(*row[1:]) for row in result}
+
+
+@cache
+def _select_details() -> Select[UUID, Visibility, MediaObject, int, int, bool]:
     like_count = select(func.count()).where(
-        Like.post_id == Post.id, can_interact(viewer_id, Like.user_id)
+        Like.post_id == Post.id, can_interact(VIEWER_ID, Like.user_id)
     )
     comment_count = select(func.count()).where(
-        Comment.post_id == Post.id, can_view_comment(viewer_id)
+        Comment.post_id == Post.id, can_view_comment(VIEWER_ID)
     )
-    statement = (
+    return (
         select(
             Post.id,
             PrivacySettings.timeline_vis,
             MediaObject,
             like_count.scalar_subquery(),
             comment_count.scalar_subquery(),
-            exists().where(Like.post_id == Post.id, Like.user_id == viewer_id),
+            exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID),
         )
         .join_from(Post, PrivacySettings, PrivacySettings.user_id == Post.author_id)
         .outerjoin(MediaObject, MediaObject.id == Post.link_media_id)
-        .where(Post.id.in_(post_ids))
+        .where(Post.id == ANY_ID)
     )
-    return {row[0]: PostDetails(*row[1:]) for row in await session.execute(statement)}
 
 
 async def load_photos(

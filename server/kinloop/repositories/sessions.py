@@ -2,7 +2,18 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, or_, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    literal,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
@@ -10,6 +21,13 @@ from kinloop.models.sessions import DeviceSession
 from kinloop.models.users import User, UserStatus
 from kinloop.repositories.pagination import RecordPage, fetch_page
 from kinloop.schemas.pagination import PageQuery
+
+# Every request runs this statement, so it is built once.
+SELECT_ACTIVE_SESSION = (
+    select(DeviceSession)
+    .join(User)
+    .where(DeviceSession.id == bindparam("session_id"), User.status == UserStatus.ACTIVE)
+)
 
 
 async def insert_device_session(
@@ -25,11 +43,7 @@ async def insert_device_session(
 
 async def find_active_session(session: AsyncSession, session_id: UUID) -> DeviceSession | None:
     """Return the session unless it is revoked or its account is not active."""
-    return await session.scalar(
-        select(DeviceSession)
-        .join(User)
-        .where(DeviceSession.id == session_id, User.status == UserStatus.ACTIVE)
-    )
+    return await session.scalar(SELECT_ACTIVE_SESSION, {"session_id": session_id})
 
 
 async def update_refresh_time(session: AsyncSession, session_id: UUID) -> bool:

@@ -1,15 +1,21 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, literal, select, union_all
+from sqlalchemy import delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
 from kinloop.models.stories import Story, StoryView
-from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.pagination import RecordPage, fetch_page, sort_candidates
+from kinloop.repositories.parameters import CURRENT_TIME, VIEWER_ID
 from kinloop.repositories.visibility import can_interact, can_view_story, select_friend_ids
 from kinloop.schemas.pagination import PageQuery
+
+IS_VISIBLE = can_view_story(VIEWER_ID, CURRENT_TIME)
+IS_BY_VIEWER_OR_FRIEND = Story.author_id.in_(
+    union_all(select_friend_ids(VIEWER_ID), select(VIEWER_ID))
+)
 
 
 async def insert_story(session: AsyncSession, story: Story) -> Story:
@@ -38,18 +44,18 @@ async def list_stories(
     session: AsyncSession, viewer_id: UUID, page: PageQuery, *, author_id: UUID | None
 ) -> RecordPage[Story]:
     """List the stories of `author_id`, or those of the viewer and its friends, oldest first."""
-    author_ids = union_all(select_friend_ids(viewer_id), select(literal(viewer_id)))
-    statement = select(Story).where(
-        Story.author_id == author_id if author_id else Story.author_id.in_(author_ids),
-        can_view_story(viewer_id),
+    is_by_author = Story.author_id == author_id if author_id else IS_BY_VIEWER_OR_FRIEND
+    candidates = sort_candidates(
+        select(Story.id, Story.created_at).where(is_by_author), page, is_newest_first=False
     )
     return await fetch_page(
         session,
-        statement,
+        select(Story).join(candidates, candidates.c.id == Story.id).where(IS_VISIBLE),
         page,
-        time_column=Story.created_at,
-        id_column=Story.id,
+        time_column=candidates.c.created_at,
+        id_column=candidates.c.id,
         is_newest_first=False,
+        parameters={"viewer_id": viewer_id},
     )
 
 

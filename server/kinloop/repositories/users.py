@@ -1,8 +1,20 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, union
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    union,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,7 +23,9 @@ from sqlalchemy.orm import aliased
 from kinloop.models.conversations import Membership
 from kinloop.models.notifications import NotificationPreferences
 from kinloop.models.users import PrivacySettings, User, Visibility
+from kinloop.repositories.parameters import ANY_ID, VIEWER_ID
 from kinloop.repositories.visibility import (
+    IdExpression,
     are_friends,
     can_interact,
     can_view_profile,
@@ -93,27 +107,43 @@ async def lock_users(session: AsyncSession, user_ids: Collection[UUID]) -> Seque
 async def list_viewed_users(
     session: AsyncSession, user_ids: Collection[UUID], viewer_id: UUID
 ) -> list[ViewedUser]:
-    statement = _select_viewed_users(viewer_id).where(User.id.in_(user_ids))
-    return [ViewedUser(*row) for row in await session.execute(statement)]
+    parameters = {"ids": list(user_ids), "viewer_id": viewer_id}
+    return [ViewedUser(*row) for row in await session.execute(_select_users_by_id(), parameters)]
+
+
+@cache
+def _select_users_by_id() -> Select[User, bool]:
+    return _select_viewed_users().where(User.id == ANY_ID)
 
 
 async def search_users(
     session: AsyncSession, *, prefix: str, viewer_id: UUID, after_handle: str | None, limit: int
 ) -> list[ViewedUser]:
-    statement = (
-        _select_viewed_users(viewer_id)
+    parameters = {
+        "prefix": prefix,
+        "after_handle": after_handle or "",
+        "limit": limit,
+        "viewer_id": viewer_id,
+    }
+    return [ViewedUser(*row) for row in await session.execute(_select_matching_users(), parameters)]
+
+
+@cache
+def _select_matching_users() -> Select[User, bool]:
+    prefix = bindparam("prefix", type_=Text)
+    return (
+        _select_viewed_users()
         .where(
             # "~" sorts after every handle character, and a range needs no LIKE escaping.
             User.handle >= prefix,
             User.handle < prefix + "~",
-            User.handle > (after_handle or ""),
-            User.id != viewer_id,
-            or_(can_view_profile(viewer_id), and_(User.handle == prefix, _is_findable(viewer_id))),
+            User.handle > bindparam("after_handle"),
+            User.id != VIEWER_ID,
+            or_(can_view_profile(VIEWER_ID), and_(User.handle == prefix, _is_findable(VIEWER_ID))),
         )
         .order_by(User.handle)
-        .limit(limit)
+        .limit(bindparam("limit", type_=Integer))
     )
-    return [ViewedUser(*row) for row in await session.execute(statement)]
 
 
 async def is_user_findable(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> bool:
@@ -144,11 +174,11 @@ async def list_contact_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUI
     return (await session.scalars(union(select_friend_ids(user_id), member_ids))).all()
 
 
-def _select_viewed_users(viewer_id: UUID) -> Select[User, bool]:
-    return select(User, can_view_profile(viewer_id).label("is_profile_visible"))
+def _select_viewed_users() -> Select[User, bool]:
+    return select(User, can_view_profile(VIEWER_ID).label("is_profile_visible"))
 
 
-def _is_findable(viewer_id: UUID) -> ColumnElement[bool]:
+def _is_findable(viewer_id: IdExpression) -> ColumnElement[bool]:
     is_listed = exists().where(
         PrivacySettings.user_id == User.id, PrivacySettings.profile_vis != Visibility.ONLY_ME
     )

@@ -15,6 +15,7 @@ from sqlalchemy import (
     and_,
     exists,
     func,
+    literal_column,
     or_,
     select,
     union_all,
@@ -90,10 +91,13 @@ def can_interact(viewer_id: IdExpression, other_id: IdExpression) -> ColumnEleme
 
     This alone decides whether a viewer sees the other's comments, likes, reactions and views.
     """
+    # OFFSET 0 keeps PostgreSQL from hashing every active user in place of one index lookup a row.
     is_active = (
-        exists()
+        select(_user.id)
         .where(_user.id == other_id, _user.status == UserStatus.ACTIVE)
         .correlate_except(_user)
+        .offset(literal_column("0"))
+        .exists()
     )
     return and_(is_active, ~is_blocked_between(viewer_id, other_id))
 

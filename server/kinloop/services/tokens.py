@@ -1,7 +1,9 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
 import jwt
+from pydantic import SecretStr
 
 from kinloop.clock import get_current_time
 from kinloop.config import Settings
@@ -18,13 +20,13 @@ class TokenType:
 
     def encode_token(self, subject: str, settings: Settings) -> str:
         claims = {"sub": subject, "aud": self.audience, "exp": get_current_time() + self.lifetime}
-        return jwt.encode(claims, _load_key(settings), TOKEN_ALGORITHM)
+        return jwt.encode(claims, _load_key(settings.jwt_secret), TOKEN_ALGORITHM)
 
     def decode_subject(self, token: str, settings: Settings) -> str | None:
         """Return None if `token` is malformed, expired or of another kind."""
         try:
             claims = jwt.decode(
-                token, _load_key(settings), [TOKEN_ALGORITHM], audience=self.audience
+                token, _load_key(settings.jwt_secret), [TOKEN_ALGORITHM], audience=self.audience
             )
         except jwt.InvalidTokenError:
             return None
@@ -37,5 +39,6 @@ ACCESS_TOKEN = TokenType("kinloop:access", timedelta(days=60))
 SIGNUP_TOKEN = TokenType("kinloop:signup", timedelta(hours=1))
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)

@@ -72,7 +72,9 @@ class TestRateLimits:
             ),
         ],
     )
-    async def test_route_is_limited_per_user(self, alice, bob, allow_one_use, limit, method, url, body):
+    async def test_route_is_limited_per_user(
+        self, alice, bob, allow_one_use, limit, method, url, body
+    ):
         allow_one_use(limit)
 
         responses = [await user.request(method, url, json=body) for user in (alice, alice, bob)]

@@ -93,8 +93,9 @@ def generate_cases(operation):
     return cases
 
 
-def list_server_errors(user, row_ids):
-    errors = []
+def send_generated_requests(user, row_ids):
+    """Return each case with its status code."""
+    results = []
     session = requests.Session()
     session.trust_env = False
     for operation in list_operations():
@@ -109,14 +110,20 @@ def list_server_errors(user, row_ids):
                 session=session,
                 timeout=60,
             )
-            if response.status_code >= 500:
-                errors.append((operation.label, response.text, case.query, case.body))
-    return errors
+            results.append((case, response.status_code))
+    return results
 
 
 @pytest.mark.timeout(600)
 async def test_no_request_causes_a_server_error(alice, row_ids):
     # In a thread, because the server runs in this event loop.
-    errors = await asyncio.to_thread(list_server_errors, alice, row_ids)
+    results = await asyncio.to_thread(send_generated_requests, alice, row_ids)
 
-    assert errors == []
+    failures = [
+        (case.operation.label, case.path_parameters, case.query, case.body)
+        for case, status_code in results
+        if status_code >= 500
+    ]
+    accepted_labels = {case.operation.label for case, status_code in results if status_code < 300}
+    assert failures == []
+    assert len(accepted_labels) > len(list_operations()) / 2, "Most requests reached no service"
