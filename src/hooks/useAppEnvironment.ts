@@ -16,6 +16,7 @@ export interface AppLinks {
 /** What lives as long as the app, signed in or not. */
 export interface AppEnvironment {
   adapters: Adapters;
+  apiUrl: string;
   links: AppLinks;
   /** Sends no token. */
   publicHttp: HttpClient;

@@ -1,12 +1,24 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { showToast } from '@/store/toast';
+import { findInvitePath } from '@/utils/links';
 
-/** Returns a function that opens a URL in another app, and shows a toast when none handles it. */
+import { useAppEnvironment } from './useAppEnvironment';
+
+/**
+ * Returns a function that opens the server's invite links in this app and any other URL in another
+ * app. It shows a toast when no app handles the URL.
+ */
 export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
+  const { apiUrl } = useAppEnvironment();
+
   return (url) => {
-    Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
+    const invitePath = findInvitePath(url);
+    const isInvite = invitePath && url.startsWith(apiUrl.replace(/\/$/, '') + invitePath);
+    if (isInvite) router.push(invitePath);
+    else Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
   };
 }

@@ -23,6 +23,13 @@ export function splitLinks(text: string): TextSegment[] {
   return segments.filter((segment) => segment.text !== '');
 }
 
+const INVITE_PATH_PATTERN = /\/join\/[\w-]+/;
+
+/** Returns the route of an invite URL, whether that has the app's scheme or the server's address. */
+export function findInvitePath(url: string): string | undefined {
+  return INVITE_PATH_PATTERN.exec(url)?.[0];
+}
+
 const WEB_URL_PATTERN = /^https?:\/\/[^/?#@]+\.[^/?#@]+([/?#]|$)/i;
 
 /** Returns the first link of `text` that names a web host and has no user name. */

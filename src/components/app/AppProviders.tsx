@@ -24,6 +24,7 @@ export interface AppProvidersProps {
 export function AppProviders({ adapters, apiUrl, links = {}, children }: AppProvidersProps) {
   const [environment] = useState<AppEnvironment>(() => ({
     adapters,
+    apiUrl,
     links,
     publicHttp: createHttpClient(apiUrl),
     sessionStore: createSessionStore(adapters, apiUrl),

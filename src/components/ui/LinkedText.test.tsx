@@ -1,14 +1,40 @@
 import '@/locales';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
+
+import { AppEnvironmentContext } from '@/hooks/useAppEnvironment';
 
 import { LinkedText } from './LinkedText';
 import { ToastHost } from './ToastHost';
 
+function renderWithEnvironment(element) {
+  const environment = { apiUrl: 'https://chat.example.org' };
+  render(<AppEnvironmentContext value={environment}>{element}</AppEnvironmentContext>);
+}
+
+test("opens the server's invite link in the app", () => {
+  const pushRoute = jest.spyOn(router, 'push').mockImplementation();
+  renderWithEnvironment(<LinkedText text="Join us: https://chat.example.org/join/aB-3_x" />);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(pushRoute).toHaveBeenCalledWith('/join/aB-3_x');
+});
+
+test("opens another site's /join link in the browser", () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderWithEnvironment(<LinkedText text="https://meet.example.com/join/123" />);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(openUrl).toHaveBeenCalledWith('https://meet.example.com/join/123');
+});
+
 test('opens a link without the punctuation around it', () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  render(<LinkedText text="(https://example.org/A_(b))." />);
+  renderWithEnvironment(<LinkedText text="(https://example.org/A_(b))." />);
 
   fireEvent.press(screen.getByRole('link'));
 
@@ -17,7 +43,7 @@ test('opens a link without the punctuation around it', () => {
 
 test('shows a toast when no app opens the link', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler for the mailto scheme'));
-  render(
+  renderWithEnvironment(
     <>
       <LinkedText text="maya@example.org" />
       <ToastHost />
@@ -30,7 +56,7 @@ test('shows a toast when no app opens the link', async () => {
 });
 
 test('lays out an Arabic sentence from right to left', () => {
-  render(<LinkedText text="مرحبا Maya" />);
+  renderWithEnvironment(<LinkedText text="مرحبا Maya" />);
 
   expect(screen.getByText('مرحبا Maya')).toHaveStyle({
     writingDirection: 'rtl',

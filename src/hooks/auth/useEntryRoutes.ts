@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAppEnvironment, useSession } from '@/hooks/useAppEnvironment';
-
-const INVITE_PATH_PATTERN = /\/join\/[\w-]+/;
+import { findInvitePath } from '@/utils/links';
 
 /** Keeps an invite link that opens the app while signed out, until an account signs in. */
 export function useDeferredLink(): void {
   const { sessionStore } = useAppEnvironment();
-  const invitePath = useLinkingURL()?.match(INVITE_PATH_PATTERN)?.[0];
+  const invitePath = findInvitePath(useLinkingURL() ?? '');
 
   useEffect(() => {
     if (invitePath && !sessionStore.getState().scope) {
