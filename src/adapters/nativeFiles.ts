@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { EXPORT_DIRECTORY_NAME } from '@/services/dataExport';
 import { createDownloadError } from '@/services/media';
-import { shortenFileName } from '@/utils/fileNames';
+import { createSafeFileName } from '@/utils/fileNames';
 
 import type { FileDirectory, FileSystem, NamedFile, StoredFile } from './files';
 
@@ -87,7 +87,7 @@ function openDirectory(area: 'cache' | 'document', directoryName: string): FileD
 async function createNamedCopy({ uri, fileName }: NamedFile): Promise<File> {
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   deleteEntry(directory);
-  const copy = new File(createDirectory(directory), shortenFileName(fileName));
+  const copy = new File(createDirectory(directory), createSafeFileName(fileName));
   await new File(uri).copy(copy);
   return copy;
 }

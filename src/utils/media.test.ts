@@ -1,5 +1,5 @@
 import { calculateAttachmentSize } from './attachmentLayout';
-import { shortenFileName } from './fileNames';
+import { createSafeFileName } from './fileNames';
 import { formatBytes } from './fileSize';
 import { findExceededLimit } from './mediaLimits';
 
@@ -40,12 +40,16 @@ test('a 1080 × 8000 screenshot gets the width of any other photo and a bounded 
 });
 
 test('a file name in another script is unchanged', () => {
-  expect(shortenFileName('отчёт 報告.xyz')).toBe('отчёт 報告.xyz');
+  expect(createSafeFileName('отчёт 報告.xyz')).toBe('отчёт 報告.xyz');
 });
 
 test('a file name over 255 bytes is shortened and keeps its extension', () => {
-  const fileName = shortenFileName(`${'報'.repeat(200)}.pdf`);
+  const fileName = createSafeFileName(`${'報'.repeat(200)}.pdf`);
 
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   expect(fileName).toMatch(/^報+\.pdf$/);
+});
+
+test('characters that a file URI cannot hold are replaced', () => {
+  expect(createSafeFileName('Report [final] v1|2.pdf')).toBe('Report _final_ v1_2.pdf');
 });
