@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useChatState } from '@/hooks/chats/useChatState';
 import { useFriendships } from '@/hooks/friends/useFriendships';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { ActiveChats } from './ActiveChats';
 import { ChatSearchResults } from './ChatSearchResults';
@@ -71,6 +72,7 @@ export function ChatsScreen() {
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   const hasChats = useChatState((state) => Object.keys(state.conversations).length > 0);
+  useBackButton(isSearching, () => setSearchText(''));
 
   return (
     <Screen edges={['top']}>

@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { useConversationView, useViewState } from './useConversationView';
 
@@ -11,16 +9,9 @@ export function useConversationBackButton(): void {
     ({ searchText, isTrayOpen, edit }) => searchText !== null || isTrayOpen || edit !== null,
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasOpenMode) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        const { searchText, isTrayOpen } = viewStore.getState();
-        if (searchText !== null) viewStore.setState({ searchText: null });
-        else viewStore.setState(isTrayOpen ? { isTrayOpen: false } : { edit: null });
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasOpenMode, viewStore]),
-  );
+  useBackButton(hasOpenMode, () => {
+    const { searchText, isTrayOpen } = viewStore.getState();
+    if (searchText !== null) viewStore.setState({ searchText: null });
+    else viewStore.setState(isTrayOpen ? { isTrayOpen: false } : { edit: null });
+  });
 }
