@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
@@ -15,8 +16,12 @@ interface FullScreenModalProps {
 
 /** A dark, transparent layer over the whole app. Its children draw the background. */
 export function FullScreenModal({ accessibilityLabel, onClose, children }: FullScreenModalProps) {
+  // A link or a notification can open another screen, which a modal would cover.
+  const isFocused = useIsFocused();
+
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

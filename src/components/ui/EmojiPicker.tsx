@@ -1,54 +1,64 @@
-import EmojiKeyboardModal from 'rn-emoji-keyboard';
+import { useTranslation } from 'react-i18next';
+import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
 import { FONT_FAMILIES } from '@/constants/fonts';
+import { useSheetAction } from '@/hooks/useSheetAction';
 import { useThemeColors } from '@/hooks/useTheme';
 
+import { Sheet } from './Sheet';
+
 const PICKER_STYLES = {
-  container: { borderRadius: 24, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
   header: { fontFamily: FONT_FAMILIES.semibold, opacity: 1 },
   searchBar: { text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 } },
 };
 
 interface EmojiPickerProps {
   isOpen: boolean;
-  /** Also called after a selection. */
+  /** Also called on a selection. */
   onClose: () => void;
   onSelect: (emoji: string) => void;
 }
 
+/** The library's own modal leaves its search field under Android's keyboard and navigation bar. */
 export function EmojiPicker({ isOpen, onClose, onSelect }: EmojiPickerProps) {
+  const { t } = useTranslation();
   const colors = useThemeColors();
-  if (!isOpen) return null;
+  const { closeThenRun, handleDismiss } = useSheetAction(onClose);
 
   return (
-    <EmojiKeyboardModal
-      open
+    <Sheet
+      variant="tall"
+      isHandleOnlyDrag
+      isOpen={isOpen}
       onClose={onClose}
-      onRequestClose={onClose}
-      onEmojiSelected={({ emoji }) => onSelect(emoji)}
-      enableSearchBar
-      categoryPosition="top"
-      defaultHeight="55%"
-      styles={PICKER_STYLES}
-      theme={{
-        backdrop: colors.backdrop,
-        knob: colors.onMedia,
-        container: colors.surface,
-        header: colors.secondary,
-        skinTonesContainer: colors.chip,
-        category: {
-          icon: colors.secondary,
-          iconActive: colors.accent,
-          container: colors.input,
-          containerActive: colors.surface,
-        },
-        search: {
-          background: colors.input,
-          text: colors.primary,
-          placeholder: colors.secondary,
-          icon: colors.secondary,
-        },
-      }}
-    />
+      onDismiss={handleDismiss}
+      accessibilityLabel={t('common.emoji')}
+    >
+      <EmojiKeyboard
+        onEmojiSelected={({ emoji }) => closeThenRun(() => onSelect(emoji))}
+        enableSearchBar
+        disableSafeArea
+        categoryPosition="top"
+        styles={PICKER_STYLES}
+        theme={{
+          container: colors.surface,
+          header: colors.secondary,
+          skinTonesContainer: colors.chip,
+          category: {
+            icon: colors.secondary,
+            iconActive: colors.accent,
+            container: colors.input,
+            containerActive: colors.surface,
+          },
+          search: {
+            background: colors.input,
+            text: colors.primary,
+            placeholder: colors.secondary,
+            icon: colors.secondary,
+          },
+        }}
+      />
+    </Sheet>
   );
 }

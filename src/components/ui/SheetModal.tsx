@@ -13,6 +13,9 @@ import { SheetContent } from './SheetContent';
 import { ThemeScope } from './ThemeScope';
 
 export const SHEET_ANIMATION_MS = 220;
+// iOS ignores a modal or picker that is presented before the previous modal is gone, and Android
+// shows no keyboard until the app's window has the focus again.
+const MODAL_REMOVAL_MS = 80;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const TALL_SNAP_POINTS = ['80%'];
 const TOP_MARGIN = 24;
@@ -28,6 +31,8 @@ export interface SheetProps {
   accessibilityLabel?: string;
   /** `tall` has a fixed height and no scroll view, for a `BottomSheetFlatList` child. */
   variant?: 'fit' | 'tall';
+  /** Set it when the content has a plain scroll view, whose drags the sheet would take on Android. */
+  isHandleOnlyDrag?: boolean;
   children: ReactNode;
 }
 
@@ -39,6 +44,7 @@ export function SheetModal({
   title,
   accessibilityLabel = title,
   variant = 'fit',
+  isHandleOnlyDrag = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -57,8 +63,7 @@ export function SheetModal({
 
   useEffect(() => {
     Keyboard.dismiss();
-    // iOS ignores a modal presented in the frame in which another is removed.
-    return () => void requestAnimationFrame(() => notifyDismissed());
+    return () => void setTimeout(() => notifyDismissed(), MODAL_REMOVAL_MS);
   }, []);
 
   function handleClose() {
@@ -96,6 +101,7 @@ export function SheetModal({
                 detached
                 enableOverDrag={false}
                 enablePanDownToClose
+                enableContentPanningGesture={!isHandleOnlyDrag}
                 enableDynamicSizing={variant === 'fit'}
                 snapPoints={variant === 'tall' ? TALL_SNAP_POINTS : undefined}
                 topInset={insets.top + TOP_MARGIN}

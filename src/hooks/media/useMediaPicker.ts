@@ -2,6 +2,7 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { MAX_VIDEO_SECONDS } from '@/constants/limits.generated';
 import { useAccountScope } from '@/hooks/useAccountScope';
@@ -14,6 +15,8 @@ import { useDataSaving } from './useDataSaving';
 import { usePermission } from './usePermission';
 
 const UNKNOWN_MIME = 'application/octet-stream';
+// iOS delivers the result while its picker still slides away, and ignores a modal until it is gone.
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 const PICKER_MEDIA_TYPES = { image: 'images', video: 'videos' } as const;
 
 type VisualKind = keyof typeof PICKER_MEDIA_TYPES;
@@ -109,7 +112,11 @@ export function useMediaPicker() {
     const assets = result?.assets ?? [];
     // Some Android galleries ignore `selectionLimit`.
     if (assets.length > selectionLimit) showToast(t('media.selectionLimit', { selectionLimit }));
-    return prepareMedia(assets.slice(0, selectionLimit).map(convertPickerAsset), maxVideoSeconds);
+    const [media] = await Promise.all([
+      prepareMedia(assets.slice(0, selectionLimit).map(convertPickerAsset), maxVideoSeconds),
+      new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS)),
+    ]);
+    return media;
   }
 
   return {

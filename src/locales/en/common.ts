@@ -18,6 +18,7 @@ export const common = {
   tooLong: 'Use {{limit}} characters or fewer',
   done: 'Done',
   edit: 'Edit',
+  emoji: 'Emoji',
   loading: 'Loading',
   more: 'More',
   next: 'Next',
