@@ -18,7 +18,21 @@ const microphonePermission = 'Kinloop uses the microphone for your voice notes a
 const photosPermission = 'Kinloop uses your library so that you can share photos and videos.';
 const locationPermission = 'Kinloop uses your location only when you choose to send it in a chat.';
 
-if (process.env.STORE_BUILD === 'true') {
+// Libraries merge these into the manifest for features that Kinloop does not use.
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+].map((name) => `android.permission.${name}`);
+
+const isStoreBuild = process.env.STORE_BUILD === 'true';
+
+if (isStoreBuild) {
+  if (!process.env.GOOGLE_MAPS_API_KEY) {
+    throw new Error('STORE_BUILD=true requires GOOGLE_MAPS_API_KEY');
+  }
   if (!hasFirebaseServiceFiles) {
     const fileNames = Object.values(FIREBASE_SERVICE_FILES).join(' and ');
     throw new Error(`STORE_BUILD=true requires the Firebase service files ${fileNames}`);
@@ -70,11 +84,19 @@ const config: ExpoConfig = {
   extra: { isFirebaseLinked: hasFirebaseServiceFiles },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.ios : undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A development build reaches Metro and the dev server over plain HTTP.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: !isStoreBuild },
+      // A backup would copy the message cache and the outbox off the device.
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.android : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
@@ -82,11 +104,12 @@ const config: ExpoConfig = {
     },
     // A backup would copy the message cache off the device.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-asset',
+    ['expo-dev-client', { addGeneratedScheme: !isStoreBuild }],
     'expo-font',
     'expo-image',
     'expo-sharing',
@@ -113,8 +136,9 @@ const config: ExpoConfig = {
           : {},
       },
     ],
-    // The Android map view requires a key in the manifest even when it shows only bundled tiles.
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    // The Android map view crashes without a key in the manifest, even with only bundled tiles.
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY || 'unset' }],
+    './plugins/with-backup-exclusion',
     './plugins/with-map-tiles',
     './plugins/with-storage-size',
     ...permissionPlugins,
