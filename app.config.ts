@@ -45,7 +45,11 @@ if (isStoreBuild) {
 }
 
 const firebasePlugins: Plugins = hasFirebaseServiceFiles
-  ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  ? [
+      // `pod install` refuses Firebase's Swift packages together with static frameworks.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+      '@react-native-firebase/crashlytics',
+    ]
   : [];
 
 const permissionPlugins: Plugins = [

@@ -166,7 +166,10 @@ describe('the iOS project', () => {
   }
 
   test('has only the background modes of the push task', () => {
-    const [modes = ''] = findValues(INFO_PLIST, /UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g);
+    const [modes = ''] = findValues(
+      INFO_PLIST,
+      /UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g,
+    );
 
     assert.deepEqual(modes.match(/(?<=<string>)[\w-]+/g)?.sort(), ['fetch', 'remote-notification']);
   });
@@ -184,6 +187,10 @@ describe('the iOS project', () => {
 
   test('excludes the files of unsent messages from backups', () => {
     assert.match(readProjectFile('ios/Kinloop/AppDelegate.swift'), /isExcludedFromBackup = true/);
+  });
+
+  test('installs Firebase with CocoaPods', () => {
+    assert.match(readProjectFile('ios/Podfile'), /\$RNFirebaseDisableSPM = true/);
   });
 
   test('bundles the map tiles as a directory', () => {
