@@ -59,6 +59,11 @@ test('menus and search', async ({ openDemoApp }) => {
   await captureScreen(page, 'conversation-forward');
   await closeSheet(page);
 
+  await chooseMessageAction(page, 'That view! Which trail is it?', 'More reactions');
+  await expect(page.getByText('😁')).toBeInViewport();
+  await captureScreen(page, 'conversation-emoji');
+  await closeSheet(page);
+
   await page.getByRole('button', { name: 'Chat options' }).last().click();
   await expect(page.getByRole('button', { name: 'Shared media' })).toBeInViewport();
   await captureScreen(page, 'conversation-menu');
