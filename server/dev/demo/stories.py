@@ -1,28 +1,25 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import update
 
-from dev.api_client import ApiUser, read_json
+from dev.api_client import ApiUser
+from dev.stories import create_story, view_story
 from dev.uploads import upload_demo_file
 from kinloop.models.stories import Story
 
 
-async def post_story(author: ApiUser, file_name: str, *, age_hours: int) -> str:
-    request = {"mediaId": await upload_demo_file(author, file_name), "audience": "friends"}
-    story_id = str(read_json(await author.post("/stories", json=request))["id"])
+async def post_story(author: ApiUser, file_name: str, *, age_hours: int) -> dict[str, Any]:
+    story = await create_story(author, media_id=await upload_demo_file(author, file_name))
     age = timedelta(hours=age_hours)
     async with author.server.app.state.runtime.open_unit_of_work() as work:
         await work.session.execute(
             update(Story)
-            .where(Story.id == UUID(story_id))
+            .where(Story.id == UUID(story["id"]))
             .values(created_at=Story.created_at - age, expires_at=Story.expires_at - age)
         )
-    return story_id
-
-
-async def view_story(viewer: ApiUser, story_id: str, reaction: str | None = None) -> None:
-    read_json(await viewer.put(f"/stories/{story_id}/view", json={"reaction": reaction}))
+    return story
 
 
 async def create_stories(people: dict[str, ApiUser]) -> None:
@@ -32,10 +29,10 @@ async def create_stories(people: dict[str, ApiUser]) -> None:
     await post_story(people["ines"], "paint-brushes.jpg", age_hours=4)
     await post_story(people["dara"], "story-mountain.jpg", age_hours=5)
 
-    seen_story_id = await post_story(people["kenji"], "forest-stream.jpg", age_hours=6)
-    await view_story(people["alex"], seen_story_id)
+    seen_story = await post_story(people["kenji"], "forest-stream.jpg", age_hours=6)
+    await view_story(people["alex"], seen_story)
 
-    own_story_id = await post_story(people["alex"], "story-sunset.jpg", age_hours=2)
-    await view_story(people["maya_l"], own_story_id, "🔥")
-    await view_story(people["ines"], own_story_id, "❤️")
-    await view_story(people["dara"], own_story_id)
+    own_story = await post_story(people["alex"], "story-sunset.jpg", age_hours=2)
+    await view_story(people["maya_l"], own_story, "🔥")
+    await view_story(people["ines"], own_story, "❤️")
+    await view_story(people["dara"], own_story)

@@ -42,7 +42,7 @@ class Conversation(Base):
 
 
 class Membership(Base):
-    """A user's place in a conversation. The row outlives a removal, to bound the history."""
+    """A user's role and settings. The row outlives a removal, to bound the history."""
 
     __tablename__ = "memberships"
 

@@ -39,7 +39,7 @@ MEMBER_COUNTER: ColumnElement[int] = case(
 
 @dataclass(frozen=True)
 class ConversationAccess:
-    """A current or former member's standing in a conversation."""
+    """A conversation with the membership and send permission of one current or former member."""
 
     conversation: Conversation
     membership: Membership

@@ -13,7 +13,6 @@ from kinloop.clock import get_current_time
 from kinloop.models.conversations import Membership
 from kinloop.models.media import MediaObject, MediaState
 from kinloop.models.messages import Message, MessageKind
-from kinloop.models.notifications import NotificationPreferences
 from kinloop.models.posts import Comment, Post, PostPhoto
 from kinloop.models.stories import Story
 from kinloop.models.users import User
@@ -39,11 +38,6 @@ class ExportQuery:
         if previous_row:
             statement = statement.where(tuple_(*key_columns) > tuple(previous_row[:2]))
         return (await session.execute(statement)).all()
-
-
-async def get_notification_preferences(session: AsyncSession, user_id: UUID) -> dict[str, bool]:
-    row = await session.get_one(NotificationPreferences, user_id)
-    return {name: getattr(row, name) for name in ("dm", "comments", "reactions", "stories")}
 
 
 def select_friends(user_id: UUID) -> ExportQuery:

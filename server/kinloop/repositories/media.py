@@ -66,13 +66,13 @@ async def mark_upload_failed(session: AsyncSession, media_id: UUID) -> None:
 async def list_unused_media_ids(
     session: AsyncSession, *, created_before: datetime
 ) -> Sequence[UUID]:
-    """Return unreferenced media that is old, or that belongs to removed content."""
-    belongs_to_removed_content = or_(
+    """Return unreferenced media that is old, or that belongs to a removed post."""
+    belongs_to_removed_post = or_(
         exists().where(PostPhoto.media_id == MediaObject.id),
         exists().where(Post.link_media_id == MediaObject.id),
     )
     statement = select(MediaObject.id).where(
-        _is_unreferenced(), or_(MediaObject.created_at < created_before, belongs_to_removed_content)
+        _is_unreferenced(), or_(MediaObject.created_at < created_before, belongs_to_removed_post)
     )
     return (await session.scalars(statement)).all()
 

@@ -6,7 +6,6 @@ from pydantic import StringConstraints, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     Select,
-    SQLColumnExpression,
     case,
     delete,
     exists,
@@ -28,9 +27,9 @@ from kinloop.models.stickers import (
     StickerPack,
 )
 from kinloop.repositories.pagination import RecordPage
+from kinloop.repositories.visibility import IdExpression
 from kinloop.schemas.pagination import PageQuery, encode_cursor
 
-IdExpression = UUID | SQLColumnExpression[UUID]
 OwnedPack = tuple[StickerPack, PackOwnership]
 
 # The store lists featured packs, then free packs, then premium packs, each by slug.

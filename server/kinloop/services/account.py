@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from kinloop.models.media import MediaKind
 from kinloop.models.users import User
 from kinloop.repositories import users
 from kinloop.schemas.account import Privacy, PrivacyUpdate, ProfileUpdate
@@ -26,18 +25,22 @@ class AccountService(Service):
         return create_account_response(await users.get_user(self.session, user_id))
 
     async def update_profile(self, user_id: UUID, update: ProfileUpdate) -> Account:
-        [user] = await users.lock_users(self.session, [user_id])
+        media_service = MediaService(self.work)
+        user = await users.lock_user(self.session, user_id)
         previous_media_ids = [user.avatar_media_id, user.background_media_id]
         user.display_name = update.display_name or user.display_name
         user.bio = user.bio if update.bio is None else update.bio
         if "avatar_media_id" in update.model_fields_set:
-            await self._check_image(update.avatar_media_id, user_id, "avatarMediaId")
+            await media_service.check_attachable_image(
+                update.avatar_media_id, owner_id=user_id, field="avatarMediaId"
+            )
             user.avatar_media_id = update.avatar_media_id
         if "background_media_id" in update.model_fields_set:
-            await self._check_image(update.background_media_id, user_id, "backgroundMediaId")
+            await media_service.check_attachable_image(
+                update.background_media_id, owner_id=user_id, field="backgroundMediaId"
+            )
             user.background_media_id = update.background_media_id
-        await self.session.flush()
-        await MediaService(self.work).delete_unreferenced_media(previous_media_ids)
+        await media_service.delete_unreferenced_media(previous_media_ids)
         await UserService(self.work).publish_user_update(user_id)
         return create_account_response(user)
 
@@ -55,9 +58,3 @@ class AccountService(Service):
             user_id, previous_visibility, privacy.profile_vis
         )
         return Privacy.model_validate(privacy)
-
-    async def _check_image(self, media_id: UUID | None, owner_id: UUID, field: str) -> None:
-        if media_id:
-            await MediaService(self.work).get_attachable_media(
-                [media_id], owner_id=owner_id, kinds={MediaKind.IMAGE}, field=field
-            )

@@ -61,7 +61,6 @@ class CommentService(Service):
             raise ForbiddenError(
                 "not_author", "Only the author of a comment or of its post can delete it"
             )
-        comment.text = ""
         comment.deleted_at = get_current_time()
         ActivityService(self.work).publish_update(post.author_id)
         NotificationService(self.work).enqueue_event(ContentDeleted(comment.id, [post.author_id]))

@@ -21,6 +21,7 @@ from kinloop.repositories.exports import ExportQuery, ExportRow
 from kinloop.schemas.pagination import MAX_PAGE_SIZE, PageQuery
 from kinloop.services.account import AccountService
 from kinloop.services.conversations import ConversationService
+from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Runtime, Service
 
 EXPORT_LIMIT = RateLimit("data exports", parse("10/hour"))
@@ -75,7 +76,7 @@ class AccountArchive:
         async with self._runtime.open_unit_of_work() as work:
             account = await AccountService(work).get_account(self._user_id)
             privacy = await AccountService(work).get_privacy(self._user_id)
-            preferences = await exports.get_notification_preferences(work.session, self._user_id)
+            preferences = await NotificationService(work).get_preferences(self._user_id)
         profile = {**account.model_dump(), "privacy": privacy, "notifications": preferences}
         yield to_json(profile, indent=2, by_alias=True)
 

@@ -47,7 +47,7 @@ class FriendshipService(Service):
             raise NotFoundError("User")
 
         friendship = await friendships.find_friendship_between(self.session, actor_id, addressee_id)
-        if friendship and _is_request_standing(friendship, actor_id):
+        if friendship and _is_repeated_request(friendship, actor_id):
             friendship.is_cancelled = False
             self._publish_update(friendship.id, [actor_id])
         else:
@@ -146,7 +146,7 @@ class FriendshipService(Service):
         ]
 
 
-def _is_request_standing(friendship: Friendship, requester_id: UUID) -> bool:
+def _is_repeated_request(friendship: Friendship, requester_id: UUID) -> bool:
     """Return whether a new request by `requester_id` would repeat `friendship`."""
     if friendship.requester_id != requester_id:
         return False

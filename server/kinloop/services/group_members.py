@@ -15,7 +15,7 @@ from kinloop.schemas.pagination import Page
 from kinloop.schemas.system_events import MembersEvent, RoleChangedEvent, SimpleEvent, SystemEvent
 from kinloop.services.conversations import ConversationService
 from kinloop.services.group_access import find_current_member, lock_group, require_higher_role
-from kinloop.services.messages import MessageService
+from kinloop.services.system_messages import add_system_message
 from kinloop.services.unit_of_work import Service
 
 GROUP_CHANGE_LIMIT = RateLimit("group changes", parse("120/minute"))
@@ -49,7 +49,7 @@ class GroupMemberService(Service):
         added_ids = await self.insert_friends(group, user_ids, actor_id=actor_id, field="userIds")
         if added_ids:
             event = MembersEvent(type="membersAdded", user_ids=added_ids)
-            await self._add_system_message(group, actor_id, event)
+            await add_system_message(self.work, group, actor_id, event)
         return await ConversationService(self.work).get_conversation(group.id, actor_id)
 
     async def change_role(
@@ -69,7 +69,7 @@ class GroupMemberService(Service):
         elif role != target.role:
             target.role = role
             event = RoleChangedEvent(user_ids=[user_id], role=role)
-            await self._add_system_message(group, actor_id, event)
+            await add_system_message(self.work, group, actor_id, event)
         return await ConversationService(self.work).get_conversation(group.id, actor_id)
 
     async def remove_member(self, conversation_id: UUID, user_id: UUID, *, actor_id: UUID) -> None:
@@ -126,7 +126,7 @@ class GroupMemberService(Service):
         self, group: Conversation, member: Membership, event: SystemEvent, *, actor_id: UUID
     ) -> None:
         """The system message for `event` is the last message that `member` receives."""
-        member.left_sequence = await self._add_system_message(group, actor_id, event)
+        member.left_sequence = await add_system_message(self.work, group, actor_id, event)
         member.name_at_leaving = group.name
 
     async def _pass_to_successor(self, group: Conversation, member: Membership) -> None:
@@ -142,14 +142,7 @@ class GroupMemberService(Service):
     ) -> None:
         new_owner.role = MemberRole.OWNER
         event = MembersEvent(type="ownershipTransferred", user_ids=[new_owner.user_id])
-        await self._add_system_message(group, previous_owner_id, event)
-
-    async def _add_system_message(
-        self, group: Conversation, actor_id: UUID, event: SystemEvent
-    ) -> int:
-        return await MessageService(self.work).add_system_message(
-            group.id, event, actor_id=actor_id
-        )
+        await add_system_message(self.work, group, previous_owner_id, event)
 
     async def _get_member(self, group: Conversation, user_id: UUID) -> Membership:
         member = await find_current_member(self.session, group.id, user_id)

@@ -5,7 +5,6 @@ from limits import parse
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.exceptions import InvalidInputError
 from kinloop.models.conversations import Conversation, MemberRole, Membership
-from kinloop.models.media import MediaKind
 from kinloop.repositories import groups
 from kinloop.schemas.conversations import ConversationDetail, ConversationRequest
 from kinloop.schemas.groups import GroupUpdate
@@ -13,13 +12,12 @@ from kinloop.schemas.system_events import (
     RenamedEvent,
     SendSettingChangedEvent,
     SimpleEvent,
-    SystemEvent,
 )
 from kinloop.services.conversations import ConversationService
 from kinloop.services.group_access import lock_group
 from kinloop.services.group_members import GROUP_CHANGE_LIMIT, GroupMemberService
 from kinloop.services.media import MediaService
-from kinloop.services.messages import MessageService
+from kinloop.services.system_messages import add_system_message
 from kinloop.services.unit_of_work import Service
 
 GROUP_CREATION_LIMIT = RateLimit("new groups", parse("30/hour"))
@@ -32,7 +30,9 @@ class GroupService(Service):
         if request.name is None:
             raise InvalidInputError("name", "is required for a group")
         await self.adapters.rate_limiter.enforce_limit(GROUP_CREATION_LIMIT, actor_id)
-        await self._check_photo(request.photo_media_id, actor_id)
+        await MediaService(self.work).check_attachable_image(
+            request.photo_media_id, owner_id=actor_id, field="photoMediaId"
+        )
         group = await groups.insert_group(
             self.session,
             name=request.name,
@@ -42,7 +42,7 @@ class GroupService(Service):
         await GroupMemberService(self.work).insert_friends(
             group, request.member_ids, actor_id=actor_id, field="memberIds"
         )
-        await self._add_system_message(group, actor_id, SimpleEvent(type="created"))
+        await add_system_message(self.work, group, actor_id, SimpleEvent(type="created"))
         return await ConversationService(self.work).get_conversation(group.id, actor_id)
 
     async def update_group(
@@ -65,21 +65,26 @@ class GroupService(Service):
     async def _set_name(self, group: Conversation, name: str, actor_id: UUID) -> None:
         if name != group.name:
             group.name = name
-            await self._add_system_message(group, actor_id, RenamedEvent(name=name))
+            await add_system_message(self.work, group, actor_id, RenamedEvent(name=name))
 
     async def _set_photo(self, group: Conversation, media_id: UUID | None, actor_id: UUID) -> None:
         previous_media_id = group.photo_media_id
         if media_id != previous_media_id:
-            await self._check_photo(media_id, actor_id)
+            media_service = MediaService(self.work)
+            await media_service.check_attachable_image(
+                media_id, owner_id=actor_id, field="photoMediaId"
+            )
             group.photo_media_id = media_id
-            await self._add_system_message(group, actor_id, SimpleEvent(type="photoChanged"))
-            await MediaService(self.work).delete_unreferenced_media([previous_media_id])
+            await add_system_message(self.work, group, actor_id, SimpleEvent(type="photoChanged"))
+            await media_service.delete_unreferenced_media([previous_media_id])
 
     async def _set_rules(self, group: Conversation, rules: str | None, actor: Membership) -> None:
         if rules != group.rules:
             group.rules = rules
             actor.has_seen_rules = True
-            await self._add_system_message(group, actor.user_id, SimpleEvent(type="rulesChanged"))
+            await add_system_message(
+                self.work, group, actor.user_id, SimpleEvent(type="rulesChanged")
+            )
 
     async def _set_send_setting(
         self, group: Conversation, only_admins_send: bool, actor_id: UUID
@@ -87,15 +92,4 @@ class GroupService(Service):
         if only_admins_send != group.only_admins_send:
             group.only_admins_send = only_admins_send
             event = SendSettingChangedEvent(only_admins_send=only_admins_send)
-            await self._add_system_message(group, actor_id, event)
-
-    async def _check_photo(self, media_id: UUID | None, owner_id: UUID) -> None:
-        if media_id:
-            await MediaService(self.work).get_attachable_media(
-                [media_id], owner_id=owner_id, kinds=[MediaKind.IMAGE], field="photoMediaId"
-            )
-
-    async def _add_system_message(
-        self, group: Conversation, actor_id: UUID, event: SystemEvent
-    ) -> None:
-        await MessageService(self.work).add_system_message(group.id, event, actor_id=actor_id)
+            await add_system_message(self.work, group, actor_id, event)

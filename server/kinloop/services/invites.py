@@ -17,7 +17,7 @@ from kinloop.services.conversations import ConversationService
 from kinloop.services.group_access import lock_group
 from kinloop.services.group_members import GroupFullError
 from kinloop.services.media import MediaService, StoredFile
-from kinloop.services.messages import MessageService
+from kinloop.services.system_messages import add_system_message
 from kinloop.services.unit_of_work import Service
 
 # Hexadecimal, because link detectors in other apps drop a trailing "-" or "_".
@@ -88,7 +88,7 @@ class InviteService(Service):
                 self.session, group, [actor_id], has_seen_rules=group.rules is not None
             )
             event = SimpleEvent(type="joinedByLink")
-            await MessageService(self.work).add_system_message(group.id, event, actor_id=actor_id)
+            await add_system_message(self.work, group, actor_id, event)
         return await ConversationService(self.work).get_conversation(group.id, actor_id)
 
     async def _get_join_status(self, conversation_id: UUID, user_id: UUID) -> JoinStatus:

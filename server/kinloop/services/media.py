@@ -47,10 +47,7 @@ class MediaService(Service):
     """Reads, attaches and deletes stored media. UploadService creates it."""
 
     async def get_media(self, media_id: UUID, viewer_id: UUID) -> Media:
-        media = await media_repository.find_visible_media(self.session, media_id, viewer_id)
-        if media is None:
-            raise NotFoundError("Media")
-        return Media.model_validate(media)
+        return Media.model_validate(await self._get_visible_media(media_id, viewer_id))
 
     async def get_content_file(self, media_id: UUID, viewer_id: UUID) -> StoredFile:
         media = await self._get_downloadable_media(media_id, viewer_id)
@@ -85,6 +82,15 @@ class MediaService(Service):
             raise UnattachableMediaError(field)
         return [rows_by_id[media_id] for media_id in media_ids]
 
+    async def check_attachable_image(
+        self, media_id: UUID | None, *, owner_id: UUID, field: str
+    ) -> None:
+        """None, which removes an image, is always accepted."""
+        if media_id:
+            await self.get_attachable_media(
+                [media_id], owner_id=owner_id, kinds={MediaKind.IMAGE}, field=field
+            )
+
     async def copy_media(self, media_id: UUID, *, owner_id: UUID) -> MediaObject:
         """Give `owner_id` its own row on the same stored file. The caller authorizes the read."""
         rows = await media_repository.lock_ready_media(self.session, [media_id])
@@ -114,9 +120,15 @@ class MediaService(Service):
             await self._delete_released_files(batch)
         await asyncio.to_thread(self.adapters.media_storage.delete_staging_areas_before, cutoff)
 
-    async def _get_downloadable_media(self, media_id: UUID, viewer_id: UUID) -> MediaObject:
+    async def _get_visible_media(self, media_id: UUID, viewer_id: UUID) -> MediaObject:
         media = await media_repository.find_visible_media(self.session, media_id, viewer_id)
-        if media is None or media.state != MediaState.READY:
+        if media is None:
+            raise NotFoundError("Media")
+        return media
+
+    async def _get_downloadable_media(self, media_id: UUID, viewer_id: UUID) -> MediaObject:
+        media = await self._get_visible_media(media_id, viewer_id)
+        if media.state != MediaState.READY:
             raise NotFoundError("Media")
         return media
 

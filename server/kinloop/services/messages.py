@@ -1,4 +1,4 @@
-"""Changes to stored messages, and system messages. MessageWriter stores the other new ones."""
+"""Changes to stored messages. MessageWriter stores new ones."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -11,11 +11,9 @@ from kinloop.models.conversations import ConversationType, MemberRole
 from kinloop.models.messages import MessageKind
 from kinloop.repositories import conversations, message_reads, messages
 from kinloop.repositories.conversations import ConversationAccess
-from kinloop.schemas.common import IdEvent
 from kinloop.schemas.conversations import SendRestriction
 from kinloop.schemas.events import ServerEventName
 from kinloop.schemas.messages import MessageEdit, MessageResponse
-from kinloop.schemas.system_events import SystemEvent
 from kinloop.services.conversations import ConversationService
 from kinloop.services.media import MediaService
 from kinloop.services.message_history import MessageHistoryService
@@ -27,7 +25,7 @@ CHANGE_WINDOW = timedelta(seconds=MESSAGE_CHANGE_WINDOW_SECONDS)
 
 @dataclass(frozen=True)
 class LockedMessage:
-    """A message as the actor sees it, with the actor's standing in its conversation."""
+    """A message as the actor sees it, with the actor's access to its conversation."""
 
     message: MessageResponse
     access: ConversationAccess
@@ -38,27 +36,6 @@ class LockedMessage:
 
 
 class MessageService(Service):
-    async def add_system_message(
-        self, conversation_id: UUID, event: SystemEvent, *, actor_id: UUID
-    ) -> int:
-        """Store `event` and publish it, and `conversation:updated`, to the current members.
-
-        Return its sequence number. Every change to a group's members, roles or send setting needs
-        one in its transaction. Call this after adding members and before removing them.
-        """
-        conversation = await conversations.lock_conversation(self.session, conversation_id)
-        if conversation is None:
-            raise NotFoundError("Conversation")
-        message = await messages.insert_system_message(self.session, conversation, actor_id, event)
-        for variant in await message_reads.list_message_variants(
-            self.session, message.id, actor_id
-        ):
-            self.work.publish_event("message:new", variant.message, variant.viewer_ids)
-            self.work.publish_event(
-                "conversation:updated", IdEvent(id=conversation_id), variant.viewer_ids
-            )
-        return message.sequence_number
-
     async def delete_for_me(self, message_id: UUID, *, actor_id: UUID) -> MessageResponse:
         message = (await self._lock_message(message_id, actor_id)).message
         if message.is_hidden:

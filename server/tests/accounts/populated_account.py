@@ -5,11 +5,11 @@ from uuid import UUID
 from dev.api_client import create_friendship, read_json, send_friend_request
 from dev.chat_client import add_reaction, open_direct_conversation, send_message
 from dev.posts import create_comment, create_post, like_post
+from dev.stories import create_story, view_story
 from dev.uploads import upload_image, upload_media
 from kinloop.models.stickers import Purchase, PurchaseState
 from tests.support.groups import create_group
 from tests.support.stickers import get_pack, import_packs, write_pack, write_premium_pack
-from tests.support.stories import create_story, view_story
 from tests.support.users import block_user, sign_in_second_device
 
 MARKER = "zephyrine"

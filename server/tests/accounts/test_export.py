@@ -10,10 +10,10 @@ import pytest
 from dev.api_client import create_friendship, read_json
 from dev.chat_client import open_direct_conversation, send_message
 from dev.posts import create_comment, create_post
+from dev.stories import create_story
 from dev.uploads import upload_image, upload_media
 from kinloop.repositories import exports
 from kinloop.services.exports import ExportService
-from tests.support.stories import create_story
 
 
 async def download_export(user):

@@ -5,9 +5,9 @@ import pytest
 
 from dev.api_client import create_friendship, send_friend_request
 from dev.posts import create_comment, create_post, like_post
+from dev.stories import create_story, view_story
 from kinloop.services.blocks import BlockService
 from tests.support.locks import wait_for_lock_waiters
-from tests.support.stories import create_story, view_story
 from tests.support.users import block_user, update_privacy
 
 

@@ -5,12 +5,12 @@ import pytest
 from sqlalchemy import delete
 
 from dev.chat_client import open_direct_conversation
+from dev.stories import create_story
 from dev.uploads import create_upload, upload_image, upload_media
 from kinloop.models.sessions import DeviceSession
 from tests.support.accounts import advance_clock, request_deletion
 from tests.support.chats import Chat, get_message
 from tests.support.stickers import get_pack, import_packs, write_pack, write_premium_pack
-from tests.support.stories import create_story
 from tests.support.users import block_user, suspend_user, update_privacy
 
 

@@ -4,9 +4,9 @@ import pytest
 
 from dev.api_client import read_json, send_friend_request
 from dev.posts import create_comment, create_post, like_post
+from dev.stories import create_story, view_story
 from kinloop.clock import get_current_time
 from tests.support.push_relay import update_preferences
-from tests.support.stories import create_story, view_story
 from tests.support.users import update_privacy
 
 pytestmark = pytest.mark.usefixtures("friendship")

@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from dev.api_client import ApiUser, read_json
 from dev.chat_client import build_message, open_direct_conversation, send_message
 from dev.posts import create_comment, create_post, like_post
+from dev.stories import create_story, view_story
 from dev.uploads import upload_image
 from tests.support.groups import create_group
 from tests.support.sockets import SocketClient
-from tests.support.stories import create_story, view_story
 from tests.support.users import update_privacy
 
 

@@ -5,12 +5,12 @@ from sqlalchemy import select, text
 
 from dev.chat_client import open_direct_conversation, send_message
 from dev.posts import create_comment, create_post
+from dev.stories import create_story
 from dev.uploads import upload_image
 from kinloop.models.posts import Comment, Post
 from tests.support.accounts import log_in
 from tests.support.groups import create_group
 from tests.support.jobs import run_named_job
-from tests.support.stories import create_story
 from tests.support.users import suspend_user
 
 pytestmark = pytest.mark.usefixtures("friendship")

@@ -3,8 +3,8 @@
 import pytest
 
 from dev.api_client import create_friendship, send_friend_request
+from dev.stories import create_story
 from tests.privacy.scenario import create_scenario, probe_surfaces
-from tests.support.stories import create_story
 from tests.support.users import block_user, suspend_user, update_privacy
 
 SETTINGS = ["everyone", "friends", "onlyMe"]

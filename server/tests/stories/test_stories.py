@@ -4,12 +4,12 @@ import pytest
 from sqlalchemy import select, text
 
 from dev.api_client import create_friendship, read_json
+from dev.stories import create_story, view_story
 from dev.uploads import upload_image, upload_media
 from kinloop.models.media import MediaObject
 from kinloop.models.stories import Story
 from tests.support.jobs import run_named_job
 from tests.support.media_files import create_video
-from tests.support.stories import create_story, view_story
 from tests.support.users import block_user, update_privacy
 
 

@@ -4,11 +4,11 @@ import pytest
 
 from dev.api_client import create_friendship, read_json, send_friend_request
 from dev.posts import create_comment, create_post, like_post
+from dev.stories import create_story, view_story
 from dev.uploads import upload_image
 from kinloop.clock import get_current_time
 from kinloop.services.activities import ActivityService
 from tests.support.push_relay import update_preferences
-from tests.support.stories import create_story, view_story
 from tests.support.users import block_user, suspend_user
 
 
