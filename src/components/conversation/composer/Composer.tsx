@@ -54,7 +54,7 @@ export function Composer({ voiceRecorder }: { voiceRecorder: VoiceRecorder }) {
       )}
       <LengthNotice text={text} isTooLong={composer.isTooLong} />
       <ComposerRow recorder={voiceRecorder} sendButton={hasText && sendButton}>
-        {!editedMessageId && <AttachmentButton />}
+        {editedMessageId ? <View className="w-0.5" /> : <AttachmentButton />}
         <ComposerInput
           text={text}
           onChangeText={handleTextChange}

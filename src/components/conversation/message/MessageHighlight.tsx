@@ -22,8 +22,12 @@ export function MessageHighlight({ messageId }: { messageId: string }) {
 
   if (!highlight) return null;
   return (
-    <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+    <Animated.View entering={FadeIn} style={styles.highlight}>
       <View testID="message-highlight" className="flex-1 bg-accent opacity-20" />
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  highlight: { position: 'absolute', top: -3, bottom: -3, left: 0, right: 0 },
+});

@@ -34,42 +34,41 @@ export const MessageRow = memo(function MessageRow(row: MessageRowData) {
 
   if (isCollapsed) return <CollapsedMessage onShow={revealMessage} />;
   return (
-    <View
-      testID="message"
-      className={clsx('overflow-hidden', isLastInGroup ? 'pb-2.5' : 'pb-[3px]')}
-    >
-      <MessageHighlight messageId={message.id} />
-      <SwipeToReply
-        isEnabled={Boolean(canSend) && !entry && !message.deletedForAll}
-        onReply={startReply}
-      >
-        <View className={clsx('flex-row items-end gap-2 px-3', isOwn && 'justify-end')}>
-          {hasSender && (
-            <View style={{ width: SENDER_AVATAR_SIZE }}>
-              {isLastInGroup && (
-                <SenderAvatar userId={message.senderId} name={message.senderName} />
+    <View testID="message" className={isLastInGroup ? 'pb-2.5' : 'pb-[3px]'}>
+      <View>
+        <MessageHighlight messageId={message.id} />
+        <SwipeToReply
+          isEnabled={Boolean(canSend) && !entry && !message.deletedForAll}
+          onReply={startReply}
+        >
+          <View className={clsx('flex-row items-end gap-2 px-3', isOwn && 'justify-end')}>
+            {hasSender && (
+              <View style={{ width: SENDER_AVATAR_SIZE }}>
+                {isLastInGroup && (
+                  <SenderAvatar userId={message.senderId} name={message.senderName} />
+                )}
+              </View>
+            )}
+            <View className={clsx('max-w-[82%] shrink', isOwn ? 'items-end' : 'items-start')}>
+              <MessageBubble
+                {...row}
+                hasSenderName={hasSender && isFirstInGroup}
+                onLongPress={openMenu}
+              >
+                <MessageContent
+                  message={message}
+                  entry={entry}
+                  isOwn={isOwn}
+                  onLongPress={openMenu}
+                />
+              </MessageBubble>
+              {message.reactions.length > 0 && (
+                <MessageReactions message={message} onPress={() => openSheet('reactions')} />
               )}
             </View>
-          )}
-          <View className={clsx('max-w-[82%] shrink', isOwn ? 'items-end' : 'items-start')}>
-            <MessageBubble
-              {...row}
-              hasSenderName={hasSender && isFirstInGroup}
-              onLongPress={openMenu}
-            >
-              <MessageContent
-                message={message}
-                entry={entry}
-                isOwn={isOwn}
-                onLongPress={openMenu}
-              />
-            </MessageBubble>
-            {message.reactions.length > 0 && (
-              <MessageReactions message={message} onPress={() => openSheet('reactions')} />
-            )}
           </View>
-        </View>
-      </SwipeToReply>
+        </SwipeToReply>
+      </View>
       {entry?.errorCode && <SendFailure message={message} errorCode={entry.errorCode} />}
       {hasSeenLabel && <SeenLabel message={message} />}
     </View>

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
 const QUICK_EMOJIS = ['👍', '❤️', '😂', '😮', '😢'];
 const LAST_QUICK_EMOJI = '🙏';
+const EMOJI_STYLE = { fontSize: 27, lineHeight: 34 };
 
 interface QuickReactionsProps {
   /** The user's current reaction. If it is not a quick one, it takes the last position. */
@@ -34,7 +35,7 @@ export function QuickReactions({ selectedEmoji, onSelect, onMore }: QuickReactio
             emoji === selectedEmoji && 'border border-accent bg-accent-tint',
           )}
         >
-          <Text allowFontScaling={false} style={styles.emoji}>
+          <Text allowFontScaling={false} style={EMOJI_STYLE}>
             {emoji}
           </Text>
         </Pressable>
@@ -48,5 +49,3 @@ export function QuickReactions({ selectedEmoji, onSelect, onMore }: QuickReactio
     </View>
   );
 }
-
-const styles = StyleSheet.create({ emoji: { fontSize: 27, lineHeight: 34 } });
