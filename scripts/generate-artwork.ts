@@ -29,6 +29,7 @@ const ARTWORK_CODE_POINTS = {
   lock: '1f512',
   mail: '1f48c',
   map: '1f5fa-fe0f',
+  microphone: '1f399-fe0f',
   offline: '1f4e1',
   package: '1f4e6',
   party: '1f389',

@@ -13,7 +13,7 @@ export function ConfirmEmailPrompt() {
     <PromptCard
       artwork="mail"
       title={t('auth.confirmPromptTitle')}
-      message={t('auth.confirmPromptMessage', { email: unconfirmedEmail })}
+      message={unconfirmedEmail}
       dismissLabel={t('auth.confirmPromptDismiss')}
       onPress={() => router.push('/confirm-email')}
       onDismiss={dismissPrompt}

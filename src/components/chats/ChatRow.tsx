@@ -86,7 +86,7 @@ export function ChatRow({ conversation, isDisabled = false, onLongPress }: ChatR
           </View>
           <View className="min-h-5 flex-row items-center gap-2">
             <ChatPreviewLine preview={preview} isEmphasized={isEmphasized} />
-            {pinnedAt && <Icon name="pin" size={16} tone="secondary" />}
+            {pinnedAt && <Icon name="pushpin" size={16} tone="secondary" />}
             <Badge count={unreadCount} variant={isMuted ? 'muted' : 'accent'} />
           </View>
         </View>

@@ -45,7 +45,7 @@ export function PinnedBanner({ conversation }: { conversation: Conversation }) {
           }}
           className="min-h-12 flex-1 flex-row items-center gap-3 px-4 py-1.5 active:opacity-60"
         >
-          <Icon name="pin" size={18} tone="accent" />
+          <Icon name="pushpin" size={18} tone="accent" />
           <View className="flex-1">
             <Text
               variant="footnote"

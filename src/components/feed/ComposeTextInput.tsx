@@ -34,7 +34,7 @@ export function ComposeTextInput({ control, isEditable }: ComposeTextInputProps)
         multiline
         autoFocus
         textAlignVertical="top"
-        className="max-h-56 min-h-20 p-0"
+        className="max-h-56 min-h-11 p-0"
       />
       <FieldError message={fieldState.error?.message} />
     </>

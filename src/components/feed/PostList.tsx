@@ -24,6 +24,8 @@ export interface PostListProps extends Pick<
   endLine?: ReactElement;
   /** Replaces the default state of a failed first load. */
   errorState?: ReactElement;
+  /** Space after the content, for a list that scrolls under the home indicator. */
+  bottomInset?: number;
 }
 
 export function PostList({
@@ -32,6 +34,7 @@ export function PostList({
   emptyState,
   endLine,
   errorState = <LoadErrorState error={posts.loadError} onRetry={posts.reload} />,
+  bottomInset = 0,
   ...listProps
 }: PostListProps) {
   const placeholders = { loading: <PostListSkeleton />, error: errorState, ready: emptyState };
@@ -45,7 +48,7 @@ export function PostList({
       refreshing={posts.isRefreshing}
       onEndReached={posts.loadNextPage}
       onEndReachedThreshold={2}
-      contentContainerStyle={{ flexGrow: 1 }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholders[posts.loadStatus]}
       ListFooterComponent={isAtEnd ? endLine : <NextPageFooter query={posts} />}

@@ -22,7 +22,7 @@ function PostScreenContent({ postId }: { postId: string }) {
         artwork="ghost"
         title={t('feed.unavailableTitle')}
         message={t('feed.unavailableMessage')}
-        action={{ label: t('feed.goBack'), variant: 'tinted', onPress: navigateBack }}
+        action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}
       />
     );
   }

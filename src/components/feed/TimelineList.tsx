@@ -6,7 +6,10 @@ import { useTimeline } from '@/hooks/feed/useTimeline';
 
 import { PostList, type PostListProps } from './PostList';
 
-interface TimelineListProps extends Pick<PostListProps, 'ref' | 'header' | 'onScroll'> {
+interface TimelineListProps extends Pick<
+  PostListProps,
+  'ref' | 'header' | 'bottomInset' | 'onScroll'
+> {
   userId: string;
   /** Called on pull to refresh, so the header can refetch too. */
   onRefresh?: () => void;

@@ -39,7 +39,7 @@ function SearchResults({ searchText }: { searchText: string }) {
   if (results.items.length === 0) {
     return (
       <EmptyState
-        artwork="ghost"
+        artwork="search"
         title={t('friends.noResultsTitle')}
         message={t('friends.noResultsMessage')}
       />

@@ -26,7 +26,7 @@ export function GroupActionBar({ group }: { group: Group }) {
         onPress={() => (isMuted ? updateChatSettings({ mute: 'off' }) : setIsMuteSheetOpen(true))}
       />
       <RoundAction
-        icon={isPinned ? 'pin' : 'pin-outline'}
+        icon={isPinned ? 'pushpin' : 'pushpin-outline'}
         label={t(isPinned ? 'groups.info.unpin' : 'groups.info.pin')}
         onPress={() => updateChatSettings({ isPinned: !isPinned })}
       />

@@ -11,6 +11,7 @@ import { useGroup } from '@/hooks/groups/useGroup';
 import type { Group } from '@/services/groups';
 import { hasErrorCode } from '@/services/http';
 import { canManageGroup } from '@/utils/groupRoles';
+import { navigateBack } from '@/utils/navigation';
 
 interface GroupGateProps {
   /** The header's title in the states that the gate renders. */
@@ -64,6 +65,7 @@ export function GroupGate({
         artwork="lock"
         title={t('groups.adminsOnlyTitle')}
         message={t('groups.adminsOnlyMessage')}
+        action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}
       />,
     );
   }

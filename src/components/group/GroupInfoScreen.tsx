@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { SharedMediaSection } from '@/components/sharedMedia/SharedMediaSection';
 import { Header } from '@/components/ui/Header';
 import { HeaderAction } from '@/components/ui/HeaderAction';
+import { PageScrollView } from '@/components/ui/PageScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Text } from '@/components/ui/Text';
@@ -52,7 +52,7 @@ function GroupInfo({ group }: { group: Group }) {
   const members = t('groups.memberCount', { count: group.memberCount });
 
   return (
-    <Screen background="page">
+    <Screen background="page" edges={['top']}>
       <Header
         title={t('groups.info.title')}
         right={
@@ -65,7 +65,7 @@ function GroupInfo({ group }: { group: Group }) {
         }
       />
       <ConnectionBanner />
-      <ScrollView>
+      <PageScrollView>
         <GroupHeading
           avatar={<ConversationAvatar conversation={group} size={GROUP_AVATAR_SIZE} />}
           name={getConversationTitle(group)}
@@ -78,7 +78,7 @@ function GroupInfo({ group }: { group: Group }) {
         {canManage && <AdminSection group={group} />}
         {isMember && <MembersSection group={group} />}
         <LeaveAndReportSection group={group} />
-      </ScrollView>
+      </PageScrollView>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useBlockActions } from '@/hooks/friends/useBlockActions';
 import { useBlockedUsers } from '@/hooks/friends/useBlockedUsers';
 import { useKnownUser } from '@/hooks/profile/useProfile';
+import { navigateBack } from '@/utils/navigation';
 
 import { ProfileSkeleton } from './ProfileSkeleton';
 import { SafetyActions } from './SafetyActions';
@@ -44,6 +45,7 @@ export function HiddenProfile({ userId }: { userId: string }) {
         artwork="ghost"
         title={t(`profile.${state}Title`)}
         message={t(`profile.${state}Message`)}
+        action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}
       />
     );
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { MediaShade } from '@/components/story/MediaShade';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
@@ -62,6 +63,7 @@ export function ProfileHeader({ profile, children }: { profile: Profile; childre
         {profile.bio ? <LinkedText text={profile.bio} variant="subhead" className="mt-2" /> : null}
         <View className="mt-3.5">{children}</View>
       </View>
+      <ConnectionBanner />
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
     );
   }
   return (
-    <Screen edges={hasBackButton ? ['bottom'] : []}>
+    <Screen edges={[]}>
       <ProfileTimeline
         profile={account}
         hasBackButton={hasBackButton}

@@ -39,6 +39,8 @@ export function ProfileTimeline(props: ProfileTimelineProps) {
       <TimelineList
         userId={profile.id}
         header={<ProfileHeader profile={profile}>{children}</ProfileHeader>}
+        // On the Profile tab, the tab bar covers the inset.
+        bottomInset={hasBackButton ? insets.bottom : 0}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
           setIsBarSolid(nativeEvent.contentOffset.y > coverHeight - insets.top - BAR_HEIGHT)

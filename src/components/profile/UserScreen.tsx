@@ -54,7 +54,7 @@ function OtherProfile({ userId }: { userId: string }) {
 
   if (profile) {
     return (
-      <Screen edges={['bottom']}>
+      <Screen edges={[]}>
         <ProfileTimeline profile={profile} hasBackButton onRefresh={reload}>
           <ProfileActions profile={profile} />
         </ProfileTimeline>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Header } from '@/components/ui/Header';
+import { PageScrollView } from '@/components/ui/PageScrollView';
 import { Screen } from '@/components/ui/Screen';
 
 interface SettingsPageProps {
@@ -12,9 +12,9 @@ interface SettingsPageProps {
 
 export function SettingsPage({ title, children }: SettingsPageProps) {
   return (
-    <Screen background="page">
+    <Screen background="page" edges={['top']}>
       <Header title={title} />
-      <ScrollView contentContainerClassName="grow pb-4">{children}</ScrollView>
+      <PageScrollView>{children}</PageScrollView>
     </Screen>
   );
 }

@@ -19,7 +19,11 @@ import { SharedAttachmentRow } from './SharedAttachmentRow';
 import { SharedPhotoGrid, SharedPhotoGridSkeleton } from './SharedPhotoGrid';
 
 const CATEGORIES = ['photosAndVideos', 'files', 'voiceNotes'] as const;
-const EMPTY_ARTWORK = { photosAndVideos: 'camera', files: 'folder', voiceNotes: 'chats' } as const;
+const EMPTY_ARTWORK = {
+  photosAndVideos: 'camera',
+  files: 'folder',
+  voiceNotes: 'microphone',
+} as const;
 
 export function SharedMediaScreen() {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export function SharedMediaSection({ conversationId }: { conversationId: string 
             contentContainerClassName="gap-1.5 px-4 py-3"
           >
             {items.slice(0, STRIP_LENGTH).map((message) => (
-              <View key={message.id} className="w-20 overflow-hidden rounded-xl">
+              <View key={message.id} className="w-[72px] overflow-hidden rounded-xl">
                 <SharedPhotoTile message={message} onOpen={setOpenMessageId} />
               </View>
             ))}

@@ -8,7 +8,7 @@ export function StickerTrayButton() {
   const { isTrayOpen, toggleTray } = useComposerTray();
   return (
     <IconButton
-      icon={isTrayOpen ? 'keypad-outline' : 'happy-outline'}
+      icon={isTrayOpen ? 'keyboard-outline' : 'happy-outline'}
       iconSize={isTrayOpen ? 21 : 24}
       tone="secondary"
       accessibilityLabel={t(isTrayOpen ? 'stickers.showKeyboard' : 'stickers.trayTitle')}

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PickerPermissionNote } from '@/components/media/PickerPermissionNote';
 import { Button } from '@/components/ui/Button';
@@ -78,11 +78,13 @@ export function StoryCamera({ onSelect }: { onSelect: (media: LocalMedia) => voi
         </View>
         <View className="flex-1">
           {(permission.isDenied || hasCameraFailed) && (
-            <EmptyState
-              artwork="camera"
-              title={t('stories.noCameraTitle')}
-              message={t('stories.noCameraMessage')}
-            />
+            <ScrollView contentContainerClassName="grow">
+              <EmptyState
+                artwork="camera"
+                title={t('stories.noCameraTitle')}
+                message={t('stories.noCameraMessage')}
+              />
+            </ScrollView>
           )}
         </View>
         <PickerPermissionNote

@@ -28,7 +28,7 @@ export function PermissionNote({
         <Pressable
           role="link"
           onPress={() => void Linking.openSettings()}
-          className="min-h-11 justify-center active:opacity-60"
+          className="min-h-11 justify-center py-3 active:opacity-60"
         >
           <Text variant="label" weight="semibold" tone="accent">
             {t('common.openSettings')}

@@ -15,7 +15,7 @@ export function useChatActions(conversationId: string, onChooseMutePeriod: () =>
   return {
     pinAction: {
       label: t(isPinned ? 'chats.actions.unpin' : 'chats.actions.pin'),
-      icon: isPinned ? 'pin' : 'pin-outline',
+      icon: isPinned ? 'pushpin' : 'pushpin-outline',
       onPress: () => updateChatSettings({ isPinned: !isPinned }),
     },
     muteAction: {

@@ -51,7 +51,6 @@ export const auth = {
   resetPassword: 'Reset password',
 
   confirmPromptTitle: 'Confirm your email',
-  confirmPromptMessage: 'Is {{email}} right?',
   confirmPromptDismiss: 'Not now',
   confirmEmailMessage:
     "It's how you get back in if you forget your password. If there's a typo, correct it here.",

@@ -6,6 +6,7 @@ export const common = {
   profile: 'Profile',
   add: 'Add',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
@@ -50,7 +51,7 @@ export const common = {
   insecureServerMessage:
     "This version isn't set up with a secure (HTTPS) server address, so it won't send anything. Please install the latest version.",
   errorTitle: "That didn't load",
-  errorMessage: 'Check your connection and try again.',
+  errorMessage: 'Please try again in a moment.',
   offlineTitle: "You're offline",
   offlineMessage: 'Connect to the internet to see this.',
 } as const;

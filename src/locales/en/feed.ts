@@ -51,7 +51,6 @@ export const feed = {
     },
   },
   postDeleted: 'Post deleted',
-  goBack: 'Go back',
   unavailableTitle: "This post isn't available",
   unavailableMessage: "It was deleted, or it isn't shared with you.",
 

@@ -130,6 +130,6 @@ export const groups = {
       files: 'No files yet',
       voiceNotes: 'No voice notes yet',
     },
-    emptyMessage: 'Whatever is shared in this chat shows up here.',
+    emptyMessage: 'Anything shared in this chat will show up here.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const profile = {
   privateTitle: 'This profile is private',
   privateMessage: "{{name}} doesn't share it with you.",
   unavailableTitle: "This profile isn't available",
-  unavailableMessage: 'It may be private, or the account may be gone.',
+  unavailableMessage: 'It may be private, or the account may have been deleted.',
   deletedTitle: 'This account was deleted',
   deletedMessage: 'Its profile, posts and stories have been erased.',
 

@@ -5,7 +5,7 @@ export const stories = {
   unseenBy: 'New story from {{name}}',
   seenBy: 'Story from {{name}}',
   emptyTitle: 'No stories yet',
-  emptyMessage: 'What your friends share stays here for 24 hours.',
+  emptyMessage: 'Photos and videos from your friends stay here for 24 hours.',
   unavailableTitle: 'This story is gone',
   unavailableMessage: 'Stories disappear after 24 hours.',
 

@@ -76,7 +76,7 @@ export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) 
           'absolute bottom-1.5 right-1.5 rounded-full bg-overlay px-2 py-0.5',
       )}
     >
-      {message.pinnedAt && <Icon name="pin" size={ICON_SIZE} tone={tone} />}
+      {message.pinnedAt && <Icon name="pushpin" size={ICON_SIZE} tone={tone} />}
       <Text variant="micro" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {timeText}
       </Text>

@@ -21,7 +21,7 @@ export function SenderName({ message }: { message: Message }) {
   const role = useMemberRole(message.senderId);
 
   return (
-    <Text variant="footnote" numberOfLines={1} className="px-[9px] pt-1">
+    <Text variant="footnote" numberOfLines={1} className="px-[9px] pb-0.5 pt-1">
       <Text weight="semibold" style={{ color }}>
         {getSenderLabel(message, nameContext)}
       </Text>

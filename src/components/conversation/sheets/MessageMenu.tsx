@@ -56,7 +56,7 @@ export function MessageMenu({ message, conversation, isOpen, onClose }: MessageM
     },
     permissions.canPin && {
       label: t(`conversation.actions.${message.pinnedAt ? 'unpin' : 'pin'}`),
-      icon: 'pin-outline',
+      icon: 'pushpin-outline',
       onPress: actions.togglePin,
     },
     permissions.canListReaders &&
