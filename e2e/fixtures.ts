@@ -16,7 +16,7 @@ import { buildCredentials, type Credentials, signIn, signUp, type TestUser } fro
 
 export { expect } from '@playwright/test';
 export { captureScreen } from './harness/captureScreen';
-export { goOffline, goOnline } from './harness/network';
+export { failRequests, goOffline, goOnline, stallRequests } from './harness/network';
 export {
   buildCredentials,
   createDirectConversation,

@@ -82,7 +82,15 @@ function BrowserMapView({
   );
 }
 
+/** Rejects, as a phone with full storage does, while `kinloop.mapTiles` is `unavailable`. */
+async function prepareTiles(): Promise<string> {
+  if (localStorage.getItem('kinloop.mapTiles') === 'unavailable') {
+    throw new Error('kinloop.mapTiles is "unavailable" in localStorage');
+  }
+  return '/map-tiles';
+}
+
 export const browserMaps: Maps = {
-  prepareTiles: async () => '/map-tiles',
+  prepareTiles,
   MapView: BrowserMapView,
 };

@@ -55,3 +55,18 @@ export async function goOffline(page: Page): Promise<void> {
 export async function goOnline(page: Page): Promise<void> {
   await setOnlineState(page, true);
 }
+
+function disableRequestTimeout(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { configurable: true, set() {} });
+}
+
+/** Leaves requests to `url` pending without a timeout, so that a loading state stays on screen. */
+export async function stallRequests(page: Page, url: string | RegExp): Promise<void> {
+  await page.addInitScript(disableRequestTimeout);
+  await page.evaluate(disableRequestTimeout);
+  await page.route(url, () => {});
+}
+
+export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
+  await page.route(url, (route) => route.fulfill({ status: 500 }));
+}

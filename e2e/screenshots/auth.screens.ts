@@ -106,3 +106,12 @@ test('a render error', async ({ openDemoApp }) => {
   await page.getByText('Something went wrong').waitFor();
   await captureScreen(page, 'app-crash');
 });
+
+test('a suspended account', async ({ createUser, database, openApp }) => {
+  const user = await createUser({ handle: 'jo_marsh' });
+  await database.query("UPDATE users SET status = 'suspended' WHERE id = $1", [user.id]);
+  const page = await openApp(undefined, { path: '/sign-in' });
+  await submitSignIn(page, user.email, user.password);
+  await page.getByText('This account is suspended').waitFor();
+  await captureScreen(page, 'auth-sign-in-suspended');
+});

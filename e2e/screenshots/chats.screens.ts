@@ -2,8 +2,10 @@ import {
   captureScreen,
   createDirectConversation,
   createFriendship,
+  failRequests,
   goOffline,
   sendMessage,
+  stallRequests,
   test,
 } from '../fixtures';
 import { getButton, getField } from '../harness/authActions';
@@ -104,7 +106,7 @@ test('chats of a new user', async ({ createUser, openApp }) => {
 
 test('chats while loading', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
-    beforeLoad: (newPage) => newPage.route('**/conversations/sync-state', () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, '**/conversations/sync-state'),
   });
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'chats-loading');
@@ -112,8 +114,7 @@ test('chats while loading', async ({ openDemoApp }) => {
 
 test('chats after a server fault', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
-    beforeLoad: (newPage) =>
-      newPage.route('**/conversations/sync-state', (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) => failRequests(newPage, '**/conversations/sync-state'),
   });
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'chats-error');

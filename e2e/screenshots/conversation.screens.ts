@@ -10,6 +10,7 @@ import {
   goOffline,
   goOnline,
   sendMessage,
+  stallRequests,
 } from '../fixtures';
 import {
   chooseMessageAction,
@@ -144,7 +145,7 @@ test('loading, failed and empty chats', async ({ chat, openApp }) => {
   const pattern = new RegExp(`/conversations(\\?|$|/${chat.id})`);
   const loadingPage = await openApp(chat.alex, {
     path: chat.path,
-    beforeLoad: (page) => page.route(pattern, () => undefined),
+    beforeLoad: (page) => stallRequests(page, pattern),
   });
   await expect(loadingPage.getByRole('progressbar').last()).toBeVisible();
   await captureScreen(loadingPage, 'conversation-loading');

@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, createFriendship, goOffline, test, type TestUser } from '../fixtures';
+import {
+  captureScreen,
+  createFriendship,
+  failRequests,
+  goOffline,
+  stallRequests,
+  test,
+  type TestUser,
+} from '../fixtures';
+import { presetDeviceSettings } from '../harness/attachmentActions';
 import { addPostPhotos } from '../harness/composeActions';
 import { createComment, createPost } from '../harness/posts';
 
@@ -66,7 +75,7 @@ test('feed of a new user', async ({ createUser, openApp }) => {
 test('feed while loading', async ({ openDemoApp, server }) => {
   const page = await openDemoApp('alex', {
     path: '/feed',
-    beforeLoad: (newPage) => newPage.route(`${server.url}/feed`, () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, `${server.url}/feed`),
   });
   await page.getByLabel('Loading').first().waitFor();
   await captureScreen(page, 'feed-loading');
@@ -75,8 +84,7 @@ test('feed while loading', async ({ openDemoApp, server }) => {
 test('feed after a server fault', async ({ openDemoApp, server }) => {
   const page = await openDemoApp('alex', {
     path: '/feed',
-    beforeLoad: (newPage) =>
-      newPage.route(`${server.url}/feed`, (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) => failRequests(newPage, `${server.url}/feed`),
   });
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'feed-error');
@@ -154,7 +162,7 @@ test('compose', async ({ openDemoApp }) => {
   await captureScreen(page, 'compose-discard');
   await getButton(page, 'Keep editing').click();
 
-  await page.route('**/posts', () => {});
+  await stallRequests(page, '**/posts');
   await getButton(page, 'Retry').click();
   await page.getByText('Posting…').waitFor();
   await captureScreen(page, 'compose-posting');
@@ -175,4 +183,30 @@ test('compose without camera access', async ({ openDemoApp }) => {
   await getButton(page, 'Take a photo').click();
   await page.getByText('Camera access is off').waitFor();
   await captureScreen(page, 'compose-permission-denied');
+});
+
+test('feed after a failed refresh', async ({ createUser, openApp, server }) => {
+  const [user, friend] = [await createUser(), await createUser({ displayName: 'Sam Okoro' })];
+  await createFriendship(user, friend);
+  await createPost(friend, 'The allotment has its first tomatoes.');
+  const page = await openApp(user, { path: '/feed' });
+  await page.getByText('first tomatoes').waitFor();
+  await createPost(friend, 'Newer');
+  await getButton(page, 'New posts').waitFor();
+
+  await failRequests(page, `${server.url}/feed`);
+  await getButton(page, 'New posts').click();
+  await page.getByText("Couldn't refresh the feed").waitFor();
+  await captureScreen(page, 'feed-refresh-failed');
+});
+
+test('feed in low-data mode', async ({ openDemoApp }) => {
+  const page = await openDemoApp('alex', {
+    path: '/feed',
+    beforeLoad: (newPage) =>
+      presetDeviceSettings(newPage, { autoDownload: 'never', lowData: true }),
+  });
+  await page.getByText('Three days, two blisters').waitFor();
+  await page.waitForLoadState('networkidle');
+  await captureScreen(page, 'feed-low-data');
 });

@@ -1,4 +1,4 @@
-import { captureScreen, test } from '../fixtures';
+import { captureScreen, failRequests, stallRequests, test } from '../fixtures';
 
 test('friends', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', { path: '/friends' });
@@ -37,7 +37,7 @@ test('friends of a new user', async ({ createUser, openApp }) => {
 test('friends while loading', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     path: '/friends',
-    beforeLoad: (newPage) => newPage.route('**/friendships?*', () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, '**/friendships?*'),
   });
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'friends-loading');
@@ -46,8 +46,7 @@ test('friends while loading', async ({ openDemoApp }) => {
 test('friends after a server fault', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     path: '/friends',
-    beforeLoad: (newPage) =>
-      newPage.route('**/friendships?*', (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) => failRequests(newPage, '**/friendships?*'),
   });
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'friends-error');

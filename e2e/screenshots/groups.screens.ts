@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, goOffline, test, type TestUser } from '../fixtures';
+import {
+  captureScreen,
+  failRequests,
+  goOffline,
+  stallRequests,
+  test,
+  type TestUser,
+} from '../fixtures';
 import { getButton, getField } from '../harness/authActions';
 import { createGroup, createInvitePath, insertMembers, removeMember } from '../harness/groups';
 import { getDemoFilePath } from '../harness/media';
@@ -145,12 +152,12 @@ test('group info without a group', async ({ createUser, openApp }) => {
   await page.getByText("This group isn't available").waitFor();
   await captureScreen(page, 'group-info-unavailable');
 
-  await page.route(`**/conversations/${groupId}`, (route) => route.fulfill({ status: 500 }));
+  await failRequests(page, `**/conversations/${groupId}`);
   await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'group-info-error');
 
-  await page.route(`**/conversations/${groupId}`, () => {});
+  await stallRequests(page, `**/conversations/${groupId}`);
   await getButton(page, 'Retry').click();
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'group-info-loading');
@@ -207,4 +214,38 @@ test('rules on joining', async ({ createUser, openApp }) => {
   const page = await openApp(member, { path: `/chat/${groupId}` });
   await getButton(page, 'Got it').waitFor();
   await captureScreen(page, 'group-rules');
+});
+
+for (const { name, screen, request } of [
+  { name: 'group-invite', screen: 'invite', request: '**/invite-link' },
+  { name: 'shared-media', screen: 'media', request: '**/conversations/*/media?*' },
+]) {
+  test(`${name} while loading and after a server fault`, async ({ createUser, openApp }) => {
+    const owner = await createUser();
+    const page = await openApp(owner, {
+      path: `/chat/${await createGroup(owner, [await createUser()])}/${screen}`,
+      beforeLoad: (newPage) => failRequests(newPage, request),
+    });
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen(page, `${name}-error`);
+
+    await stallRequests(page, request);
+    await page.reload();
+    await page.getByLabel('Loading').last().waitFor();
+    await captureScreen(page, `${name}-loading`);
+  });
+}
+
+test('invite preview while loading and after a server fault', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), {
+    path: '/join/0',
+    beforeLoad: (newPage) => failRequests(newPage, '**/invites/*'),
+  });
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'group-join-error');
+
+  await stallRequests(page, '**/invites/*');
+  await page.reload();
+  await page.getByLabel('Loading').last().waitFor();
+  await captureScreen(page, 'group-join-loading');
 });

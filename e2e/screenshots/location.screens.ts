@@ -41,3 +41,18 @@ test('received location', async ({ getDemoUser, openApp }) => {
   await page.getByRole('button', { name: 'Open in Maps' }).waitFor();
   await captureScreen(page, 'location-map', { allSizes: true });
 });
+
+test('location picker without map tiles', async ({ createUser, openApp }) => {
+  const [user, peer] = await Promise.all([createUser(), createUser()]);
+  const page = await openApp(user, {
+    path: `/chat/${await createDirectConversation(user, peer)}`,
+    permissions: ['geolocation'],
+    geolocation: { latitude: 45.4642, longitude: 9.19 },
+    beforeLoad: (newPage) =>
+      newPage.addInitScript(() => localStorage.setItem('kinloop.mapTiles', 'unavailable')),
+  });
+  await page.getByRole('button', { name: 'Attach' }).click();
+  await page.getByRole('button', { name: 'Location' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'location-picker-error', { allSizes: true });
+});

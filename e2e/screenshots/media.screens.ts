@@ -1,7 +1,13 @@
 import sharp from 'sharp';
 
 import { test } from '../directChatFixture';
-import { captureScreen, sendMessage, type TestUser } from '../fixtures';
+import {
+  captureScreen,
+  failRequests,
+  sendMessage,
+  stallRequests,
+  type TestUser,
+} from '../fixtures';
 import { attachFiles, presetDeviceSettings } from '../harness/attachmentActions';
 import { getDemoFilePath, sendDemoFile, uploadDemoFile } from '../harness/media';
 
@@ -37,10 +43,10 @@ test('attachments that wait for a tap', async ({ chat, openApp }) => {
   await page.getByRole('button', { name: /^Download video/ }).waitFor();
   await captureScreen(page, 'media-tap-to-download', { allSizes: true });
 
-  await page.route('**/content', (route) => route.fulfill({ status: 500 }));
+  await failRequests(page, '**/content');
   await page.getByRole('button', { name: /^Download photo/ }).click();
   await page.getByRole('button', { name: 'Retry downloading photo' }).waitFor();
-  await page.route('**/content', () => {});
+  await stallRequests(page, '**/content');
   await page.getByRole('button', { name: /^Download video/ }).click();
   await page.getByRole('button', { name: /^Download Route notes/ }).click();
   await captureScreen(page, 'media-downloading');
@@ -79,7 +85,7 @@ test('sending attachments', async ({ chat, openApp }) => {
   await page.getByLabel('Add a caption').fill('The figs are ready');
   await captureScreen(page, 'media-preview', { allSizes: true });
 
-  await page.route('**/content', () => {});
+  await stallRequests(page, '**/content');
   const refusal = { status: 422, json: { code: 'invalid_media' } };
   await page.route('**/content', (route) => route.fulfill(refusal), { times: 1 });
   await page.getByRole('button', { name: 'Send 2 items' }).click();

@@ -2,8 +2,10 @@ import {
   captureScreen,
   createDirectConversation,
   createFriendship,
+  failRequests,
   goOffline,
   sendMessage,
+  stallRequests,
   test,
 } from '../fixtures';
 import { installNotificationTray, waitForPushToken } from '../harness/notifications';
@@ -97,12 +99,12 @@ for (const { name, path, request } of [
   test(`${name} while loading and after a server fault`, async ({ openDemoApp }) => {
     const page = await openDemoApp('alex', {
       path,
-      beforeLoad: (newPage) => newPage.route(request, () => {}),
+      beforeLoad: (newPage) => stallRequests(newPage, request),
     });
     await page.getByLabel('Loading').first().waitFor();
     await captureScreen(page, `${name}-loading`);
 
-    await page.route(request, (route) => route.fulfill({ status: 500 }));
+    await failRequests(page, request);
     await page.reload();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await captureScreen(page, `${name}-error`);

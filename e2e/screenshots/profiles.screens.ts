@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { captureScreen, createFriendship, test } from '../fixtures';
+import {
+  captureScreen,
+  createDirectConversation,
+  createFriendship,
+  sendMessage,
+  stallRequests,
+  test,
+} from '../fixtures';
 import { getButton } from '../harness/authActions';
 import { getDemoFilePath } from '../harness/media';
 
@@ -69,7 +76,7 @@ test('hidden profiles', async ({ createUser, openApp }) => {
 test('profile while loading', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     path: `/user/${randomUUID()}`,
-    beforeLoad: (newPage) => newPage.route('**/users/*', () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, '**/users/*'),
   });
   await page.getByLabel('Loading').last().waitFor();
   await captureScreen(page, 'profile-loading');
@@ -85,4 +92,26 @@ test('profile setup and privacy', async ({ createUser, openApp }) => {
   await page.goto('/settings/privacy');
   await page.getByText('Who can see my profile').waitFor();
   await captureScreen(page, 'settings-privacy', { allSizes: true });
+});
+
+test('profile of a deleted account', async ({ createUser, database, openApp }) => {
+  const [user, peer] = [await createUser(), await createUser()];
+  await sendMessage(peer, await createDirectConversation(peer, user), { body: 'Goodbye for now' });
+  await database.query(
+    `UPDATE users SET handle = NULL, status = 'pendingDeletion', erased_at = now() WHERE id = $1`,
+    [peer.id],
+  );
+  const page = await openApp(user, { path: `/user/${peer.id}` });
+  await page.getByText('This account was deleted').waitFor();
+  await captureScreen(page, 'profile-deleted');
+});
+
+test('photo menu without camera access', async ({ openDemoApp }) => {
+  const page = await openDemoApp('alex', { path: '/edit-profile', permissions: [] });
+  await getButton(page, 'Change profile photo').click();
+  await getButton(page, 'Take photo').click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await getButton(page, 'Change profile photo').click();
+  await page.getByText('Camera access is off').waitFor();
+  await captureScreen(page, 'profile-photo-menu-denied');
 });

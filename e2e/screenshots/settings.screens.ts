@@ -1,4 +1,10 @@
-import { captureScreen, createDirectConversation, goOffline, test } from '../fixtures';
+import {
+  captureScreen,
+  createDirectConversation,
+  goOffline,
+  stallRequests,
+  test,
+} from '../fixtures';
 import { getButton, getField, submitSignIn } from '../harness/authActions';
 
 test('settings', async ({ openDemoApp }) => {
@@ -35,6 +41,12 @@ test('appearance', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', { path: '/settings/appearance' });
   await page.getByRole('radio', { name: 'System' }).waitFor();
   await captureScreen(page, 'settings-appearance');
+
+  // Both pictures of a forced scheme have that scheme, whatever the system's is.
+  for (const scheme of ['Dark', 'Light']) {
+    await page.getByRole('radio', { name: scheme }).click();
+    await captureScreen(page, `settings-appearance-forced-${scheme.toLowerCase()}`);
+  }
 });
 
 test('change password', async ({ openDemoApp }) => {
@@ -71,7 +83,7 @@ test('devices', async ({ createUser, openApp, database }) => {
 test('devices while loading', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     path: '/settings/devices',
-    beforeLoad: (newPage) => newPage.route('**/account/devices?*', () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, '**/account/devices?*'),
   });
   await page.getByLabel('Loading').last().waitFor();
   await captureScreen(page, 'settings-devices-loading');

@@ -1,4 +1,11 @@
-import { captureScreen, createDirectConversation, goOffline, test } from '../fixtures';
+import {
+  captureScreen,
+  createDirectConversation,
+  failRequests,
+  goOffline,
+  stallRequests,
+  test,
+} from '../fixtures';
 import { buyPack } from '../harness/composerActions';
 
 const PACKS_URL = '**/sticker-packs?*';
@@ -33,12 +40,12 @@ test('sticker store and packs', async ({ createUser, openApp }) => {
 test('sticker store without content', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), {
     path: '/stickers',
-    beforeLoad: (newPage) => newPage.route(PACKS_URL, () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, PACKS_URL),
   });
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'sticker-store-loading');
 
-  await page.route(PACKS_URL, (route) => route.fulfill({ status: 500 }));
+  await failRequests(page, PACKS_URL);
   await page.reload();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'sticker-store-error');
@@ -83,4 +90,20 @@ test('sticker tray of a new user', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'Stickers', exact: true }).click();
   await page.getByRole('button', { name: 'Browse the store' }).waitFor();
   await captureScreen(page, 'sticker-tray-empty');
+});
+
+test('sticker tray while loading and after a server fault', async ({ createUser, openApp }) => {
+  const [user, peer] = await Promise.all([createUser(), createUser({ displayName: 'Rui Costa' })]);
+  const page = await openApp(user, {
+    path: `/chat/${await createDirectConversation(user, peer)}`,
+    beforeLoad: (newPage) => failRequests(newPage, PACKS_URL),
+  });
+  await page.getByRole('button', { name: 'Stickers', exact: true }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'sticker-tray-error');
+
+  await stallRequests(page, PACKS_URL);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByLabel('Loading').last().waitFor();
+  await captureScreen(page, 'sticker-tray-loading');
 });

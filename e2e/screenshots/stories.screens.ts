@@ -1,4 +1,4 @@
-import { captureScreen, test } from '../fixtures';
+import { captureScreen, failRequests, stallRequests, test } from '../fixtures';
 import { getButton } from '../harness/authActions';
 import { getDemoFilePath } from '../harness/media';
 
@@ -46,12 +46,12 @@ test('stories of a new user', async ({ createUser, openApp }) => {
 test('stories while loading and after a fault', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     path: '/stories',
-    beforeLoad: (newPage) => newPage.route('**/stories?*', () => {}),
+    beforeLoad: (newPage) => stallRequests(newPage, '**/stories?*'),
   });
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'stories-loading');
 
-  await page.route('**/stories?*', (route) => route.fulfill({ status: 500 }));
+  await failRequests(page, '**/stories?*');
   await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'stories-error');
