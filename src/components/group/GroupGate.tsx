@@ -50,7 +50,11 @@ export function GroupGate({
         artwork="ghost"
         title={t('groups.unavailableTitle')}
         message={t('groups.unavailableMessage')}
-        action={{ label: t('groups.goToChats'), onPress: () => router.dismissTo('/') }}
+        action={{
+          label: t('chats.backToChats'),
+          variant: 'tinted',
+          onPress: () => router.dismissTo('/'),
+        }}
       />,
     );
   }

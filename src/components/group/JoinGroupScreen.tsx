@@ -42,7 +42,11 @@ function JoinGroupContent({ token }: { token: string }) {
         artwork="link"
         title={t('groups.join.invalidTitle')}
         message={t('groups.join.invalidMessage')}
-        action={{ label: t('groups.goToChats'), onPress: () => router.dismissTo('/') }}
+        action={{
+          label: t('chats.backToChats'),
+          variant: 'tinted',
+          onPress: () => router.dismissTo('/'),
+        }}
       />
     );
   }

@@ -19,7 +19,7 @@ export function NotificationTypeBadge({ type }: Pick<PushNotification, 'type'>) 
   return (
     <View
       className={clsx(
-        'absolute -bottom-1 -right-1 size-6 items-center justify-center rounded-full border-2 border-surface',
+        'absolute -bottom-1.5 -right-1.5 size-[22px] items-center justify-center rounded-full border-2 border-surface',
         className,
       )}
     >

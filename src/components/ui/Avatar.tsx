@@ -8,6 +8,8 @@ import { getInitials } from '@/utils/text';
 import { BrandGradient } from './BrandGradient';
 import { Text } from './Text';
 
+export const DEFAULT_AVATAR_SIZE = 48;
+
 const RING_WIDTH = 2.5;
 const RING_GAP = 2;
 const INITIALS_SIZE_RATIO = 0.36;
@@ -41,7 +43,14 @@ function getLayerStyle(size: number, inset: number) {
 }
 
 /** Decorative: the row or button around it announces the name and status. */
-export function Avatar({ id, name, size = 48, image, isOnline = false, storyRing }: AvatarProps) {
+export function Avatar({
+  id,
+  name,
+  size = DEFAULT_AVATAR_SIZE,
+  image,
+  isOnline = false,
+  storyRing,
+}: AvatarProps) {
   const contentInset = storyRing ? RING_WIDTH + RING_GAP : 0;
   const fontSize = Math.round((size - 2 * contentInset) * INITIALS_SIZE_RATIO);
   const dotSize = Math.min(Math.round(size * ONLINE_DOT_SIZE_RATIO), ONLINE_DOT_MAX_SIZE);

@@ -48,7 +48,7 @@ export const conversation = {
     me: { title: 'Delete for you?', message: 'Others in this chat will still see this message.' },
     everyone: {
       title: 'Delete for everyone?',
-      message: "This message will be removed for everyone in this chat. You can't undo this.",
+      message: "This message will be removed for everyone in this chat. This can't be undone.",
     },
   },
   reactions: {

@@ -6,7 +6,6 @@ export const groups = {
   unavailableMessage: "It doesn't exist, or you're not part of it.",
   adminsOnlyTitle: 'Only admins can do this',
   adminsOnlyMessage: 'Ask an admin of the group for help.',
-  goToChats: 'Go to chats',
 
   form: {
     newTitle: 'New group',

@@ -41,7 +41,7 @@ export function ComposerQuote({ mode, messageId, onCancel }: ComposerQuoteProps)
   return (
     <View testID="composer-quote" className="flex-row items-center gap-1 px-1.5 pt-1.5">
       <View className="w-11 items-center">
-        <Icon name={mode === 'edit' ? 'pencil-outline' : 'arrow-undo-outline'} tone="accent" />
+        <Icon name={mode === 'edit' ? 'create-outline' : 'arrow-undo-outline'} tone="accent" />
       </View>
       <View className="my-1 w-[3px] self-stretch rounded-full bg-accent" />
       <View className="flex-1 ps-1">

@@ -41,6 +41,7 @@ interface SenderAvatarProps {
 export function SenderAvatar({ userId, name }: SenderAvatarProps) {
   const { t } = useTranslation();
   const [user] = useUsers([userId]);
+  const isDeleted = user?.isDeleted ?? name === null;
   const displayName = user ? getUserName(user) : (name ?? t('common.deletedUser'));
 
   return (
@@ -48,13 +49,13 @@ export function SenderAvatar({ userId, name }: SenderAvatarProps) {
       role="button"
       aria-label={displayName}
       accessibilityHint={t('conversation.menu.viewProfile')}
-      disabled={user?.isDeleted ?? name === null}
+      disabled={isDeleted}
       hitSlop={(MIN_TOUCH_TARGET_SIZE - SENDER_AVATAR_SIZE) / 2}
       onPress={() => router.push(`/user/${userId}`)}
       className="active:opacity-60"
     >
       <UserAvatar
-        user={{ id: userId, displayName, avatarMediaId: user?.avatarMediaId ?? null }}
+        user={{ id: userId, displayName, isDeleted, avatarMediaId: user?.avatarMediaId ?? null }}
         size={SENDER_AVATAR_SIZE}
       />
     </Pressable>

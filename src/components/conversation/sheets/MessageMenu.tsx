@@ -51,7 +51,7 @@ export function MessageMenu({ message, conversation, isOpen, onClose }: MessageM
     },
     permissions.canEdit && {
       label: t('common.edit'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: actions.startEdit,
     },
     permissions.canPin && {
