@@ -27,6 +27,11 @@ INVALID_TOKEN_PATTERN = re.compile(
     "|Requested entity was not found|not a valid FCM registration token",
     re.IGNORECASE,
 )
+# Only these are retried: a retry delays the next batch, so one device must not cause it.
+TRANSIENT_ERROR_PATTERN = re.compile(
+    "unavailable|internal|shutdown|timeout|deadline|connection", re.IGNORECASE
+)
+RELAY_FAILURE = "relay_failure"
 
 logger = structlog.get_logger(__name__)
 
@@ -76,16 +81,17 @@ class GorushPushSender:
             for delay_seconds in self._attempt_delays_seconds:
                 await asyncio.sleep(delay_seconds)
                 failures = await self._post_all(client, pushes)
-                invalid_tokens |= {
-                    push.token for push, error in failures if INVALID_TOKEN_PATTERN.search(error)
-                }
-                pushes = [push for push, _ in failures if push.token not in invalid_tokens]
+                pushes = []
+                for push, error in failures:
+                    if INVALID_TOKEN_PATTERN.search(error):
+                        invalid_tokens.add(push.token)
+                    elif error == RELAY_FAILURE or TRANSIENT_ERROR_PATTERN.search(error):
+                        pushes.append(push)
+                    else:
+                        logger.warning("push_refused", error=_mask_token(push, error))
                 if not pushes:
                     return invalid_tokens
-        # A connection error quotes the APNs URL, which ends in the token.
-        push, error = failures[-1]
-        masked_error = error.replace(push.token, "***")
-        logger.warning("pushes_dropped", push_count=len(pushes), error=masked_error)
+        logger.warning("pushes_dropped", push_count=len(pushes), error=_mask_token(*failures[-1]))
         return invalid_tokens
 
     async def _post_all(
@@ -112,7 +118,8 @@ class GorushPushSender:
                 response = await client.post(self._push_url, json={"notifications": notifications})
             logs = RelayResponse.model_validate_json(response.raise_for_status().content).logs
         except (httpx.HTTPError, ValidationError) as error:
-            return [(push, type(error).__name__) for push in pushes]
+            logger.warning("push_relay_failed", error=type(error).__name__)
+            return [(push, RELAY_FAILURE) for push in pushes]
         return [
             (pushes_by_id[entry.notif_id], entry.error)
             for entry in logs or []
@@ -135,6 +142,11 @@ class GorushPushSender:
             "data": {"body": push.payload.model_dump(mode="json")},
             **_build_apns_fields(push),
         }
+
+
+def _mask_token(push: Push, error: str) -> str:
+    """A connection error quotes the APNs URL, which ends in the token."""
+    return error.replace(push.token, "***")
 
 
 def _build_apns_fields(push: Push) -> dict[str, Any]:

@@ -47,6 +47,14 @@ async def test_only_failed_push_is_retried(sender, relay):
     assert [item["tokens"] for item in relay.notifications] == [["first"], ["second"]]
 
 
+async def test_refused_push_is_not_retried_and_keeps_its_token(sender, relay):
+    relay.errors_by_token["token"] = ["DeviceTokenNotForTopic"]
+
+    invalid_tokens = await sender.send_pushes([create_push()])
+
+    assert (relay.request_count, invalid_tokens) == (1, set())
+
+
 async def test_large_batch_is_split_into_requests(sender, relay):
     await sender.send_pushes([create_push(str(index)) for index in range(250)])
 
