@@ -67,11 +67,16 @@ function NewChatButton() {
   );
 }
 
+function ChatsPrompt() {
+  const hasChats = useChatState((state) => Object.keys(state.conversations).length > 0);
+  const emailPrompt = <ConfirmEmailPrompt />;
+  return hasChats ? <NotificationPrompt fallback={emailPrompt} /> : emailPrompt;
+}
+
 export function ChatsScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
-  const hasChats = useChatState((state) => Object.keys(state.conversations).length > 0);
   useBackButton(isSearching, () => setSearchText(''));
 
   return (
@@ -93,8 +98,7 @@ export function ChatsScreen() {
         />
       </View>
       <ConnectionBanner />
-      {!isSearching && <ConfirmEmailPrompt />}
-      {!isSearching && hasChats && <NotificationPrompt />}
+      {!isSearching && <ChatsPrompt />}
       {isSearching ? <ChatSearchResults searchText={searchText} /> : <ActiveChats />}
     </Screen>
   );

@@ -10,13 +10,12 @@ import { NotificationTypeBadge } from './NotificationTypeBadge';
 
 const AVATAR_SIZE = 44;
 
-/** A payload has no photo, so this takes it from the cached chat or friend, if there is one. */
-export function NotificationAvatar({ notification }: { notification: PushNotification }) {
-  const { type, actorId, targetId, title } = notification;
-  const conversation = useConversation(targetId);
-  const friend = useFriendships().friends.find(({ user }) => user.id === actorId)?.user;
+interface NotificationAvatarProps {
+  notification: PushNotification;
+}
 
-  if (conversation) return <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />;
+function ActorAvatar({ notification: { type, actorId, title } }: NotificationAvatarProps) {
+  const friend = useFriendships().friends.find(({ user }) => user.id === actorId)?.user;
   return (
     <View>
       <UserAvatar
@@ -26,4 +25,11 @@ export function NotificationAvatar({ notification }: { notification: PushNotific
       <NotificationTypeBadge type={type} />
     </View>
   );
+}
+
+/** A payload has no photo, so this takes it from the cached chat or friend, if there is one. */
+export function NotificationAvatar({ notification }: NotificationAvatarProps) {
+  const conversation = useConversation(notification.targetId);
+  if (!conversation) return <ActorAvatar notification={notification} />;
+  return <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />;
 }

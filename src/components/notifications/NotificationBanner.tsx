@@ -44,7 +44,7 @@ export function NotificationBanner({ notification, onHide }: NotificationBannerP
       <Animated.View entering={FadeInUp.duration(180)}>
         <View
           testID="notification-banner"
-          className="flex-row items-center rounded-3xl border border-divider bg-surface pe-1"
+          className="flex-row items-center rounded-3xl border border-divider bg-bubble-incoming pe-1"
           style={{ boxShadow: SHADOWS.floating }}
         >
           <Pressable

@@ -23,7 +23,7 @@ export function NotificationTypeBadge({ type }: Pick<PushNotification, 'type'>) 
         className,
       )}
     >
-      <Icon name={icon} size={12} tone="onFill" />
+      <Icon name={icon} size={11} tone="onFill" />
     </View>
   );
 }
