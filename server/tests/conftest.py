@@ -18,6 +18,7 @@ from kinloop.config import Settings
 from kinloop.models.base import Base
 from tests.support.adapters import create_test_adapters
 from tests.support.chats import Chat
+from tests.support.groups import create_group
 from tests.support.locks import wait_for_lock_waiters
 from tests.support.sockets import SocketClient
 
@@ -137,6 +138,12 @@ async def friendship(alice, bob):
 async def chat(alice, bob, friendship):
     """The direct conversation of the friends alice and bob."""
     return Chat(await open_direct_conversation(alice, bob))
+
+
+@pytest.fixture
+async def group(alice, bob, carol):
+    """A group that alice owns, with bob and carol as members."""
+    return await create_group(alice, [bob, carol])
 
 
 @pytest.fixture

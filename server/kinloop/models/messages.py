@@ -63,6 +63,8 @@ class Message(Base):
     sequence_number: Mapped[int] = mapped_column(BigInteger)
     change_sequence: Mapped[int] = mapped_column(BigInteger)
     body: Mapped[str | None]
+    # By user id: the body that each former member saw last, if an edit followed their leaving.
+    bodies_at_leaving: Mapped[dict[str, str] | None] = mapped_column(JSONB, deferred=True)
     search_vector: Mapped[str | None] = mapped_column(TSVECTOR, deferred=True)
     media_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media_objects.id", ondelete="SET NULL")

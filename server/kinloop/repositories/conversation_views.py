@@ -25,7 +25,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from kinloop.limits import MAX_UNREAD_COUNT
-from kinloop.models.conversations import Conversation, Membership
+from kinloop.models.conversations import Conversation, MemberRole, Membership
 from kinloop.models.messages import Message, MessageKind
 from kinloop.models.users import User
 from kinloop.repositories.conversations import MEMBER_COUNTER
@@ -63,6 +63,14 @@ IS_PARTICIPANT = and_(
         _participant.left_sequence.is_(None),
         _participant.left_sequence > Membership.joined_sequence,
     ),
+)
+# A former member sees no roles, and no departure that followed their own.
+PARTICIPANT_ROLE = case((IS_ACTIVE, _participant.role), else_=MemberRole.MEMBER.value)
+PARTICIPANT_LEFT_SEQUENCE = case(
+    (
+        or_(IS_ACTIVE, _participant.left_sequence <= Membership.left_sequence),
+        _participant.left_sequence,
+    )
 )
 
 
@@ -158,8 +166,10 @@ async def list_participant_rows(
     result = await session.execute(
         select(
             _participant.user_id,
-            _participant.role,
-            _get_membership_state(_participant).label("membership_state"),
+            PARTICIPANT_ROLE.label("role"),
+            _get_membership_state(PARTICIPANT_LEFT_SEQUENCE, _participant.was_removed).label(
+                "membership_state"
+            ),
             is_blocked_between(viewer_id, _participant.user_id).label("is_blocked"),
             _participant.joined_at,
             _participant.joined_sequence,
@@ -187,7 +197,9 @@ def _select_sync_states() -> Select[*tuple[Any, ...]]:
             Conversation.id,
             MEMBER_COUNTER.label("change_sequence"),
             Membership.last_read_sequence,
-            _get_membership_state(Membership).label("membership_state"),
+            _get_membership_state(Membership.left_sequence, Membership.was_removed).label(
+                "membership_state"
+            ),
             Membership.cache_version,
             cast(fingerprint, Text).label("fingerprint"),
         )
@@ -204,7 +216,7 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
     return [
         func.coalesce(Membership.name_at_leaving, Conversation.name).label("name"),
         case((IS_ACTIVE, Conversation.photo_media_id)).label("photo_media_id"),
-        Conversation.only_admins_send,
+        and_(IS_ACTIVE, Conversation.only_admins_send).label("only_admins_send"),
         RULES.label("rules"),
         SEND_RESTRICTION.label("send_restriction"),
         Membership.has_seen_rules,
@@ -220,9 +232,9 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
     read_sequence = case((is_other_reader, _participant.last_read_sequence), else_=0)
     participant_hash = _hash_values(
         _participant.user_id,
-        _participant.role,
+        PARTICIPANT_ROLE,
         _participant.joined_sequence,
-        _participant.left_sequence,
+        PARTICIPANT_LEFT_SEQUENCE,
         read_sequence,
         User.display_name,
         User.handle.is_(None),
@@ -232,7 +244,7 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
     return (
         select(
             func.bit_xor(participant_hash).label("digest"),
-            func.count().filter(_participant.left_sequence.is_(None)).label("member_count"),
+            func.count().filter(PARTICIPANT_LEFT_SEQUENCE.is_(None)).label("member_count"),
             func.coalesce(func.max(_participant.last_read_sequence).filter(has_read), 0).label(
                 "others_read_sequence"
             ),
@@ -253,10 +265,12 @@ def _is_other_reader(viewer_id: IdExpression) -> ColumnElement[bool]:
     )
 
 
-def _get_membership_state(membership: type[Membership]) -> ColumnElement[str]:
+def _get_membership_state(
+    left_sequence: SQLColumnExpression[Any], was_removed: SQLColumnExpression[bool]
+) -> ColumnElement[str]:
     return case(
-        (membership.left_sequence.is_(None), MembershipState.ACTIVE.value),
-        (membership.was_removed, MembershipState.REMOVED.value),
+        (left_sequence.is_(None), MembershipState.ACTIVE.value),
+        (was_removed, MembershipState.REMOVED.value),
         else_=MembershipState.LEFT.value,
     )
 

@@ -29,6 +29,7 @@ from kinloop.models.conversations import Membership
 from kinloop.models.messages import Message, MessageKind
 from kinloop.repositories.message_views import (
     SHARED_COLUMNS,
+    get_body_at_leaving,
     is_collapsed_for,
     is_hidden_from,
     list_viewer_columns,
@@ -214,9 +215,10 @@ async def search_messages(
         ),
         query,
     )
+    has_searched_body = get_body_at_leaving(viewer_id).is_(None)
     page = await fetch_page(
         session,
-        _select_listed_ids(viewer_id, Message.id == matches.c.id),
+        _select_listed_ids(viewer_id, Message.id == matches.c.id, has_searched_body),
         query,
         time_column=matches.c.created_at,
         id_column=matches.c.id,

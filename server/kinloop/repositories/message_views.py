@@ -11,7 +11,10 @@ from sqlalchemy import (
     ScalarSelect,
     Select,
     SQLColumnExpression,
+    Text,
+    Uuid,
     and_,
+    cast,
     exists,
     func,
     literal_column,
@@ -82,6 +85,12 @@ def is_collapsed_for(viewer_id: IdExpression) -> ColumnElement[bool]:
     )
 
 
+def get_body_at_leaving(viewer_id: IdExpression) -> ColumnElement[str | None]:
+    """NULL unless the message was edited after the viewer's membership ended."""
+    user_key = cast(cast(viewer_id, Uuid), Text)
+    return func.jsonb_extract_path_text(Message.bodies_at_leaving, user_key)
+
+
 def list_viewer_columns(viewer_id: IdExpression) -> list[Label[Any]]:
     """The fields of MessageResponse that differ between viewers."""
     reaction = func.jsonb_build_object(
@@ -101,6 +110,7 @@ def list_viewer_columns(viewer_id: IdExpression) -> list[Label[Any]]:
         func.coalesce(reactions, func.jsonb_build_array(), type_=JSONB).label("reactions"),
         is_hidden_from(viewer_id).label("is_hidden"),
         is_collapsed_for(viewer_id).label("is_collapsed"),
+        get_body_at_leaving(viewer_id).label("body_at_leaving"),
     ]
 
 
@@ -121,6 +131,8 @@ def select_readable_messages(viewer_id: IdExpression) -> Select[*tuple[Any, ...]
 
 def parse_message(row: Row[*tuple[Any, ...]]) -> MessageResponse:
     fields = row._asdict()
+    if row.body_at_leaving is not None:
+        fields |= {"body": row.body_at_leaving, "edited_at": None, "mentioned_user_ids": []}
     if row.is_hidden:
         fields = {name: fields[name] for name in TOMBSTONE_FIELDS}
     return MessageResponse.model_validate(fields)

@@ -4,15 +4,15 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
-from kinloop.models.conversations import Conversation
+from kinloop.models.conversations import Conversation, Membership
 from kinloop.models.messages import HiddenMessage, Message, MessageKind, MessageReaction
 from kinloop.repositories.search_terms import build_search_vector
-from kinloop.repositories.visibility import can_read_message
+from kinloop.repositories.visibility import can_read_message, is_in_membership_range
 from kinloop.schemas.system_events import SystemEvent
 
 
@@ -49,10 +49,23 @@ async def insert_system_message(
 async def edit_message(
     session: AsyncSession, message_id: UUID, body: str, mentioned_user_ids: Collection[UUID]
 ) -> None:
+    current_bodies = (
+        select(func.jsonb_object_agg(Membership.user_id, Message.body, type_=JSONB))
+        .where(
+            Membership.conversation_id == Message.conversation_id,
+            Membership.left_sequence.is_not(None),
+            is_in_membership_range(Membership),
+        )
+        .correlate_except(Membership)
+        .scalar_subquery()
+    )
+    # In a concatenation the right side wins, so a body that was kept earlier stays.
+    merged_bodies = current_bodies.concat(Message.bodies_at_leaving)
     await _update_message(
         session,
         message_id,
         body=body,
+        bodies_at_leaving=func.coalesce(merged_bodies, current_bodies),
         search_vector=build_search_vector(body),
         mentioned_user_ids=sorted(mentioned_user_ids),
         edited_at=get_current_time(),

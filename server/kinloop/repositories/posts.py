@@ -190,14 +190,11 @@ async def load_photos(
 
 async def erase_post(session: AsyncSession, post: Post) -> list[UUID]:
     """Reduce `post` to a tombstone, which keeps its id taken. Return the media ids it used."""
-    await session.execute(delete(Like).where(Like.post_id == post.id))
-    await session.execute(delete(Comment).where(Comment.post_id == post.id))
     photo_ids = await session.scalars(
         delete(PostPhoto).where(PostPhoto.post_id == post.id).returning(PostPhoto.media_id)
     )
     media_ids = [media_id for media_id in (*photo_ids, post.link_media_id) if media_id]
-    post.text = ""
-    post.link_url = post.link_title = post.link_description = post.link_media_id = None
+    post.link_media_id = None
     post.deleted_at = get_current_time()
     await session.flush()
     return media_ids

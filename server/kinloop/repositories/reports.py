@@ -11,6 +11,7 @@ from kinloop.models.posts import Comment, Post
 from kinloop.models.reports import Report, ReportTargetType
 from kinloop.models.stories import Story
 from kinloop.models.users import User
+from kinloop.repositories.message_views import get_body_at_leaving
 from kinloop.repositories.visibility import (
     can_read_message,
     can_view_comment,
@@ -69,7 +70,8 @@ def _select_target(
                 ),
             )
         case ReportTargetType.MESSAGE:
-            return select(Message.sender_id, func.coalesce(Message.body, "")).where(
+            text = func.concat(func.coalesce(get_body_at_leaving(reporter_id), Message.body))
+            return select(Message.sender_id, text).where(
                 Message.id == target_id, ~Message.deleted_for_all, can_read_message(reporter_id)
             )
         case ReportTargetType.POST:
