@@ -23,13 +23,20 @@ export function createBodies(count: number, prefix = 'message'): string[] {
   return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 }
 
+export function connectSocket(user: TestUser) {
+  const options = { transports: ['websocket'], auth: { token: user.token }, forceNew: true };
+  return io(user.api.defaults.baseURL, options);
+}
+
+export async function markAsSeen(reader: TestUser, { id, conversationId }: Message) {
+  const socket = connectSocket(reader);
+  await socket.emitWithAck('message:seen', { conversationId, messageId: id });
+  socket.disconnect();
+}
+
 /** Sends the texts in order on one temporary socket, and returns the stored messages. */
 export async function sendTexts(sender: TestUser, conversationId: string, bodies: string[]) {
-  const socket = io(sender.api.defaults.baseURL, {
-    transports: ['websocket'],
-    auth: { token: sender.token },
-    forceNew: true,
-  });
+  const socket = connectSocket(sender);
   const acknowledgements = await Promise.all(
     bodies.map((body) =>
       socket.emitWithAck('message:send', { id: randomUUID(), conversationId, kind: 'text', body }),

@@ -8,7 +8,7 @@ import { findFreePort, startServerProcess } from '../../e2e/harness/apiServer';
 import { createBodies, createChat, fetchAllBodies, sendTexts } from '../chat/conversations';
 import { type Device, startDevice, stopDevices, waitUntil } from '../chat/device';
 import { startProxy } from './proxy';
-import { type PrivateService, startPrivatePostgres } from './services';
+import { type PrivateService, startPrivatePostgres, startPrivateRedis } from './services';
 
 const BODIES = createBodies(60);
 const MESSAGE_LIMIT_PER_MINUTE = 1200;
@@ -115,6 +115,22 @@ test('a crash and restart of PostgreSQL loses and repeats no message', async () 
   await crashed;
   await waitUntil(() => errorCodes.length > 0);
   await postgres.start();
+
+  await expectExactDelivery(chat);
+});
+
+test('stopping Redis between two server processes loses and repeats no message', async () => {
+  const redis = await startPrivateRedis();
+  cleanups.push(redis.remove);
+  const environment = { REDIS_URL: redis.url, RATE_LIMITS_ENABLED: 'true' };
+  const [first, second] = [await startServer(environment), await startServer(environment)];
+  const chat = await startSenderAndRecipient(first.url, second.url);
+  const stopped = runAfterAcknowledgement(chat.sender, 'message 20', redis.crash);
+
+  await queueMessages(chat.sender, chat.conversationId);
+  await stopped;
+  await chat.sender.waitForEmptyOutbox();
+  await redis.start();
 
   await expectExactDelivery(chat);
 });

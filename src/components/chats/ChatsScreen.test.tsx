@@ -1,9 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { io } from 'socket.io-client';
 
 import { useChatPreview } from '@/hooks/chats/useChatPreview';
-import { addPeer, createChat, sendTexts } from '@test/chat/conversations';
-import { API_URL, createUser, type TestUser } from '@test/factories';
+import { addPeer, connectSocket, createChat, sendTexts } from '@test/chat/conversations';
+import { createUser, type TestUser } from '@test/factories';
 import { renderApp, UNREACHABLE_API_URL } from '@test/renderApp';
 
 // Each render of a row calls this hook once.
@@ -11,16 +10,12 @@ jest.mock('@/hooks/chats/useChatPreview', () => ({
   useChatPreview: jest.fn(jest.requireActual('@/hooks/chats/useChatPreview').useChatPreview),
 }));
 
-const sockets: ReturnType<typeof io>[] = [];
+const sockets: ReturnType<typeof connectSocket>[] = [];
 
 afterEach(() => sockets.splice(0).forEach((socket) => socket.disconnect()));
 
-function connectSocket(user: TestUser) {
-  const socket = io(API_URL, {
-    transports: ['websocket'],
-    auth: { token: user.token },
-    forceNew: true,
-  });
+function openSocket(user: TestUser) {
+  const socket = connectSocket(user);
   sockets.push(socket);
   return socket;
 }
@@ -31,12 +26,12 @@ async function renderSettledList() {
   const otherChat = await addPeer(user, 'Dara Okafor');
   await renderApp({ user });
   await screen.findByRole('button', { name: /^Maya Lindqvist,/ });
-  await connectSocket(otherChat.peer).emitWithAck('presence:set', { online: true });
+  await openSocket(otherChat.peer).emitWithAck('presence:set', { online: true });
   await screen.findByRole('button', { name: /^Dara Okafor, Online/ });
   await sendTexts(otherChat.peer, otherChat.conversationId, ['Hello']);
   await screen.findByRole('button', { name: /^Dara Okafor, Online, 1 unread/ });
   jest.mocked(useChatPreview).mockClear();
-  return { socket: connectSocket(peer), conversationId };
+  return { socket: openSocket(peer), conversationId };
 }
 
 function listRenderedRowIds() {

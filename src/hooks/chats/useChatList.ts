@@ -1,16 +1,16 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { LoadState } from '@/hooks/loadState';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { Conversation } from '@/services/conversations';
-import type { OutboxEntry } from '@/sync/outboxEntry';
-import type { ById } from '@/sync/stateStore';
+import type { ChatState } from '@/sync/chatState';
 
 import { useChatState } from './useChatState';
 
 /** Pinned chats come first, then the others by last activity. An unsent message is activity. */
-function sortConversations(conversations: Conversation[], outbox: ById<OutboxEntry[]>) {
-  return conversations
+function sortConversations({ conversations, outbox }: ChatState): Conversation[] {
+  return Object.values(conversations)
     .map((conversation) => {
       const queuedAt = outbox[conversation.id]?.at(-1)?.message.createdAt;
       return {
@@ -28,14 +28,23 @@ function sortConversations(conversations: Conversation[], outbox: ById<OutboxEnt
     .map(({ conversation }) => conversation);
 }
 
+/** The store changes on each keystroke of a draft, which must not sort the chats again. */
+function createSortingSelector(): (state: ChatState) => Conversation[] {
+  let sortedState: ChatState | undefined;
+  let sortedConversations: Conversation[] = [];
+  return (state) => {
+    if (state.conversations !== sortedState?.conversations || state.outbox !== sortedState.outbox) {
+      sortedState = state;
+      sortedConversations = sortConversations(state);
+    }
+    return sortedConversations;
+  };
+}
+
 /** Every conversation, archived ones too, in the order of the chats list. */
 export function useSortedConversations(): Conversation[] {
-  const conversations = useChatState((state) => state.conversations);
-  const outbox = useChatState((state) => state.outbox);
-  return useMemo(
-    () => sortConversations(Object.values(conversations), outbox),
-    [conversations, outbox],
-  );
+  const [selectSorted] = useState(createSortingSelector);
+  return useChatState(selectSorted);
 }
 
 interface ChatList extends LoadState {
@@ -47,14 +56,14 @@ export function useChatList(): ChatList {
   const { store, synchronizer } = useAccountScope().chats;
   const isListLoaded = useChatState((state) => state.isListLoaded);
   const loadError = useChatState((state) => state.listError);
-  const conversations = useSortedConversations();
-  const ids = useMemo(
-    () => ({
-      activeIds: conversations.filter((chat) => !chat.isArchived).map(({ id }) => id),
-      archivedIds: conversations.filter((chat) => chat.isArchived).map(({ id }) => id),
-    }),
-    [conversations],
-  );
+  const [selectSorted] = useState(createSortingSelector);
+  const selectIds = (isArchived: boolean) => (state: ChatState) =>
+    selectSorted(state)
+      .filter((conversation) => conversation.isArchived === isArchived)
+      .map(({ id }) => id);
+  // The list re-renders only when the order changes. Each row subscribes to its own chat.
+  const activeIds = useChatState(useShallow(selectIds(false)));
+  const archivedIds = useChatState(useShallow(selectIds(true)));
 
   function reload() {
     store.setState({ listError: null });
@@ -62,5 +71,5 @@ export function useChatList(): ChatList {
   }
 
   const pendingStatus = loadError ? 'error' : 'loading';
-  return { ...ids, loadStatus: isListLoaded ? 'ready' : pendingStatus, loadError, reload };
+  return { activeIds, archivedIds, loadStatus: isListLoaded ? 'ready' : pendingStatus, loadError, reload };
 }
