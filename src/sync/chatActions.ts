@@ -10,7 +10,7 @@ import type { Schemas } from '@/types/api';
 import type { ChatCache } from './chatCache';
 import type { ChatStore, Draft } from './chatState';
 import type { ChatSynchronizer } from './chatSynchronizer';
-import { withEntry } from './stateStore';
+import { reuseIfEqual, withEntry } from './stateStore';
 
 /** The user's changes other than sending. Each request updates the cache, or rejects. */
 export class ChatActions {
@@ -56,7 +56,10 @@ export class ChatActions {
 
   /** A draft without text and without a reply is removed. */
   setDraft(conversationId: string, draft: Draft | null): void {
-    const value = draft && (draft.text !== '' || draft.replyToId) ? draft : undefined;
-    this.store.setState({ drafts: withEntry(this.store.getState().drafts, conversationId, value) });
+    const { drafts } = this.store.getState();
+    const { text = '', replyToId = null } = draft ?? {};
+    const isEmpty = text === '' && replyToId === null;
+    const value = isEmpty ? undefined : reuseIfEqual(drafts[conversationId], { text, replyToId });
+    this.store.setState({ drafts: withEntry(drafts, conversationId, value) });
   }
 }

@@ -3,7 +3,7 @@ import type { Message } from '@/services/messages';
 import type { Schemas } from '@/types/api';
 
 import type { ChatStore } from './chatState';
-import { withEntry } from './stateStore';
+import { reuseIfEqual, withEntry } from './stateStore';
 import {
   advanceOthersReadPosition,
   advanceParticipant,
@@ -125,7 +125,8 @@ export class ChatCache {
   storeConversations(fetchedConversations: Conversation[]): void {
     const conversations = { ...this.store.getState().conversations };
     for (const fetched of fetchedConversations) {
-      conversations[fetched.id] = mergeSummary(conversations[fetched.id], fetched);
+      const cached = conversations[fetched.id];
+      conversations[fetched.id] = reuseIfEqual(cached, mergeSummary(cached, fetched));
       if (fetched.lastMessage) this.notifyMessageListeners([fetched.lastMessage]);
       const thread = this.getThread(fetched.id);
       const isInvalidated = thread && thread.cacheVersion !== fetched.cacheVersion;
@@ -138,8 +139,9 @@ export class ChatCache {
     this.storeConversations([conversation]);
     this.ensureThread(conversation.id);
     const cachedParticipants = this.store.getState().participants;
+    const value = reuseIfEqual(cachedParticipants[conversation.id], participants);
     this.store.setState({
-      participants: withEntry(cachedParticipants, conversation.id, participants),
+      participants: withEntry(cachedParticipants, conversation.id, value),
     });
   }
 

@@ -105,7 +105,7 @@ test('a draft survives a restart', async () => {
   await device.restart();
 
   expect(device.store.getState().drafts).toEqual({
-    [conversationId]: { text: 'About the tickets' },
+    [conversationId]: { text: 'About the tickets', replyToId: null },
   });
 });
 
@@ -120,5 +120,8 @@ test('a change that storage refused is written with the next one', async () => {
   await waitForPendingWrites();
   await device.restart({ isKilled: true });
 
-  expect(device.store.getState().drafts[conversationId]).toEqual({ text: 'first' });
+  expect(device.store.getState().drafts[conversationId]).toEqual({
+    text: 'first',
+    replyToId: null,
+  });
 });

@@ -7,7 +7,6 @@ import type { Thread } from './thread';
 export interface Draft {
   text: string;
   replyToId?: string | null;
-  mentionedUserIds?: string[];
 }
 
 /** Each record is keyed by conversation id, except for `uploadProgress`. */

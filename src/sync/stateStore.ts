@@ -18,3 +18,8 @@ export function withEntry<Value>(
   const { [id]: _removedValue, ...otherEntries } = record;
   return otherEntries;
 }
+
+/** Returns `cached` if `fetched` has the same content, so that nothing is rendered or written. */
+export function reuseIfEqual<Value>(cached: Value | undefined, fetched: Value): Value {
+  return JSON.stringify(cached) === JSON.stringify(fetched) ? (cached as Value) : fetched;
+}

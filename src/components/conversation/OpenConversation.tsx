@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
@@ -31,7 +32,7 @@ interface OpenConversationProps {
   isLoading: boolean;
 }
 
-export function OpenConversation({
+export const OpenConversation = memo(function OpenConversation({
   conversation,
   readPosition,
   linkedMessageId,
@@ -65,4 +66,4 @@ export function OpenConversation({
       <RulesSheet conversation={conversation} />
     </Screen>
   );
-}
+});

@@ -71,5 +71,11 @@ export function useChatList(): ChatList {
   }
 
   const pendingStatus = loadError ? 'error' : 'loading';
-  return { activeIds, archivedIds, loadStatus: isListLoaded ? 'ready' : pendingStatus, loadError, reload };
+  return {
+    activeIds,
+    archivedIds,
+    loadStatus: isListLoaded ? 'ready' : pendingStatus,
+    loadError,
+    reload,
+  };
 }

@@ -12,7 +12,7 @@ import {
   toSingleLine,
 } from '@/utils/messageText';
 
-import { useChatState, useDraft } from './useChatState';
+import { useChatState } from './useChatState';
 import { useTypingText } from './useTypingText';
 
 export type DeliveryStatus = 'pending' | 'failed' | 'sent' | 'seen';
@@ -42,7 +42,11 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
   const { userId } = useAccountScope();
   const { id, type, lastMessage, lastMessageUsers, othersReadSequence } = conversation;
   const typingText = useTypingText(conversation);
-  const draftText = toSingleLine(useDraft(id)?.text ?? '');
+  // The open chat covers its row, which therefore does not follow each keystroke.
+  const draft = useChatState((state) =>
+    state.activeConversationId === id ? undefined : state.drafts[id],
+  );
+  const draftText = toSingleLine(draft?.text ?? '');
   const entry = useChatState((state) => selectPreviewEntry(state.outbox[id]));
 
   function getDeliveryStatus({ sequenceNumber }: Message): DeliveryStatus {

@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +16,21 @@ const ACTIVATION_DISTANCE = 14;
 const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 76;
 const RETURN_ANIMATION = { duration: 180 };
+
+function ReplyIcon({ distance }: { distance: SharedValue<number> }) {
+  const iconStyle = useAnimatedStyle(() => {
+    const progress = Math.min(distance.get() / REPLY_DISTANCE, 1);
+    return { opacity: progress, transform: [{ scale: progress }] };
+  });
+
+  return (
+    <Animated.View style={[styles.icon, iconStyle]}>
+      <View className="size-8 items-center justify-center rounded-full bg-chip">
+        <Icon name="arrow-undo" size={18} tone="accent" />
+      </View>
+    </Animated.View>
+  );
+}
 
 interface SwipeToReplyProps {
   isEnabled: boolean;
@@ -22,16 +42,17 @@ interface SwipeToReplyProps {
 export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps) {
   const distance = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -distance.get() }] }));
-  const iconStyle = useAnimatedStyle(() => {
-    const progress = Math.min(distance.get() / REPLY_DISTANCE, 1);
-    return { opacity: progress, transform: [{ scale: progress }] };
-  });
+  // Most rows are never swiped, and mounting their icons would slow the opening of a chat.
+  const [hasIcon, setHasIcon] = useState(false);
 
   const pan = Gesture.Pan()
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(setHasIcon, true);
+    })
     .onUpdate(({ translationX }) => {
       'worklet';
       const newDistance = Math.min(Math.max(-translationX, 0), MAX_DISTANCE);
@@ -49,11 +70,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View style={[styles.icon, iconStyle]}>
-          <View className="size-8 items-center justify-center rounded-full bg-chip">
-            <Icon name="arrow-undo" size={18} tone="accent" />
-          </View>
-        </Animated.View>
+        {hasIcon && <ReplyIcon distance={distance} />}
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
