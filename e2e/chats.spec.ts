@@ -13,10 +13,10 @@ import { getButton, getField, submitSignUp } from './harness/authActions';
 import {
   chooseChatAction,
   getChatRow,
-  submitMessage,
   swipeChatRow,
   waitForStoredText,
 } from './harness/chatActions';
+import { sendText } from './harness/conversationActions';
 
 interface Chat {
   alex: TestUser;
@@ -61,7 +61,7 @@ test('Acceptance check 2: a friend sees "typing…", gets the text, and the send
     await getField(alexPage, 'Message').pressSequentially('Hi');
     await expect(getChatRow(mayaPage, 'Alex')).toContainText('typing…', { timeout: 2000 });
   }).toPass();
-  await submitMessage(alexPage, 'Coffee at ten?');
+  await sendText(alexPage, 'Coffee at ten?');
   await expect(getChatRow(mayaPage, 'Alex')).toHaveAccessibleName(
     /1 unread message, Coffee at ten/,
   );
@@ -81,7 +81,7 @@ test('Acceptance check 3: three messages sent in flight mode show clocks, then a
   const mayaPage = await openApp(chat.maya, { path: chat.path });
   await alexPage.getByTestId('message').getByText('Good morning').waitFor();
   await goOffline(alexPage);
-  for (const text of ['First', 'Second', 'Third']) await submitMessage(alexPage, text);
+  for (const text of ['First', 'Second', 'Third']) await sendText(alexPage, text);
   await expect(alexPage.getByTestId('message-pending')).toHaveCount(3);
   await expect(alexPage.getByText('Waiting for network').filter({ visible: true })).toBeVisible();
 
@@ -104,7 +104,7 @@ test('a new chat starts from "+" and reaches the friend', async ({ createUser, o
   await getButton(alexPage, 'New chat or group').click();
   await getButton(alexPage, 'New chat').click();
   await alexPage.getByRole('button', { name: /Dara/ }).click();
-  await submitMessage(alexPage, 'Hello Dara');
+  await sendText(alexPage, 'Hello Dara');
 
   await expect(getChatRow(daraPage, 'Alex')).toContainText('Hello Dara');
 });

@@ -9,7 +9,8 @@ import {
   test,
 } from '../fixtures';
 import { getButton, getField } from '../harness/authActions';
-import { chooseChatAction, getChatRow, submitMessage, swipeChatRow } from '../harness/chatActions';
+import { chooseChatAction, getChatRow, swipeChatRow } from '../harness/chatActions';
+import { sendText } from '../harness/conversationActions';
 
 test('chats list', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex');
@@ -93,7 +94,7 @@ test('chats with long content and an unsent message', async ({ createUser, openA
 
   await goOffline(page);
   await getChatRow(page, peer.displayName).click();
-  await submitMessage(page, 'On my way');
+  await sendText(page, 'On my way');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'chats-offline');
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,16 +41,21 @@ function NoChats() {
   const { t } = useTranslation();
   const hasFriends = useFriendships().friends.length > 0;
   return (
-    <EmptyState
-      artwork="chats"
-      title={t('chats.emptyTitle')}
-      message={t(hasFriends ? 'chats.emptyWithFriendsMessage' : 'chats.emptyMessage')}
-      action={
-        hasFriends
-          ? { label: t('chats.startChat'), onPress: () => router.navigate('/chat/new') }
-          : { label: t('friends.findFriends'), onPress: () => router.navigate('/friends?tab=find') }
-      }
-    />
+    <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+      <EmptyState
+        artwork="chats"
+        title={t('chats.emptyTitle')}
+        message={t(hasFriends ? 'chats.emptyWithFriendsMessage' : 'chats.emptyMessage')}
+        action={
+          hasFriends
+            ? { label: t('chats.startChat'), onPress: () => router.navigate('/chat/new') }
+            : {
+                label: t('friends.findFriends'),
+                onPress: () => router.navigate('/friends?tab=find'),
+              }
+        }
+      />
+    </ScrollView>
   );
 }
 
