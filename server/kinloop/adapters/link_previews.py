@@ -5,6 +5,7 @@ from urllib.parse import urljoin
 
 from kinloop.adapters.html_metadata import parse_metadata
 from kinloop.adapters.public_http import Download, DownloadError, PublicHttpClient
+from kinloop.schemas.fields import shorten_text
 
 MAX_PAGE_BYTES = 1024 * 1024
 MAX_IMAGE_BYTES = 5 * 1024 * 1024
@@ -42,8 +43,8 @@ class HttpLinkPreviewFetcher:
         description = tags.get("og:description") or tags.get("description")
         image_url = tags.get("og:image") or tags.get("twitter:image")
         return PagePreview(
-            title=truncate_text(title, MAX_TITLE_LENGTH),
-            description=truncate_text(description, MAX_DESCRIPTION_LENGTH) if description else None,
+            title=shorten_text(title, MAX_TITLE_LENGTH),
+            description=shorten_text(description, MAX_DESCRIPTION_LENGTH) if description else None,
             image=await self._download_image(page, image_url) if image_url else None,
         )
 
@@ -61,7 +62,3 @@ class HttpLinkPreviewFetcher:
                 return await self.client.download_url(url, max_bytes=max_bytes)
         except (DownloadError, TimeoutError):
             return None
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"

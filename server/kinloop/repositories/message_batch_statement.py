@@ -46,7 +46,7 @@ from kinloop.repositories.send_permissions import (
     SEND_RESTRICTION,
     peer_membership,
 )
-from kinloop.repositories.stickers import owns_sticker_pack
+from kinloop.repositories.stickers import can_send_sticker
 from kinloop.repositories.visibility import can_read_message, can_view_story, select_blocked_ids
 
 
@@ -115,9 +115,7 @@ def _check_references(draft: CTE) -> ColumnElement[str | None]:
         MediaObject.state == MediaState.READY,
         MediaObject.kind == draft.c.kind,
     )
-    is_sticker_refused = _is_refused(
-        draft.c.sticker_id, Sticker, owns_sticker_pack(sender_id, Sticker.pack_id)
-    )
+    is_sticker_refused = _is_refused(draft.c.sticker_id, Sticker, can_send_sticker(sender_id))
     is_story_refused = _is_refused(
         draft.c.story_id,
         Story,

@@ -39,14 +39,14 @@ PACK_SORT_KEY = TypeAdapter(
 )
 
 
-def owns_sticker_pack(user_id: IdExpression, pack_id: IdExpression) -> ColumnElement[bool]:
-    """The one ownership rule: the user added the free pack, or has a verified purchase of it."""
-    has_added_pack = (
+def can_send_sticker(user_id: IdExpression) -> ColumnElement[bool]:
+    """Applies to the enclosing Sticker row. A free pack needs adding only to show in the tray."""
+    is_free = (
         exists()
-        .where(AddedStickerPack.user_id == user_id, AddedStickerPack.pack_id == pack_id)
-        .correlate_except(AddedStickerPack)
+        .where(StickerPack.id == Sticker.pack_id, ~StickerPack.premium)
+        .correlate_except(StickerPack)
     )
-    return or_(has_added_pack, _has_purchase(user_id, pack_id, PurchaseState.VERIFIED))
+    return or_(is_free, _owns_pack(user_id, Sticker.pack_id))
 
 
 async def list_packs(
@@ -115,11 +115,21 @@ async def delete_added_pack(session: AsyncSession, user_id: UUID, pack_id: UUID)
 def _select_packs(viewer_id: UUID) -> Select[StickerPack, str]:
     is_processing = _has_purchase(viewer_id, StickerPack.id, PurchaseState.PENDING)
     ownership = case(
-        (owns_sticker_pack(viewer_id, StickerPack.id), PackOwnership.OWNED.value),
+        (_owns_pack(viewer_id, StickerPack.id), PackOwnership.OWNED.value),
         (is_processing, PackOwnership.PROCESSING.value),
         else_=PackOwnership.NONE.value,
     )
     return select(StickerPack, ownership)
+
+
+def _owns_pack(user_id: IdExpression, pack_id: IdExpression) -> ColumnElement[bool]:
+    """The one ownership rule: the user added the free pack, or has a verified purchase of it."""
+    has_added_pack = (
+        exists()
+        .where(AddedStickerPack.user_id == user_id, AddedStickerPack.pack_id == pack_id)
+        .correlate_except(AddedStickerPack)
+    )
+    return or_(has_added_pack, _has_purchase(user_id, pack_id, PurchaseState.VERIFIED))
 
 
 def _has_purchase(

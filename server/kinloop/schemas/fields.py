@@ -45,6 +45,13 @@ def limit_text(max_length: int, *, allow_empty: bool = False) -> AfterValidator:
     )
 
 
+def shorten_text(text: str, max_length: int) -> str:
+    """Return at most `max_length` code points, without splitting a grapheme."""
+    if len(text) <= max_length:
+        return text
+    return "".join(GRAPHEME_PATTERN.findall(text[:max_length])[:-1]) + "…"
+
+
 def normalize_handle(handle: str) -> str:
     return handle.strip(WHITESPACE).removeprefix("@").lower()
 

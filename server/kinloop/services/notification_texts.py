@@ -4,7 +4,7 @@ from uuid import UUID
 
 from kinloop.models.messages import MessageKind
 from kinloop.repositories.push_targets import EventTarget, MessageTarget, PushTarget
-from kinloop.schemas.fields import GRAPHEME_PATTERN
+from kinloop.schemas.fields import shorten_text
 from kinloop.schemas.messages import MessageResponse
 from kinloop.schemas.notifications import NotificationType, PushNotification
 
@@ -43,13 +43,6 @@ def create_message_notification(
 def create_event_notification(target: EventTarget) -> PushNotification:
     text = EVENT_TEMPLATES[NotificationType(target.type)].format(text=target.text)
     return _create_notification(target.notification_id, target, target.actor_name, text)
-
-
-def shorten_text(text: str, max_length: int) -> str:
-    """Return at most `max_length` code points, without splitting a grapheme."""
-    if len(text) <= max_length:
-        return text
-    return "".join(GRAPHEME_PATTERN.findall(text[:max_length])[:-1]) + "…"
 
 
 def _create_notification(

@@ -35,7 +35,7 @@ def create_send_error(reason: Rejection | SendRestriction | str) -> ApiError:
             message = "mediaId must be the sender's own ready media, of the message's kind"
             return ApiError("media_unavailable", message, field="mediaId")
         case Rejection.STICKER_NOT_OWNED:
-            message = "stickerId must belong to a pack that the sender owns"
+            message = "stickerId must belong to a free pack, or to one that the sender owns"
             return ForbiddenError("sticker_not_owned", message, field="stickerId")
         case Rejection.STORY_UNAVAILABLE:
             message = "storyId must be a visible story of the direct conversation's other user"

@@ -2,12 +2,13 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, insert
 
 from dev.chat_client import open_direct_conversation
 from dev.stories import create_story
 from dev.uploads import create_upload, upload_image, upload_media
 from kinloop.models.sessions import DeviceSession
+from kinloop.models.stickers import Purchase, PurchaseState
 from tests.support.accounts import advance_clock, request_deletion
 from tests.support.chats import Chat, get_message
 from tests.support.stickers import get_pack, import_packs, write_pack, write_premium_pack
@@ -109,16 +110,29 @@ async def test_location_at_zero_keeps_coordinates(chat, alice, bob):
     assert (stored["lat"], stored["lng"]) == (0, -179.123456789)
 
 
-async def test_sticker_of_owned_pack_is_sent(chat, alice, bob, settings, tmp_path):
+async def test_sticker_of_free_pack_is_sent_without_adding_the_pack(
+    chat, alice, bob, settings, tmp_path
+):
     write_pack(tmp_path, "plain")
     await import_packs(settings, tmp_path)
     sticker = await get_first_sticker(alice, "Plain")
-    await alice.put(f"/sticker-packs/{sticker['packId']}/added")
 
     message = await chat.send(alice, None, kind="sticker", stickerId=sticker["id"])
 
     assert message["sticker"]["imageUrl"] == f"/stickers/{sticker['id']}/image"
     assert await get_message(bob, message) == message
+
+
+async def test_sticker_of_bought_pack_is_sent(chat, alice, database, settings, tmp_path):
+    write_premium_pack(tmp_path)
+    await import_packs(settings, tmp_path)
+    sticker = await get_first_sticker(alice, "Gold")
+    purchase = {"user_id": alice.id, "pack_id": sticker["packId"], "store_receipt_id": "1000"}
+    await database.execute(insert(Purchase).values(**purchase, state=PurchaseState.VERIFIED))
+
+    message = await chat.send(alice, None, kind="sticker", stickerId=sticker["id"])
+
+    assert message["stickerId"] == sticker["id"]
 
 
 async def test_sticker_of_unbought_pack_is_refused(chat, alice, alice_socket, settings, tmp_path):

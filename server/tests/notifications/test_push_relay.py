@@ -6,9 +6,9 @@ from structlog.testing import capture_logs
 
 from kinloop.adapters.push import GorushPushSender, Push, create_push_sender
 from kinloop.models.notifications import PushPlatform
+from kinloop.schemas.fields import shorten_text
 from kinloop.schemas.notifications import PushCancellation
 from kinloop.services.notification_queue import NotificationQueue, StoryPublished
-from kinloop.services.notification_texts import shorten_text
 
 MAX_PAYLOAD_BYTES = 4096
 
