@@ -33,7 +33,7 @@ function ActivityList() {
         action={{
           label: t('feed.writePost'),
           variant: 'tinted',
-          onPress: () => router.push('/post/new'),
+          onPress: () => router.navigate('/post/new'),
         }}
       />
     );

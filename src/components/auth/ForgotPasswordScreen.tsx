@@ -11,7 +11,7 @@ export function ForgotPasswordScreen() {
       title={t('auth.forgotPasswordTitle')}
       message={t('auth.forgotPasswordMessage')}
       defaultEmail={params.email}
-      onCodeSent={(email) => router.push({ pathname: '/reset-password', params: { email } })}
+      onCodeSent={(email) => router.navigate({ pathname: '/reset-password', params: { email } })}
     />
   );
 }

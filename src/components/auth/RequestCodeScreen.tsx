@@ -11,7 +11,7 @@ export function RequestCodeScreen() {
       title={t('auth.requestCodeTitle')}
       message={t('auth.requestCodeMessage')}
       defaultEmail={params.email}
-      onCodeSent={(email) => router.push({ pathname: '/enter-code', params: { email } })}
+      onCodeSent={(email) => router.navigate({ pathname: '/enter-code', params: { email } })}
     />
   );
 }

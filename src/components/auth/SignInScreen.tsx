@@ -23,7 +23,7 @@ export function SignInScreen() {
   const { control, setFocus, getValues } = form;
 
   function openWithEmail(pathname: string): void {
-    router.push({ pathname, params: { email: getValues('email') } });
+    router.navigate({ pathname, params: { email: getValues('email') } });
   }
 
   return (

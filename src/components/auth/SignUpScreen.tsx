@@ -37,7 +37,7 @@ export function SignUpScreen() {
         label={t('auth.useCode')}
         variant="text"
         onPress={() =>
-          router.push({ pathname: '/request-code', params: { email: getValues('email') } })
+          router.navigate({ pathname: '/request-code', params: { email: getValues('email') } })
         }
       />
     </AuthFormScreen>

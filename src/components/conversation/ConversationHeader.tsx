@@ -24,7 +24,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { viewStore } = useConversationView();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { id, peer } = conversation;
-  const openDetails = () => router.push(peer ? `/user/${peer.id}` : `/chat/${id}/info`);
+  const openDetails = () => router.navigate(peer ? `/user/${peer.id}` : `/chat/${id}/info`);
 
   return (
     <View className="min-h-14 flex-row items-center pe-1">

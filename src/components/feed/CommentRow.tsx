@@ -24,7 +24,7 @@ export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAu
       <Pressable
         role="link"
         aria-label={author.displayName}
-        onPress={() => router.push(`/user/${author.id}`)}
+        onPress={() => router.navigate(`/user/${author.id}`)}
         className="size-11 items-center justify-center active:opacity-60"
       >
         <UserAvatar user={author} size={32} />

@@ -27,7 +27,7 @@ export function FeedScreen() {
   const { posts, hasNewPosts, hasRefreshFailed, refreshFeed } = useFeed(isScrolled);
   useScrollToTop(listRef);
 
-  const handleCompose = () => router.push('/post/new');
+  const handleCompose = () => router.navigate('/post/new');
 
   function handleShowNewPosts() {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });

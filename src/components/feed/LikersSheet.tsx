@@ -51,7 +51,7 @@ export function LikersSheet({ postId, isOpen, onClose }: LikersSheetProps) {
     >
       <LikerList
         postId={postId}
-        onSelect={(userId) => closeThenRun(() => router.push(`/user/${userId}`))}
+        onSelect={(userId) => closeThenRun(() => router.navigate(`/user/${userId}`))}
       />
     </Sheet>
   );

@@ -22,7 +22,7 @@ export function PostByline({ post }: { post: Post }) {
         age,
         visibility: t(`feed.visibility.${visibility}`),
       })}
-      onPress={() => router.push(`/user/${author.id}`)}
+      onPress={() => router.navigate(`/user/${author.id}`)}
       className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
     >
       <UserAvatar user={author} size={38} />

@@ -10,7 +10,7 @@ import { PostContent } from './PostContent';
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   return (
     <View className="border-t-8 border-page">
-      <PostContent post={post} onOpenComments={() => router.push(`/post/${post.id}`)} />
+      <PostContent post={post} onOpenComments={() => router.navigate(`/post/${post.id}`)} />
     </View>
   );
 });

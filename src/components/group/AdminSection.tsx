@@ -16,7 +16,7 @@ export function AdminSection({ group }: { group: Group }) {
         <SettingsRow
           icon="document-text-outline"
           label={t('groups.info.addRules')}
-          onPress={() => router.push(`/chat/${group.id}/edit`)}
+          onPress={() => router.navigate(`/chat/${group.id}/edit`)}
         />
       )}
       <SettingsRow

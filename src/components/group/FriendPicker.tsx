@@ -68,7 +68,7 @@ export function FriendPicker({ selection, onSearchFocusChange }: FriendPickerPro
           action={{
             label: t('friends.findFriends'),
             variant: 'tinted',
-            onPress: () => router.push('/friends?tab=find'),
+            onPress: () => router.navigate('/friends?tab=find'),
           }}
         />
       </ScrollView>

@@ -34,7 +34,7 @@ export function MemberMenu({ group, member, onClose }: MemberMenuProps) {
       {
         label: t('groups.members.viewProfile'),
         icon: 'person-outline',
-        onPress: () => router.push(`/user/${user.id}`),
+        onPress: () => router.navigate(`/user/${user.id}`),
       },
       // The handle is absent when the profile is hidden, and then no chat can be started.
       user.handle !== null && {

@@ -42,7 +42,7 @@ function MemberList({ group }: { group: Group }) {
             <IconButton
               icon="person-add-outline"
               accessibilityLabel={t('groups.picker.title')}
-              onPress={() => router.push(`/chat/${group.id}/add-members`)}
+              onPress={() => router.navigate(`/chat/${group.id}/add-members`)}
             />
           )
         }

@@ -25,7 +25,7 @@ export function MembersSection({ group }: { group: Group }) {
           <SettingsRow
             icon="people-outline"
             label={t('groups.info.seeAllMembers', { count: members.length })}
-            onPress={() => router.push(`/chat/${group.id}/members`)}
+            onPress={() => router.navigate(`/chat/${group.id}/members`)}
           />
         )}
       </SettingsSection>

@@ -28,7 +28,7 @@ export function LocationMessage(props: MessageContentProps) {
       <Pressable
         role="link"
         aria-label={t('location.messageLabel', { coordinates })}
-        onPress={() => router.push({ pathname: '/location', params: { lat, lng } })}
+        onPress={() => router.navigate({ pathname: '/location', params: { lat, lng } })}
         onLongPress={onLongPress}
         className="items-center overflow-hidden bg-skeleton active:opacity-80"
         style={{ height: MAP_SIZE.height }}

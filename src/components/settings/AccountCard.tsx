@@ -14,7 +14,7 @@ export function AccountCard({ account }: { account: Account }) {
         subtitle={account.email}
         avatar={<UserAvatar user={account} size={56} />}
         trailing={<Icon name="chevron-forward" size={18} tone="secondary" />}
-        onPress={() => router.push('/edit-profile')}
+        onPress={() => router.navigate('/edit-profile')}
       />
     </SettingsSection>
   );

@@ -25,35 +25,35 @@ export function SettingsScreen() {
         <SettingsRow
           icon="notifications-outline"
           label={t('settings.notifications')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
         <SettingsRow
           icon="cellular-outline"
           label={t('settings.dataSaving')}
-          onPress={() => router.push('/settings/data')}
+          onPress={() => router.navigate('/settings/data')}
         />
         <SettingsRow
           icon="contrast-outline"
           label={t('settings.appearance.title')}
           value={t(`settings.appearance.${preference}`)}
-          onPress={() => router.push('/settings/appearance')}
+          onPress={() => router.navigate('/settings/appearance')}
         />
         <SettingsRow
           icon="happy-outline"
           label={t('settings.stickers')}
-          onPress={() => router.push('/stickers')}
+          onPress={() => router.navigate('/stickers')}
         />
       </SettingsSection>
       <SettingsSection title={t('settings.privacySection')}>
         <SettingsRow
           icon="lock-closed-outline"
           label={t('settings.privacy')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <SettingsRow
           icon="ban-outline"
           label={t('settings.blocked')}
-          onPress={() => router.push('/settings/blocked')}
+          onPress={() => router.navigate('/settings/blocked')}
         />
       </SettingsSection>
       <SettingsSection title={t('settings.accountSection')}>
@@ -62,7 +62,7 @@ export function SettingsScreen() {
             icon="mail-outline"
             label={t('settings.email')}
             value={t('settings.emailUnconfirmed')}
-            onPress={() => router.push('/confirm-email')}
+            onPress={() => router.navigate('/confirm-email')}
           />
         )}
         <SettingsRow
@@ -70,17 +70,17 @@ export function SettingsScreen() {
           label={t(
             account?.hasPassword === false ? 'settings.password.set' : 'settings.password.change',
           )}
-          onPress={() => router.push('/settings/password')}
+          onPress={() => router.navigate('/settings/password')}
         />
         <SettingsRow
           icon="phone-portrait-outline"
           label={t('settings.devices.title')}
-          onPress={() => router.push('/settings/devices')}
+          onPress={() => router.navigate('/settings/devices')}
         />
         <SettingsRow
           icon="download-outline"
           label={t('settings.export.title')}
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
       </SettingsSection>
       <AboutSection />
@@ -90,7 +90,7 @@ export function SettingsScreen() {
           variant="danger"
           icon="trash-outline"
           label={t('settings.deletion.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </SettingsSection>
       <Text variant="footnote" tone="secondary" className="text-center">

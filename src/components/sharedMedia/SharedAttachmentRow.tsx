@@ -33,7 +33,7 @@ export function SharedAttachmentRow({ message }: { message: SharedMessage }) {
           icon="chatbubble-outline"
           iconSize={20}
           accessibilityLabel={t('groups.sharedMedia.showInChat', description)}
-          onPress={() => router.push(`/chat/${message.conversationId}?messageId=${message.id}`)}
+          onPress={() => router.navigate(`/chat/${message.conversationId}?messageId=${message.id}`)}
         />
       </View>
       <Divider inset={16} />

@@ -13,7 +13,7 @@ export function PackLink({ pack, className }: { pack: StickerPack; className: st
     <Pressable
       role="link"
       aria-label={t('common.labelWithValue', { label: pack.title, value: getPackSummary(pack) })}
-      onPress={() => router.push(`/stickers/${pack.id}`)}
+      onPress={() => router.navigate(`/stickers/${pack.id}`)}
       className={`absolute inset-0 ${className}`}
     />
   );

@@ -40,7 +40,7 @@ export function PackStrip({ ownedPacks, selectedPack, selectTab }: StickerTraySt
         icon="bag-add-outline"
         variant="tinted"
         accessibilityLabel={t('stickers.storeTitle')}
-        onPress={() => router.push('/stickers')}
+        onPress={() => router.navigate('/stickers')}
       />
     </View>
   );

@@ -22,7 +22,7 @@ export function StickerMessage(props: MessageContentProps) {
         role="link"
         aria-label={t('stickers.messageLabel', { label: sticker.label })}
         accessibilityHint={t('stickers.messageHint')}
-        onPress={() => router.push(`/stickers/${sticker.packId}`)}
+        onPress={() => router.navigate(`/stickers/${sticker.packId}`)}
         onLongPress={onLongPress}
         className="active:opacity-70"
       >

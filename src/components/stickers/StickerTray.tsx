@@ -53,7 +53,10 @@ function TrayContent(tray: StickerTrayState) {
     return <TrayNotice text={t('stickers.trayError')} action={action} />;
   }
   if (ownedPacks.length === 0) {
-    const action = { label: t('stickers.browseStore'), onPress: () => router.push('/stickers') };
+    const action = {
+      label: t('stickers.browseStore'),
+      onPress: () => router.navigate('/stickers'),
+    };
     return <TrayNotice text={t('stickers.emptyTrayMessage')} action={action} />;
   }
   if (visibleStickers.length === 0) return <TrayNotice text={t('stickers.emptyRecentMessage')} />;

@@ -16,7 +16,7 @@ export function OwnStoryCard({ group }: { group?: StoryGroup }) {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(group ? `/story/${group.author.id}` : '/story/new')}
+      onPress={() => router.navigate(group ? `/story/${group.author.id}` : '/story/new')}
       className="flex-row items-center gap-3 rounded-2xl bg-input p-3 active:opacity-70"
     >
       <View className="h-16 w-12 items-center justify-center overflow-hidden rounded-xl bg-accent-fill">

@@ -46,7 +46,7 @@ function OwnItem({ group }: { group?: StoryGroup }) {
     <BarItem
       label={t('stories.yourStory')}
       accessibilityLabel={t(group ? 'stories.yourStory' : 'stories.addStory')}
-      onPress={() => router.push(group ? `/story/${account.id}` : '/story/new')}
+      onPress={() => router.navigate(group ? `/story/${account.id}` : '/story/new')}
     >
       <View className="size-[66px] items-center justify-center">
         <UserAvatar
@@ -78,7 +78,7 @@ export function StoriesBar() {
         <BarItem
           label={getFirstName(group.author.displayName)}
           accessibilityLabel={describeStoryGroup(group)}
-          onPress={() => router.push(`/story/${group.author.id}?playlist=friends`)}
+          onPress={() => router.navigate(`/story/${group.author.id}?playlist=friends`)}
         >
           <UserAvatar user={group.author} size={AVATAR_SIZE} storyRing={getStoryRing(group)} />
         </BarItem>

@@ -52,7 +52,7 @@ function StoryGrid() {
           action={{
             label: t('friends.findFriends'),
             variant: 'tinted',
-            onPress: () => router.push('/friends?tab=find'),
+            onPress: () => router.navigate('/friends?tab=find'),
           }}
         />
       }
@@ -76,7 +76,7 @@ export function StoriesScreen() {
             icon="camera-outline"
             variant="filled"
             accessibilityLabel={t('stories.addStory')}
-            onPress={() => router.push('/story/new')}
+            onPress={() => router.navigate('/story/new')}
           />
         }
       />

@@ -18,7 +18,7 @@ export function StoryCard({ group }: { group: StoryGroup }) {
     <Pressable
       role="button"
       aria-label={describeStoryGroup(group)}
-      onPress={() => router.push(`/story/${group.author.id}?playlist=friends`)}
+      onPress={() => router.navigate(`/story/${group.author.id}?playlist=friends`)}
       className="aspect-[9/16] overflow-hidden rounded-2xl bg-muted-fill active:opacity-80"
     >
       <MediaImage media={group.startStory.media} resolution="thumbnail" />

@@ -33,7 +33,7 @@ export function StoryHeader({
     <View className="flex-row items-center pe-1 ps-3 pt-1.5">
       <Pressable
         role="button"
-        onPress={() => router.push(`/user/${story.authorId}`)}
+        onPress={() => router.navigate(`/user/${story.authorId}`)}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-70"
       >
         <UserAvatar user={story.author} size={36} />

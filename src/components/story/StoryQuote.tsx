@@ -20,7 +20,7 @@ export function StoryQuote({ storyId, isOutgoing }: { storyId: string; isOutgoin
     <Pressable
       role="button"
       disabled={!story}
-      onPress={() => story && router.push(`/story/${story.authorId}?storyId=${story.id}`)}
+      onPress={() => story && router.navigate(`/story/${story.authorId}?storyId=${story.id}`)}
       className={clsx(
         'flex-row items-center gap-2.5 overflow-hidden rounded-xl pe-3 active:opacity-70',
         isOutgoing ? 'bg-accent-fill-deep' : 'bg-accent-tint',

@@ -45,7 +45,7 @@ export function StorySheets({ story, isOwn, openSheet, onChange }: StorySheetsPr
           !isOwn && {
             label: t('stories.viewProfile'),
             icon: 'person-outline',
-            onPress: () => router.push(`/user/${story.authorId}`),
+            onPress: () => router.navigate(`/user/${story.authorId}`),
           },
           !isOwn && {
             label: t('stories.reportStory'),

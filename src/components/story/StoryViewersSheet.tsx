@@ -61,7 +61,7 @@ export function StoryViewersSheet({ storyId, isOpen, onClose }: StoryViewersShee
     >
       <ViewerList
         storyId={storyId}
-        onSelect={(userId) => closeThenRun(() => router.push(`/user/${userId}`))}
+        onSelect={(userId) => closeThenRun(() => router.navigate(`/user/${userId}`))}
       />
     </Sheet>
   );

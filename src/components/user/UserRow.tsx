@@ -22,7 +22,7 @@ export function UserRow({ user, trailing, isOnline, onPress }: UserRowProps) {
       subtitle={handleText === user.displayName ? undefined : handleText}
       avatar={<UserAvatar user={user} isOnline={isOnline} />}
       trailing={trailing}
-      onPress={onPress ?? (() => router.push(`/user/${user.id}`))}
+      onPress={onPress ?? (() => router.navigate(`/user/${user.id}`))}
     />
   );
 }

@@ -33,7 +33,7 @@ export function DecoratedText({ text, message, isOwn, onLongPress }: DecoratedTe
         weight="semibold"
         tone={isOwn ? 'onFill' : 'accent'}
         className={userId === ownUserId && !isOwn ? 'bg-accent-tint' : undefined}
-        onPress={() => router.push(`/user/${userId}`)}
+        onPress={() => router.navigate(`/user/${userId}`)}
         onLongPress={onLongPress}
       >
         {segmentText}

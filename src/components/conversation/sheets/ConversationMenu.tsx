@@ -46,7 +46,7 @@ export function ConversationMenu({
           {
             label: t('conversation.menu.sharedMedia'),
             icon: 'images-outline',
-            onPress: () => router.push(`/chat/${id}/media`),
+            onPress: () => router.navigate(`/chat/${id}/media`),
           },
           {
             label: t(`chats.actions.${isMuted ? 'unmute' : 'mute'}`),
