@@ -54,8 +54,16 @@ async def lock_ready_media(
 async def find_visible_media(
     session: AsyncSession, media_id: UUID, viewer_id: UUID
 ) -> MediaObject | None:
-    is_visible = or_(MediaObject.owner_id == viewer_id, _has_visible_use(media_id, viewer_id))
+    is_visible = _is_visible(media_id, viewer_id)
     return await session.scalar(select(MediaObject).where(MediaObject.id == media_id, is_visible))
+
+
+async def list_visible_ids(
+    session: AsyncSession, media_ids: Collection[UUID], viewer_id: UUID
+) -> Sequence[UUID]:
+    is_visible = _is_visible(MediaObject.id.expression, viewer_id)
+    statement = select(MediaObject.id).where(MediaObject.id.in_(media_ids), is_visible)
+    return (await session.scalars(statement)).all()
 
 
 async def mark_upload_failed(session: AsyncSession, media_id: UUID) -> None:
@@ -127,7 +135,7 @@ def _list_uses(
     ]
 
 
-def _has_visible_use(media_id: UUID, viewer_id: UUID) -> ColumnElement[bool]:
+def _is_visible(media_id: UUID | ColumnElement[UUID], viewer_id: UUID) -> ColumnElement[bool]:
     uses = _list_uses(
         media_id,
         profile=can_view_profile(viewer_id),
@@ -136,7 +144,7 @@ def _has_visible_use(media_id: UUID, viewer_id: UUID) -> ColumnElement[bool]:
         story=can_view_story(viewer_id),
         post=can_view_post(viewer_id),
     )
-    return or_(*uses)
+    return or_(MediaObject.owner_id == viewer_id, *uses)
 
 
 def _is_unreferenced() -> ColumnElement[bool]:

@@ -6,7 +6,13 @@ from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
 from kinloop.dependencies import CurrentUser, inject_service
-from kinloop.schemas.media import Media, UploadRequest, UploadTarget
+from kinloop.schemas.media import (
+    Media,
+    MediaAvailability,
+    MediaAvailabilityRequest,
+    UploadRequest,
+    UploadTarget,
+)
 from kinloop.services.media import MediaService, StoredFile
 from kinloop.services.uploads import UploadService
 from kinloop.upload_stream import read_file_part
@@ -39,6 +45,13 @@ async def create_upload(
     body: UploadRequest, user: CurrentUser, service: UploadServiceDependency
 ) -> UploadTarget:
     return await service.create_upload(body, user.id)
+
+
+@router.post("/availability")
+async def check_media_availability(
+    body: MediaAvailabilityRequest, user: CurrentUser, service: MediaServiceDependency
+) -> MediaAvailability:
+    return await service.check_availability(body.media_ids, user.id)
 
 
 @router.put("/{media_id}/content", openapi_extra={"requestBody": UPLOAD_BODY})

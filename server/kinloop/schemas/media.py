@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from kinloop import limits
 from kinloop.models.media import MediaKind, MediaState
 from kinloop.schemas.common import Schema
 from kinloop.schemas.fields import limit_text
@@ -56,3 +57,11 @@ class UploadRequest(Schema):
 class UploadTarget(Schema):
     id: UUID
     upload_url: str
+
+
+class MediaAvailabilityRequest(Schema):
+    media_ids: list[UUID] = Field(max_length=limits.MAX_MEDIA_CHECK_COUNT)
+
+
+class MediaAvailability(Schema):
+    unavailable_ids: list[UUID]

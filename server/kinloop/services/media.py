@@ -6,16 +6,20 @@ from functools import partial
 from pathlib import Path
 from uuid import UUID
 
+from limits import parse
+
+from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.clock import get_current_time
 from kinloop.exceptions import ApiError, NotFoundError
 from kinloop.models.media import MediaKind, MediaObject, MediaState
 from kinloop.repositories import media as media_repository
-from kinloop.schemas.media import Media
+from kinloop.schemas.media import Media, MediaAvailability
 from kinloop.services.unit_of_work import Service
 
 # The app's outbox tries for this long to send an attachment that it has uploaded.
 UNUSED_MEDIA_LIFETIME = timedelta(hours=24)
 DELETION_BATCH_SIZE = 500
+AVAILABILITY_LIMIT = RateLimit("media availability checks", parse("60/minute"))
 VISUAL_KINDS = {MediaKind.IMAGE, MediaKind.VIDEO}
 
 
@@ -48,6 +52,14 @@ class MediaService(Service):
 
     async def get_media(self, media_id: UUID, viewer_id: UUID) -> Media:
         return Media.model_validate(await self._get_visible_media(media_id, viewer_id))
+
+    async def check_availability(
+        self, media_ids: Sequence[UUID], viewer_id: UUID
+    ) -> MediaAvailability:
+        """Tell a device which of its cached files to delete. Hidden and unknown ids read alike."""
+        await self.adapters.rate_limiter.enforce_limit(AVAILABILITY_LIMIT, viewer_id)
+        visible_ids = await media_repository.list_visible_ids(self.session, media_ids, viewer_id)
+        return MediaAvailability(unavailable_ids=sorted(set(media_ids).difference(visible_ids)))
 
     async def get_content_file(self, media_id: UUID, viewer_id: UUID) -> StoredFile:
         media = await self._get_downloadable_media(media_id, viewer_id)

@@ -85,12 +85,18 @@ PROFILE_USES = ["avatar", "background", "story", "post photo", "link image"]
 USES = [*PROFILE_USES, "group photo", "message"]
 
 
+async def is_reported_available(user, media_id):
+    response = await user.post("/media/availability", json={"mediaIds": [str(media_id)]})
+    return response.json()["unavailableIds"] == []
+
+
 async def can_download(user, media_id):
     status_codes = {
         (await user.get(f"/media/{media_id}{suffix}")).status_code
         for suffix in ["", "/content", "/thumbnail"]
     }
     assert status_codes in [{200}, {404}]
+    assert await is_reported_available(user, media_id) == (status_codes == {200})
     return status_codes == {200}
 
 
@@ -101,6 +107,17 @@ async def delete_unreferenced_media(runtime, media_id):
 
 async def test_download_needs_a_token(client, media_id):
     assert (await client.get(f"/media/{media_id}/content")).status_code == 401
+
+
+async def test_availability_names_only_the_hidden_and_unknown_ids(alice, bob, media_id, add_use):
+    await add_use("message")
+    expected_ids = [await upload_image(alice), str(uuid4())]
+
+    response = await bob.post(
+        "/media/availability", json={"mediaIds": [str(media_id), *expected_ids]}
+    )
+
+    assert response.json() == {"unavailableIds": sorted(expected_ids)}
 
 
 async def test_only_the_owner_downloads_unused_media(alice, bob, media_id):
