@@ -17,7 +17,7 @@ export async function exportAccountData(options: ExportOptions): Promise<void> {
   const { apiUrl, getAccessToken, files, fileName, signal } = options;
   const directory = files.openDirectory('cache', EXPORT_DIRECTORY_NAME);
   const request = {
-    url: `${apiUrl.replace(/\/$/, '')}/account/export`,
+    url: `${apiUrl}/account/export`,
     headers: { Authorization: `Bearer ${getAccessToken()}` },
     signal,
   };

@@ -23,6 +23,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns whether the requested row is deleted or hidden, or its id, from a link, is malformed. */
+export function isUnavailableError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
+}
+
 /** Returns whether no response arrived, in which case the server may have applied the request. */
 export function isUnanswered(error: unknown): boolean {
   return hasErrorCode(error, 'network') || hasErrorCode(error, 'timeout');

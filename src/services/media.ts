@@ -1,4 +1,5 @@
 import type { FileSystem, TransferOptions } from '@/adapters/files';
+import { MAX_MEDIA_CHECK_COUNT } from '@/constants/limits.generated';
 import type { Schemas } from '@/types/api';
 
 import { ApiError, type HttpClient } from './http';
@@ -48,9 +49,23 @@ export function buildMediaRequest(
   variant: MediaVariant,
 ) {
   return {
-    url: `${apiUrl.replace(/\/$/, '')}/media/${mediaId}/${variant}`,
+    url: `${apiUrl}/media/${mediaId}/${variant}`,
     headers: { Authorization: `Bearer ${getAccessToken()}` },
   };
+}
+
+/** Returns those of `mediaIds` that the account may not download. */
+export async function fetchUnavailableMediaIds(
+  http: HttpClient,
+  mediaIds: string[],
+): Promise<string[]> {
+  const unavailableIds: string[] = [];
+  for (let start = 0; start < mediaIds.length; start += MAX_MEDIA_CHECK_COUNT) {
+    const request = { mediaIds: mediaIds.slice(start, start + MAX_MEDIA_CHECK_COUNT) };
+    const { data } = await http.post<Schemas['MediaAvailability']>('/media/availability', request);
+    unavailableIds.push(...data.unavailableIds);
+  }
+  return unavailableIds;
 }
 
 function parseErrorCode(body: string): string {

@@ -16,6 +16,7 @@ export type CloseReason = 'signOut' | 'unauthorized' | 'unmount';
 /** What each domain of the account scope is built from. */
 export interface AccountCore {
   userId: string;
+  /** Without a trailing slash. */
   apiUrl: string;
   adapters: Adapters;
   getAccessToken: () => string;

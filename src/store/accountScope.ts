@@ -7,7 +7,8 @@ import type { AccountCore, CloseReason } from './accountCore';
 import { keepActivitiesCurrent } from './activities';
 import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
-import { type MediaDomain, openMediaDomain, removeDeletedAttachments } from './media';
+import { type MediaDomain, openMediaDomain } from './media';
+import { deleteOrphanedAttachments, keepMediaCacheCurrent } from './mediaCleanup';
 import { type Notifications, openNotifications } from './notifications';
 import { openPresence, type PresenceScope } from './presence';
 import { keepPostsCurrent } from './posts';
@@ -34,7 +35,45 @@ interface AccountScopeOptions {
   credentials: Credentials;
 }
 
-/** Restores the account's local data and starts connecting. It waits for no request. */
+async function openDomains(core: AccountCore, close: AccountScope['close']): Promise<AccountScope> {
+  core.addCleanup(() => core.queryClient.clear());
+  core.addCleanup(await persistQueries(core.queryClient, core.cacheStorage));
+  core.addCleanup(
+    keepQueriesCurrent(core.queryClient, core.realtime, core.connection, core.userId),
+  );
+
+  const media = await openMediaDomain(core);
+  const chats = await openChats(core, {
+    uploader: media.attachments,
+    shouldPrefetch: () => !media.deviceSettings.getState().lowData,
+  });
+
+  const scope: AccountScope = {
+    ...core,
+    ...media,
+    chats,
+    notifications: openNotifications(core, chats),
+    presence: openPresence(core),
+    stickers: await openStickers(core),
+    voice: await openVoice(core, chats.cache),
+    close,
+  };
+
+  await deleteOrphanedAttachments(scope);
+  keepActivitiesCurrent(scope);
+  keepMediaCacheCurrent(scope);
+  keepPostsCurrent(scope);
+  keepStoriesCurrent(scope);
+
+  // The socket opens last, so that every domain has subscribed before the first event.
+  core.addCleanup(startConnection(core.connection, core.realtime, core.adapters.network));
+  return scope;
+}
+
+/**
+ * Restores the account's local data and starts connecting. It waits for no request. If the device
+ * cannot read that data, it rejects and leaves nothing running.
+ */
 export async function openAccountScope({
   userId,
   apiUrl,
@@ -46,7 +85,7 @@ export async function openAccountScope({
   const cacheStorage = new PrefixedStorage(`kinloop.${userId}.cache.`);
   const core: AccountCore = {
     userId,
-    apiUrl,
+    apiUrl: apiUrl.replace(/\/$/, ''),
     adapters,
     getAccessToken: credentials.getAccessToken,
     http: createHttpClient(apiUrl, credentials),
@@ -58,37 +97,16 @@ export async function openAccountScope({
     addCleanup: (cleanup) => void cleanups.unshift(cleanup),
   };
 
-  core.addCleanup(() => core.queryClient.clear());
-  core.addCleanup(await persistQueries(core.queryClient, cacheStorage));
-  core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection, userId));
+  async function close(reason: CloseReason): Promise<void> {
+    await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
+    if (reason !== 'unmount') await cacheStorage.eraseValues();
+    if (reason === 'signOut') await storage.eraseValues();
+  }
 
-  const media = await openMediaDomain(core);
-  const chats = await openChats(core, {
-    uploader: media.attachments,
-    shouldPrefetch: () => !media.deviceSettings.getState().lowData,
-  });
-  core.addCleanup(removeDeletedAttachments(chats.cache, media.mediaCache));
-
-  const scope: AccountScope = {
-    ...core,
-    ...media,
-    chats,
-    notifications: openNotifications(core, chats),
-    presence: openPresence(core),
-    stickers: await openStickers(core),
-    voice: await openVoice(core, chats.cache),
-    async close(reason) {
-      await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(reason)));
-      if (reason !== 'unmount') await cacheStorage.eraseValues();
-      if (reason === 'signOut') await storage.eraseValues();
-    },
-  };
-
-  keepActivitiesCurrent(scope);
-  keepPostsCurrent(scope);
-  keepStoriesCurrent(scope);
-
-  // The socket opens last, so that every domain has subscribed before the first event.
-  core.addCleanup(startConnection(core.connection, core.realtime, adapters.network));
-  return scope;
+  try {
+    return await openDomains(core, close);
+  } catch (error) {
+    await close('unmount');
+    throw error;
+  }
 }

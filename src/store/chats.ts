@@ -15,9 +15,6 @@ export async function openChats(
 ): Promise<Chats> {
   const store = createStore(() => INITIAL_CHAT_STATE);
   const engine = await startChatEngine({ ...core, ...options, store });
-  core.addCleanup(async (reason) => {
-    await engine.stop();
-    if (reason === 'signOut') await engine.outbox.releaseAttachments();
-  });
+  core.addCleanup(engine.stop);
   return { ...engine, store };
 }

@@ -1,13 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+
 import { createTestAdapters, FakeNetwork } from '@test/adapters';
 import {
   API_URL,
   createDirectConversation,
   createFriendship,
+  createPost,
   createUser,
-  type TestUser,
+  sendDemoFile,
   uploadDemoFile,
+  type TestUser,
 } from '@test/factories';
 import { FakeFiles } from '@test/fakeFiles';
+import { UNREACHABLE_API_URL } from '@test/renderApp';
 import { waitFor } from '@testing-library/react-native';
 
 import { getMediaFile } from '@/sync/mediaCache';
@@ -15,8 +21,6 @@ import { getMediaFile } from '@/sync/mediaCache';
 import { openAccountScope, type AccountScope } from './accountScope';
 import { updateDeviceSettings } from './dataSaving';
 import { STORY_LISTS_QUERY_KEY } from './stories';
-
-const UNREACHABLE_API_URL = 'http://127.0.0.1:1';
 
 let scopes: AccountScope[];
 let files: FakeFiles;
@@ -45,9 +49,19 @@ async function openScope({ isOnline = true } = {}) {
   return scope;
 }
 
-async function enqueuePhoto(scope: AccountScope, uri = files.addDemoFile('dandelion-meadow.jpg')) {
+async function storePhoto(scope: AccountScope, uri = files.addDemoFile('dandelion-meadow.jpg')) {
   const photo = { kind: 'image', mime: 'image/jpeg', uri, bytes: await files.getFileSize(uri) };
-  const attachment = await scope.attachments.storeAttachment(photo);
+  return scope.attachments.storeAttachment(photo);
+}
+
+async function downloadMedia(scope: AccountScope, media) {
+  await waitFor(() => expect(scope.realtime.status).toBe('connected'));
+  scope.mediaCache.startDownload(getMediaFile(media, 'content'));
+  await waitFor(() => expect(files.listUris('file:///cache/')).toHaveLength(1));
+}
+
+async function enqueuePhoto(scope: AccountScope, uri?: string) {
+  const attachment = await storePhoto(scope, uri);
   return scope.chats.outbox.enqueueMessage(conversationId, { kind: 'attachment', attachment });
 }
 
@@ -119,13 +133,59 @@ test('deleting a story deletes its cached file', async () => {
   const request = { mediaId: media.id, audience: 'friends' };
   const { data: story } = await recipient.api.post('/stories', request);
   scope.queryClient.setQueryData([...STORY_LISTS_QUERY_KEY, 'friends'], [story]);
-  scope.mediaCache.startDownload(getMediaFile(media, 'content'));
-  await waitFor(() => expect(files.listUris('file:///cache/')).toHaveLength(1));
-  await waitFor(() => expect(scope.realtime.status).toBe('connected'));
+  await downloadMedia(scope, media);
 
   await recipient.api.delete(`/stories/${story.id}`);
 
   await waitFor(() => expect(files.listUris('file:///cache/')).toEqual([]));
+});
+
+test("a block deletes the cached photos of the other user's posts", async () => {
+  const scope = await openScope();
+  const media = await uploadDemoFile(recipient, 'fig-bowl.jpg');
+  await createPost(recipient, 'Figs', { mediaIds: [media.id] });
+  await downloadMedia(scope, media);
+
+  await recipient.api.put(`/blocks/${sender.id}`);
+
+  await waitFor(() => expect(files.listUris('file:///cache/')).toEqual([]));
+});
+
+test('a start deletes the file of a message that was deleted outside the chat cache', async () => {
+  const scope = await openScope();
+  const message = await sendDemoFile(recipient, conversationId, 'story-dogs.jpg');
+  await downloadMedia(scope, message.media);
+  await scope.close('unmount');
+  await AsyncStorage.clear();
+  await recipient.api.delete(`/messages/${message.id}?scope=everyone`);
+
+  await openScope();
+
+  await waitFor(() => expect(files.listUris('file:///cache/')).toEqual([]));
+});
+
+test('a start deletes only the stored attachment that never entered the outbox', async () => {
+  const scope = await openScope({ isOnline: false });
+  await enqueuePhoto(scope);
+  await scope.voice.setDraft(conversationId, await storePhoto(scope));
+  const expectedUris = files.listUris('file:///document/');
+  await storePhoto(scope);
+  await scope.close('unmount');
+
+  await openScope({ isOnline: false });
+
+  expect(files.listUris('file:///document/')).toEqual(expectedUris);
+});
+
+test.each(['signOut', 'unauthorized'])('closing for %s clears the image caches', async (reason) => {
+  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockClear();
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  const scope = await openScope({ isOnline: false });
+
+  await scope.close(reason);
+
+  expect(clearMemoryCache).toHaveBeenCalled();
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 
 import type { TransferOptions } from '@/adapters/files';
 import {
@@ -9,7 +10,6 @@ import {
   type MediaTransport,
 } from '@/services/media';
 import { AttachmentFiles } from '@/sync/attachmentFiles';
-import type { ChatCache } from '@/sync/chatCache';
 import { getMediaFile, MediaCache } from '@/sync/mediaCache';
 
 import type { AccountCore } from './accountCore';
@@ -37,13 +37,6 @@ function followConnection(
     const isPaused = !state.isForeground && deviceSettings.getState().lowData;
     mediaCache.setPaused(isPaused);
     if (isPaused) realtime.close();
-  });
-}
-
-/** A tombstone has no media id, so the id comes from the cached copy that it replaces. */
-export function removeDeletedAttachments(chatCache: ChatCache, mediaCache: MediaCache): () => void {
-  return chatCache.subscribeToMessages((message, previous) => {
-    if (previous?.mediaId && !message.mediaId) void mediaCache.removeMedia([previous.mediaId]);
   });
 }
 
@@ -83,6 +76,8 @@ export async function openMediaDomain(core: AccountCore): Promise<MediaDomain> {
     await Promise.all([
       cacheDirectory.deleteAllFiles(),
       files.deleteTemporaryFiles(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
       reason === 'signOut' && outboxDirectory.deleteAllFiles(),
     ]);
   });

@@ -2,10 +2,9 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/services/http';
 import type { RealtimeClient } from '@/services/realtime';
-import { getErrorText } from '@/utils/errors';
 
 import type { ConnectionStore } from './connection';
-import { showToast } from './toast';
+import { showErrorToast } from './toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -31,7 +30,7 @@ export function createQueryClient(): QueryClient {
     }),
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
-        if (!mutation.meta?.isErrorInline) showToast(getErrorText(error));
+        if (!mutation.meta?.isErrorInline) showErrorToast(error);
       },
     }),
   });

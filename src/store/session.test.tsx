@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MutationObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
-import { deviceStorage } from '@/sync/storage';
+import { deviceStorage, PrefixedStorage } from '@/sync/storage';
 import { createTestAdapters, FakeSessionStorage } from '@test/adapters';
 import { API_URL, createDirectConversation, createUser } from '@test/factories';
 import { UNREACHABLE_API_URL } from '@test/renderApp';
 
 import { createSessionStore } from './session';
+import { showToast, useToastStore } from './toast';
 
 const stores = [];
 
@@ -109,4 +111,72 @@ test('crash reports carry the user id only while signed in', async () => {
 
   expect(adapters.crashReporter.setUserId).toHaveBeenLastCalledWith(null);
   await waitFor(() => expect(adapters.sessionStorage.signedOutTokens).toEqual([]));
+});
+
+test.each(['dataSaving', 'USER.data.stickers', 'USER.data.voiceDrafts'])(
+  'the account opens although the stored value %s is corrupt',
+  async (key) => {
+    const user = await createUser();
+    const adapters = await createSignedInDevice(user);
+    await AsyncStorage.setItem(`kinloop.${key.replace('USER', user.id)}`, '{"truncated');
+
+    const store = await startApp(adapters);
+
+    expect(store.getState().scope?.userId).toBe(user.id);
+  },
+);
+
+test('a start that cannot read the storage says so', async () => {
+  const adapters = await createSignedInDevice(await createUser());
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+
+  const store = await startApp(adapters);
+
+  expect(store.getState()).toMatchObject({ scope: null, signOutReason: 'storageFailure' });
+});
+
+test('a start that cannot read an unsent message does not continue without it', async () => {
+  const { adapters, store } = await startWithUnsentMessage();
+  await stopApp(store);
+  const readValue = PrefixedStorage.prototype.readValue;
+  const spy = jest.spyOn(PrefixedStorage.prototype, 'readValue').mockImplementation(function (key) {
+    return key.startsWith('outbox.')
+      ? Promise.reject(new Error('I/O error'))
+      : readValue.call(this, key);
+  });
+
+  const failedStore = await startApp(adapters).finally(() => spy.mockRestore());
+
+  expect(failedStore.getState().signOutReason).toBe('storageFailure');
+});
+
+test('the start after a failed one sends the outbox', async () => {
+  const { peer, conversationId, adapters, store } = await startWithUnsentMessage();
+  await stopApp(store);
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+  await startApp(adapters);
+
+  await startApp(adapters);
+
+  await waitFor(async () => expect(await listBodies(peer, conversationId)).toEqual(['Unsent']));
+});
+
+test('signing out hides the toast of the account', async () => {
+  const store = await startApp(await createSignedInDevice(await createUser()));
+  showToast('Reply sent to Maya');
+
+  await store.getState().signOut();
+
+  expect(useToastStore.getState().toast).toBeNull();
+});
+
+test('a change that is refused with a 401 shows no error toast', async () => {
+  const user = await createUser();
+  const { http, queryClient } = (await startApp(await createSignedInDevice(user))).getState().scope;
+  await user.api.post('/auth/logout');
+  const change = new MutationObserver(queryClient, { mutationFn: () => http.patch('/account') });
+
+  await expect(change.mutate()).rejects.toMatchObject({ status: 401 });
+
+  expect(useToastStore.getState().toast).toBeNull();
 });

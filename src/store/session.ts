@@ -9,13 +9,14 @@ import { SignOutQueue } from '@/sync/signOutQueue';
 import { deviceStorage } from '@/sync/storage';
 
 import { openAccountScope, type AccountScope } from './accountScope';
+import { hideToast } from './toast';
 
 const INSTALLED_KEY = 'installed';
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 export const ACCOUNT_QUERY_KEY = ['account'];
 
-export type SignOutReason = 'signOut' | 'unauthorized' | 'deletion';
+export type SignOutReason = 'signOut' | 'unauthorized' | 'deletion' | 'storageFailure';
 
 export interface SessionState {
   isRestored: boolean;
@@ -46,6 +47,7 @@ export function createSessionStore(adapters: Adapters, apiUrl: string): SessionS
       // A late 401 of an earlier account must not sign the current one out.
       if (get().scope !== scope) return;
       set({ scope: null, signOutReason });
+      hideToast();
       lastClose = Promise.allSettled([
         sessionStorage.removeSession(),
         scope.close(signOutReason === 'unauthorized' ? 'unauthorized' : 'signOut'),
@@ -103,6 +105,9 @@ export function createSessionStore(adapters: Adapters, apiUrl: string): SessionS
         try {
           const session = await readStoredSession();
           if (session) set({ scope: await openScope(session) });
+        } catch {
+          // Nothing is erased, so the next start or sign-in finds the outbox intact.
+          set({ signOutReason: 'storageFailure' });
         } finally {
           set({ isRestored: true });
         }

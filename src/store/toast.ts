@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 
-export interface Toast {
+import { hasErrorCode } from '@/services/http';
+import { getErrorText } from '@/utils/errors';
+
+interface Toast {
   text: string;
 }
 
@@ -9,6 +12,11 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 /** Shows `text` briefly, replacing any visible toast. */
 export function showToast(text: string): void {
   useToastStore.setState({ toast: { text } });
+}
+
+/** A 401 gets no toast: it ends the session, and the Welcome screen says so. */
+export function showErrorToast(error: unknown): void {
+  if (!hasErrorCode(error, 'unauthorized')) showToast(getErrorText(error));
 }
 
 export function hideToast(): void {

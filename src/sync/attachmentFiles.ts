@@ -40,8 +40,14 @@ export class AttachmentFiles {
   }
 
   /** Call it when the message leaves the outbox. */
-  async releaseAttachment({ fileKey }: Attachment): Promise<void> {
+  async releaseAttachment({ fileKey }: Pick<Attachment, 'fileKey'>): Promise<void> {
     this.uris.delete(fileKey);
     await this.options.directory.deleteFile(fileKey);
+  }
+
+  /** Never rejects: a file that cannot be deleted costs only space. */
+  async deleteFilesExcept(fileKeys: string[]): Promise<void> {
+    const unusedKeys = [...this.uris.keys()].filter((fileKey) => !fileKeys.includes(fileKey));
+    await Promise.allSettled(unusedKeys.map((fileKey) => this.releaseAttachment({ fileKey })));
   }
 }

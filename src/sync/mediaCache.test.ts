@@ -132,6 +132,15 @@ test('removing media deletes its content and its thumbnail', async () => {
   expect(files.listUris()).toEqual(['file:///cache/media/b.content']);
 });
 
+test('removed media that is not on screen can be downloaded when it is visible again', async () => {
+  const { cache, downloadFile } = createCache();
+  await downloadFile('a');
+
+  await cache.removeMedia(['a']);
+
+  expect(cache.getState(createFile('a').name).status).toBe('absent');
+});
+
 test.each([
   ['its media was removed', (cache) => cache.removeMedia(['a'])],
   ['the cache was closed', (cache) => cache.close()],

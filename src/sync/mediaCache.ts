@@ -21,6 +21,7 @@ export type MediaFileState =
   | { status: 'failed'; errorCode: string };
 
 const ABSENT_STATE: MediaFileState = { status: 'absent' };
+const REMOVED_STATE: MediaFileState = { status: 'failed', errorCode: 'not_found' };
 
 export interface MediaFile {
   /** The name in the cache directory. It starts with `mediaId`. */
@@ -66,6 +67,10 @@ export class MediaCache {
 
   getState(name: string): MediaFileState {
     return this.states.get(name) ?? ABSENT_STATE;
+  }
+
+  listMediaIds(): string[] {
+    return [...new Set([...this.storedFiles.keys()].map((name) => name.replace(/\..*/, '')))];
   }
 
   getTotalBytes(): number {
@@ -131,8 +136,10 @@ export class MediaCache {
     const names = [...this.states.keys()].filter((name) =>
       mediaIds.some((mediaId) => name.startsWith(mediaId)),
     );
-    const state: MediaFileState = { status: 'failed', errorCode: 'not_found' };
-    await Promise.allSettled(names.map((name) => this.deleteFile(name, state)));
+    // A file on screen shows as unavailable. Any other may become visible, and download, again.
+    const getNextState = (name: string) =>
+      this.listeners.has(name) ? REMOVED_STATE : ABSENT_STATE;
+    await Promise.allSettled(names.map((name) => this.deleteFile(name, getNextState(name))));
   }
 
   async clearFiles(): Promise<void> {

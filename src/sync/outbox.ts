@@ -32,6 +32,7 @@ interface Delivery {
   messageId: string;
   abortController: AbortController;
   failureCount: number;
+  hasRepeatedUpload?: boolean;
   /** Set between two attempts. */
   retryTimer?: ReturnType<typeof setTimeout>;
 }
@@ -97,7 +98,7 @@ export class Outbox {
     if (!entry) return;
     await this.entries.removeFromStorage(entry);
     this.removeEntry(entry);
-    await this.releaseAttachment(entry, null);
+    await this.releaseAttachment(entry);
   }
 
   /** Clears the entry of a message that the server has stored, however the copy arrived. */
@@ -107,7 +108,7 @@ export class Outbox {
     this.removeEntry(entry);
     this.entries
       .removeFromStorage(entry)
-      .then(() => this.releaseAttachment(entry, message.mediaId))
+      .then(() => this.releaseAttachment(entry))
       // An entry that stays in storage is sent again after a restart, and the server ignores it.
       .catch(() => undefined);
   }
@@ -125,13 +126,6 @@ export class Outbox {
     this.isStopped = true;
     clearTimeout(this.expiryTimer);
     [...this.deliveries.keys()].forEach((conversationId) => this.cancelDelivery(conversationId));
-  }
-
-  /** Frees the files of the unsent attachments, before an explicit sign-out erases their entries. */
-  async releaseAttachments(): Promise<void> {
-    await Promise.all(
-      this.entries.listEntries().map((entry) => this.releaseAttachment(entry, null)),
-    );
   }
 
   private deliverNextEntry(conversationId: string): void {
@@ -156,7 +150,11 @@ export class Outbox {
       onAcknowledged(await sendMessage(realtime, createSendRequest(entry)));
     } catch (error) {
       if (abortController.signal.aborted) return;
-      if (!isRetryable(error)) {
+      if (hasErrorCode(error, 'media_unavailable') && !delivery.hasRepeatedUpload) {
+        // The server removed the upload while the message waited, so the next attempt repeats it.
+        delivery.hasRepeatedUpload = true;
+        void this.entries.updateEntry(messageId, (entry) => ({ ...entry, uploadedMediaId: null }));
+      } else if (!isRetryable(error)) {
         return this.failEntry(messageId, error instanceof ApiError ? error.code : 'upload_failed');
       }
       delivery.failureCount += 1;
@@ -192,10 +190,10 @@ export class Outbox {
     store.setState({ uploadProgress });
   }
 
-  private async releaseAttachment({ attachment }: OutboxEntry, mediaId: string | null) {
+  private async releaseAttachment({ attachment }: OutboxEntry): Promise<void> {
     if (!attachment) return;
     // A file that cannot be deleted costs only space.
-    await this.dependencies.uploader.releaseAttachment(attachment, mediaId).catch(() => undefined);
+    await this.dependencies.uploader.releaseAttachment(attachment).catch(() => undefined);
   }
 
   private cancelDelivery(conversationId: string): void {

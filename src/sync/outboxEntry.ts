@@ -8,8 +8,8 @@ export interface AttachmentUploader {
     attachment: Attachment,
     options: { signal: AbortSignal; onProgress: (fraction: number) => void },
   ): Promise<{ id: string }>;
-  /** Frees the local file. `mediaId` is null if the user discarded the message. */
-  releaseAttachment(attachment: Attachment, mediaId: string | null): Promise<void>;
+  /** Frees the local file. */
+  releaseAttachment(attachment: Attachment): Promise<void>;
 }
 
 interface TextFields {

@@ -2,15 +2,15 @@ import type { ById } from './stateStore';
 import type { KeyValueStorage } from './storage';
 import { TaskQueue } from './taskQueue';
 
-/** Reads the values whose keys start with `keyPrefix`. An unreadable value is skipped. */
+/** Reads the values whose keys start with `keyPrefix`. Rejects if one cannot be read. */
 export async function readRecord<Value>(
-  storage: KeyValueStorage,
+  storage: Pick<KeyValueStorage, 'listKeys' | 'readValue'>,
   keyPrefix: string,
 ): Promise<ById<Value>> {
   const keys = (await storage.listKeys()).filter((key) => key.startsWith(keyPrefix));
   const entries = await Promise.all(
     keys.map(async (key) => {
-      const value = await storage.readValue<Value>(key).catch(() => null);
+      const value = await storage.readValue<Value>(key);
       return value === null ? [] : [[key.slice(keyPrefix.length), value] as const];
     }),
   );
@@ -29,8 +29,15 @@ export class PersistedRecord<Value> {
     private readonly toStoredValue: (value: Value) => Value = (value) => value,
   ) {}
 
+  /** Skips an entry that cannot be read, such as a cached value over Android's size limit. */
   async restoreRecord(): Promise<ById<Value>> {
-    this.record = await readRecord<Value>(this.storage, this.keyPrefix);
+    this.record = await readRecord<Value>(
+      {
+        listKeys: () => this.storage.listKeys(),
+        readValue: <Entry>(key: string) => this.storage.readValue<Entry>(key).catch(() => null),
+      },
+      this.keyPrefix,
+    );
     Object.entries(this.record).forEach(([id, value]) => this.storedValues.set(id, value));
     return this.record;
   }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** JSON values on the device. Android cannot read a value over about 2 MB. */
 export interface KeyValueStorage {
+  /** Resolves to null if the value is absent or corrupt. Rejects if the device cannot read it. */
   readValue<Value>(key: string): Promise<Value | null>;
   writeValue(key: string, value: unknown): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
@@ -16,7 +17,11 @@ export class PrefixedStorage implements KeyValueStorage {
 
   async readValue<Value>(key: string): Promise<Value | null> {
     const json = await AsyncStorage.getItem(this.prefix + key);
-    return json === null ? null : JSON.parse(json);
+    try {
+      return JSON.parse(json ?? 'null');
+    } catch {
+      return null;
+    }
   }
 
   async writeValue(key: string, value: unknown): Promise<void> {

@@ -22,6 +22,13 @@ export function WelcomeScreen() {
       {signOutReason === 'unauthorized' && (
         <Banner variant="info" icon="log-out-outline" text={t('auth.signedOutNotice')} />
       )}
+      {signOutReason === 'storageFailure' && (
+        <Banner
+          variant="danger"
+          icon="alert-circle-outline"
+          text={t('auth.storageFailureNotice')}
+        />
+      )}
       {signOutReason === 'deletion' && (
         <Banner
           icon="time-outline"
@@ -42,11 +49,11 @@ export function WelcomeScreen() {
           </Text>
         </View>
         <View className="gap-3 px-6 pb-8">
-          <Button label={t('auth.createAccount')} onPress={() => router.push('/sign-up')} />
+          <Button label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
           <Button
             label={t('auth.signIn')}
             variant="tinted"
-            onPress={() => router.push('/sign-in')}
+            onPress={() => router.navigate('/sign-in')}
           />
           <LegalNote />
         </View>

@@ -57,6 +57,8 @@ export const auth = {
   emailConfirmed: 'Email confirmed',
 
   signedOutNotice: "You've been signed out. Sign in to continue.",
+  storageFailureNotice:
+    "Kinloop couldn't read its data on this phone. Reopen the app or sign in again.",
   deletionNotice: 'Your account will be erased on {{date}}. Sign in before then to keep it.',
   restoredNotice: 'Welcome back! Your account is restored.',
 } as const;
