@@ -9,6 +9,7 @@ import {
 import { i18n } from '@/locales';
 
 import { countGraphemes } from './text';
+import { exceedsLengthLimit } from './validation';
 
 // Catches typing mistakes only. The server decides what is an address.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
@@ -17,10 +18,11 @@ const HANDLE_PATTERN = /^[a-z0-9_]+$/;
 /** The text of an error, or undefined for a valid value, as react-hook-form expects. */
 type ValidationResult = string | undefined;
 
-function validateLength(text: string, minLength: number, maxLength: number): ValidationResult {
-  const length = countGraphemes(text);
-  if (length < minLength) return i18n.t('auth.tooShort', { count: minLength });
-  return length > maxLength ? i18n.t('auth.tooLong', { count: maxLength }) : undefined;
+function validateLengthRange(text: string, minLength: number, maxLength: number): ValidationResult {
+  if (countGraphemes(text) < minLength) return i18n.t('auth.tooShort', { count: minLength });
+  return exceedsLengthLimit(text, maxLength)
+    ? i18n.t('auth.tooLong', { count: maxLength })
+    : undefined;
 }
 
 export function validateEmail(email: string): ValidationResult {
@@ -30,23 +32,27 @@ export function validateEmail(email: string): ValidationResult {
 
 export function validateEnteredPassword(password: string): ValidationResult {
   if (!password) return i18n.t('auth.passwordRequired');
-  return validateLength(password, 1, MAX_PASSWORD_LENGTH);
+  return validateLengthRange(password, 1, MAX_PASSWORD_LENGTH);
 }
 
 export function validateNewPassword(password: string): ValidationResult {
-  return validateLength(password, MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH);
+  return validateLengthRange(password, MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH);
 }
 
 export function validateDisplayName(displayName: string): ValidationResult {
   if (!displayName.trim()) return i18n.t('auth.displayNameRequired');
-  return validateLength(displayName.trim(), 1, MAX_DISPLAY_NAME_LENGTH);
+  return validateLengthRange(displayName.trim(), 1, MAX_DISPLAY_NAME_LENGTH);
+}
+
+export function normalizeHandle(text: string): string {
+  return text.trim().replace(/^@/, '').toLowerCase();
 }
 
 export function validateHandle(text: string): ValidationResult {
-  const handle = text.trim().replace(/^@/, '').toLowerCase();
+  const handle = normalizeHandle(text);
   if (!handle) return i18n.t('auth.handleRequired');
   if (!HANDLE_PATTERN.test(handle)) return i18n.t('auth.handleInvalid');
-  return validateLength(handle, MIN_HANDLE_LENGTH, MAX_HANDLE_LENGTH);
+  return validateLengthRange(handle, MIN_HANDLE_LENGTH, MAX_HANDLE_LENGTH);
 }
 
 export function validateCode(code: string): ValidationResult {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaViewer, type ViewerItem } from '@/components/media/MediaViewer';
@@ -29,12 +29,10 @@ function OpenAttachmentViewer({ messageId }: { messageId: string }) {
   const visualMessages = messages
     .filter(isVisualMessage)
     .filter(({ id, isCollapsed }) => !isCollapsed || id === messageId);
-  const [openedMessages] = useState(visualMessages);
-  const initialIndex = openedMessages.findIndex(({ id }) => id === messageId);
+  const initialIndex = visualMessages.findIndex(({ id }) => id === messageId);
 
   // A message that is deleted meanwhile must not stay on screen.
-  const visualIds = new Set(visualMessages.map(({ id }) => id));
-  const isStale = initialIndex < 0 || openedMessages.some(({ id }) => !visualIds.has(id));
+  const isStale = initialIndex < 0;
   useEffect(() => {
     if (isStale) viewStore.setState({ viewedAttachmentId: null });
   }, [isStale, viewStore]);
@@ -51,7 +49,7 @@ function OpenAttachmentViewer({ messageId }: { messageId: string }) {
   if (isStale) return null;
   return (
     <MediaViewer
-      items={openedMessages.map(createItem)}
+      items={visualMessages.map(createItem)}
       initialIndex={initialIndex}
       onClose={() => viewStore.setState({ viewedAttachmentId: null })}
     />

@@ -161,3 +161,17 @@ test('the viewer closes when its photo is deleted', async () => {
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Share' })).toBeNull());
 });
+
+test('the viewer of the shared media closes when the photo that it moved to is deleted', async () => {
+  const message = await sendDemoFile(peer, conversationId, 'story-dogs.jpg', 'Older photo');
+  await sendDemoFile(peer, conversationId, 'story-sunset.jpg');
+  await renderApp({ user, path: `/chat/${conversationId}/media`, adapters: { files } });
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Photo/ })).toHaveLength(2));
+  fireEvent.press(screen.getAllByRole('button', { name: /^Photo/ })[0]);
+  await pressButton('Next');
+  await screen.findByText('Older photo');
+
+  await peer.api.delete(`/messages/${message.id}?scope=everyone`);
+
+  await waitFor(() => expect(screen.queryByText('Older photo')).toBeNull());
+});

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useOpenConversation } from '@/hooks/chats/useLoadedConversation';
-import { hasErrorCode } from '@/services/http';
+import { isUnavailableError } from '@/services/http';
 
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { ConversationViewProvider } from './ConversationViewProvider';
@@ -57,8 +57,7 @@ function ConversationLoader({ conversationId, linkedMessageId }: ConversationLoa
 
 function ConversationError({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
   const { t } = useTranslation();
-  // A link whose id is malformed is refused as invalid input.
-  if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invalid_input')) {
+  if (!isUnavailableError(error)) {
     return <LoadErrorState error={error} onRetry={onRetry} />;
   }
   return (

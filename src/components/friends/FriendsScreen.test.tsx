@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createFriendship, createUser } from '@test/factories';
 import { renderApp, UNREACHABLE_API_URL } from '@test/renderApp';
@@ -41,4 +43,13 @@ test('a first load without a network offers Retry', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a link to the requests selects their tab while the screen is open', async () => {
+  await renderApp({ user: await createUser(), path: '/friends' });
+  await screen.findByText('No friends yet');
+
+  act(() => router.navigate('/friends?tab=requests'));
+
+  expect(await screen.findByText('No requests')).toBeOnTheScreen();
 });

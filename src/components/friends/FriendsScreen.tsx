@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
@@ -14,22 +13,26 @@ import { FriendRequestList } from './FriendRequestList';
 
 const TAB_KEYS = ['friends', 'requests', 'find'] as const;
 
+function selectTab(tab: (typeof TAB_KEYS)[number]): void {
+  router.setParams({ tab });
+}
+
 export function FriendsScreen() {
   const { t } = useTranslation();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const [selectedKey, setSelectedKey] = useState(TAB_KEYS.find((key) => key === tab) ?? 'friends');
+  const selectedKey = TAB_KEYS.find((key) => key === tab) ?? 'friends';
   const { receivedRequests } = useFriendships();
   const tabs = TAB_KEYS.map((key) => ({
     key,
     label: t(`friends.tabs.${key}`),
     count: key === 'requests' ? receivedRequests.length : 0,
   }));
-  const handleFindFriends = () => setSelectedKey('find');
+  const handleFindFriends = () => selectTab('find');
 
   return (
     <Screen>
       <Header title={t('friends.title')} />
-      <UnderlineTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      <UnderlineTabs tabs={tabs} selectedKey={selectedKey} onSelect={selectTab} />
       <ConnectionBanner />
       {selectedKey === 'friends' && <FriendList onFindFriends={handleFindFriends} />}
       {selectedKey === 'requests' && <FriendRequestList onFindFriends={handleFindFriends} />}

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
 import { useGroup } from '@/hooks/groups/useGroup';
 import type { Group } from '@/services/groups';
-import { hasErrorCode } from '@/services/http';
+import { isUnavailableError } from '@/services/http';
 import { canManageGroup } from '@/utils/groupRoles';
 import { navigateBack } from '@/utils/navigation';
 
@@ -41,10 +41,7 @@ export function GroupGate({
     );
   }
 
-  // A link whose id is malformed is refused as invalid input.
-  const isUnknown =
-    hasErrorCode(loadError, 'not_found') || hasErrorCode(loadError, 'invalid_input');
-  if (isUnknown || group?.type === 'direct') {
+  if (isUnavailableError(loadError) || group?.type === 'direct') {
     return renderState(
       <EmptyState
         artwork="ghost"

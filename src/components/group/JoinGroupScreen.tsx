@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useInvitePreview } from '@/hooks/groups/useInvitePreview';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { hasErrorCode } from '@/services/http';
+import { isUnavailableError } from '@/services/http';
 import type { InvitePreview } from '@/services/invites';
 
 import { GroupHeading } from './GroupHeading';
@@ -36,7 +36,7 @@ function JoinGroupContent({ token }: { token: string }) {
   const { t } = useTranslation();
   const { preview, loadError, reload, isJoining, join } = useInvitePreview(token);
 
-  if (hasErrorCode(loadError, 'not_found')) {
+  if (isUnavailableError(loadError)) {
     return (
       <EmptyState
         artwork="link"

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ export type { ViewerItem };
 const FADE_DISTANCE = 400;
 
 interface MediaViewerProps {
-  /** At least one. The viewer keeps the items that it opened with. */
+  /** At least one. The viewer pages through those that it opened with, and closes if one leaves. */
   items: ViewerItem[];
   initialIndex?: number;
   /** It must unmount the viewer. */
@@ -20,10 +20,10 @@ interface MediaViewerProps {
 }
 
 /** The full-screen viewer for photos and videos. It is open while it is mounted. */
-export function MediaViewer({ items: initialItems, initialIndex = 0, onClose }: MediaViewerProps) {
+export function MediaViewer({ items: currentItems, initialIndex = 0, onClose }: MediaViewerProps) {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
-  const [items] = useState(initialItems);
+  const [items] = useState(currentItems);
   const [index, setIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: windowSize.width, height: windowSize.height });
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -33,6 +33,12 @@ export function MediaViewer({ items: initialItems, initialIndex = 0, onClose }: 
   const listRef = useRef<FlatList<ViewerItem>>(null);
   const dismissOffset = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - dismissOffset.get() / FADE_DISTANCE }));
+
+  const currentIds = new Set(currentItems.map(({ media }) => media.id));
+  const hasRemovedItem = items.some(({ media }) => !currentIds.has(media.id));
+  useEffect(() => {
+    if (hasRemovedItem) onClose();
+  }, [hasRemovedItem, onClose]);
 
   const item = items[index]!;
   const { width } = pageSize;

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useOpenDirectChat } from '@/hooks/chats/useOpenDirectChat';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { hasErrorCode } from '@/services/http';
+import { isUnavailableError } from '@/services/http';
 import type { UserProfile } from '@/services/profiles';
 
 import { HiddenProfile } from './HiddenProfile';
@@ -50,7 +50,7 @@ function ProfileActions({ profile }: { profile: UserProfile }) {
 
 function OtherProfile({ userId }: { userId: string }) {
   const { loadStatus, loadError, reload, profile } = useProfile(userId);
-  const isHidden = hasErrorCode(loadError, 'not_found');
+  const isHidden = isUnavailableError(loadError);
 
   if (profile) {
     return (

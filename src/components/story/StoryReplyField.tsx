@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextInput } from '@/components/ui/TextInput';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits.generated';
@@ -11,7 +12,7 @@ import { useStoryActions } from '@/hooks/stories/useStoryActions';
 import type { Story } from '@/services/stories';
 import { showToast } from '@/store/toast';
 import { getFirstName } from '@/utils/messageText';
-import { countGraphemes } from '@/utils/text';
+import { exceedsLengthLimit } from '@/utils/validation';
 
 interface StoryReplyFieldProps {
   story: Story;
@@ -29,7 +30,7 @@ export function StoryReplyField({ story, onActiveChange }: StoryReplyFieldProps)
 
   function handleSend() {
     if (!body || reply.isPending) return;
-    if (countGraphemes(body) > MAX_MESSAGE_LENGTH) {
+    if (exceedsLengthLimit(body, MAX_MESSAGE_LENGTH)) {
       showToast(t('stories.replyTooLong', { limit: MAX_MESSAGE_LENGTH }));
       return;
     }
@@ -66,6 +67,7 @@ export function StoryReplyField({ story, onActiveChange }: StoryReplyFieldProps)
           />
         )}
       </View>
+      <DiscardGuard hasChanges={body !== ''} title={t('stories.discardReplyTitle')} />
     </KeyboardStickyView>
   );
 }

@@ -96,3 +96,13 @@ test('a story stays until 23 h 59 min and disappears at 24 h', async () => {
   advanceTime(MINUTE_MS + CLOCK_OFFSET_TOLERANCE_MS);
   expect(screen.getByText('No stories yet')).toBeOnTheScreen();
 });
+
+test('closing the viewer asks before it discards a typed reply', async () => {
+  const { user, friend } = await createFriendWithStories(1);
+  await renderApp({ user, path: `/story/${friend.id}` });
+  fireEvent.changeText(await screen.findByLabelText(/^Reply to Maya/), 'Where is this?');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard this reply?')).toBeOnTheScreen();
+});

@@ -20,7 +20,8 @@ export function SwipeDownView({ onDismiss, children }: SwipeDownViewProps) {
     .onUpdate(({ translationY }) => offsetY.set(Math.max(translationY, 0)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
-      else offsetY.set(withTiming(0));
+      // The screen can refuse to close, so the view returns in either case.
+      offsetY.set(withTiming(0));
     });
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 

@@ -1,24 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { MAX_BYTES_PER_CHARACTER, MAX_MESSAGE_LENGTH } from '@/constants/limits.generated';
+import { MAX_MESSAGE_LENGTH } from '@/constants/limits.generated';
 import { useDraft } from '@/hooks/chats/useChatState';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { findMentionedUserIds } from '@/utils/mentions';
-import { countGraphemes } from '@/utils/text';
+import { exceedsLengthLimit } from '@/utils/validation';
 
 import { useConversationField, useConversationView, useViewState } from './useConversationView';
 import { useOtherMembers } from './useMembers';
 import { useSendMessage } from './useSendMessage';
-
-function exceedsMessageLimit(body: string): boolean {
-  if (body.length <= MAX_MESSAGE_LENGTH) return false;
-  const byteCount = new TextEncoder().encode(body).length;
-  return (
-    byteCount > MAX_MESSAGE_LENGTH * MAX_BYTES_PER_CHARACTER ||
-    countGraphemes(body) > MAX_MESSAGE_LENGTH
-  );
-}
 
 /** The composer's text, which is the draft or the message being edited, and its submission. */
 export function useComposer() {
@@ -33,7 +24,7 @@ export function useComposer() {
 
   const text = edit?.text ?? draft?.text ?? '';
   const body = text.trim();
-  const isTooLong = exceedsMessageLimit(body);
+  const isTooLong = exceedsLengthLimit(body, MAX_MESSAGE_LENGTH);
   const mentionableUsers = isGroup ? otherMembers : [];
   const getTextFields = () => ({
     body,

@@ -10,7 +10,7 @@ import { prependPagedItem, removePagedItem } from '@/store/pagedCache';
 import { postKeys, refreshPost } from '@/store/posts';
 import { getErrorText } from '@/utils/errors';
 import { triggerHaptic } from '@/utils/haptics';
-import { countGraphemes } from '@/utils/text';
+import { exceedsLengthLimit } from '@/utils/validation';
 
 import { useRequestId } from './useRequestId';
 
@@ -40,13 +40,13 @@ export function useCommentForm(postId: string, onSent: () => void) {
     },
     meta: { isErrorInline: true },
   });
-  const length = countGraphemes(text.trim());
+  const body = text.trim();
 
   return {
     text,
     setText,
-    hasText: length > 0,
-    canSend: length > 0 && length <= MAX_COMMENT_LENGTH,
+    hasText: body !== '',
+    canSend: body !== '' && !exceedsLengthLimit(body, MAX_COMMENT_LENGTH),
     isSending: isPending,
     errorText: error && t('feed.commentFailed', { reason: getErrorText(error) }),
     sendComment() {

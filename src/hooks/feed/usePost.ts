@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getLoadState } from '@/hooks/loadState';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { ApiError } from '@/services/http';
+import { isUnavailableError } from '@/services/http';
 import { deletePost } from '@/services/posts';
 import { discardPost, findListedPost, getPostQueryOptions } from '@/store/posts';
 import { showToast } from '@/store/toast';
@@ -15,10 +15,11 @@ export function usePost(postId: string) {
     ...getPostQueryOptions(scope, postId),
     initialData: () => findListedPost(scope.queryClient, postId),
   });
-  // A malformed link is as unavailable as a deleted post.
-  const isUnavailable =
-    query.error instanceof ApiError && ['not_found', 'invalid_input'].includes(query.error.code);
-  return { ...getLoadState(query), post: query.data, isUnavailable };
+  return {
+    ...getLoadState(query),
+    post: query.data,
+    isUnavailable: isUnavailableError(query.error),
+  };
 }
 
 export function useDeletePost(postId: string, onDeleted?: () => void): () => void {

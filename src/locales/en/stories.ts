@@ -25,6 +25,7 @@ export const stories = {
   reactionSent: 'You reacted {{emoji}}',
   replyTo: 'Reply to {{name}}…',
   replySent: 'Reply added to your chat',
+  discardReplyTitle: 'Discard this reply?',
   replyTooLong: 'A reply can have up to {{limit, number}} characters',
   quote: 'Reply to a story',
   quoteUnavailable: 'Story no longer available',
