@@ -75,13 +75,18 @@ def select_stories(user_id: UUID) -> ExportQuery:
     )
 
 
-def select_messages(user_id: UUID) -> ExportQuery:
-    conversation_ids = select(Membership.conversation_id).where(Membership.user_id == user_id)
+async def list_conversation_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
+    statement = select(Membership.conversation_id).where(Membership.user_id == user_id)
+    return (await session.scalars(statement.order_by(Membership.conversation_id))).all()
+
+
+def select_messages(user_id: UUID, conversation_id: UUID) -> ExportQuery:
+    """One conversation at a time: across several, each batch reads other users' messages too."""
     return ExportQuery(
         select(
-            Message.conversation_id,
             Message.sequence_number,
             Message.id,
+            Message.conversation_id,
             Message.created_at,
             Message.edited_at,
             Message.kind,
@@ -92,7 +97,7 @@ def select_messages(user_id: UUID) -> ExportQuery:
             Message.sticker_id,
             Message.reply_to_id,
         ).where(
-            Message.conversation_id.in_(conversation_ids),
+            Message.conversation_id == conversation_id,
             Message.sender_id == user_id,
             Message.kind != MessageKind.SYSTEM,
             ~Message.deleted_for_all,

@@ -32,7 +32,6 @@ LIST_QUERIES = {
     "posts.json": exports.select_posts,
     "comments.json": exports.select_comments,
     "stories.json": exports.select_stories,
-    "messages.json": exports.select_messages,
 }
 
 Records: TypeAlias = list[dict[str, Any]]
@@ -59,6 +58,7 @@ class AccountArchive:
             batches = self._read_batches(select_rows(self._user_id))
             records = ([convert_row(row) for row in rows] async for rows in batches)
             yield ZipEntry(name, encode_json_array(records))
+        yield ZipEntry("messages.json", encode_json_array(self._read_messages()))
         yield ZipEntry("chats.json", encode_json_array(self._read_chats()))
 
         media_query = exports.select_media(self._user_id)
@@ -79,6 +79,14 @@ class AccountArchive:
             preferences = await NotificationService(work).get_preferences(self._user_id)
         profile = {**account.model_dump(), "privacy": privacy, "notifications": preferences}
         yield to_json(profile, indent=2, by_alias=True)
+
+    async def _read_messages(self) -> AsyncIterator[Records]:
+        async with self._runtime.open_unit_of_work() as work:
+            conversation_ids = await exports.list_conversation_ids(work.session, self._user_id)
+        for conversation_id in conversation_ids:
+            query = exports.select_messages(self._user_id, conversation_id)
+            async for rows in self._read_batches(query):
+                yield [convert_row(row) for row in rows]
 
     async def _read_chats(self) -> AsyncIterator[Records]:
         """Yield the name of each conversation as the user sees it in the app."""
@@ -103,9 +111,9 @@ class AccountArchive:
         while True:
             async with self._runtime.open_unit_of_work() as work:
                 rows = await query.fetch_batch(work.session, previous_row)
-            if not rows:
-                return
             yield rows
+            if len(rows) < exports.BATCH_SIZE:
+                return
             previous_row = rows[-1]
 
 
