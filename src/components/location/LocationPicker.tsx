@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
@@ -28,6 +29,7 @@ interface LocationPickerProps {
 export function LocationPicker({ conversationId, onClose }: LocationPickerProps) {
   const { t } = useTranslation();
   const scheme = useThemeScheme();
+  const isFocused = useIsFocused();
   const picker = useLocationPicker();
   const { map, pin } = picker;
   const sendMessage = useSendMessage(conversationId);
@@ -46,6 +48,7 @@ export function LocationPicker({ conversationId, onClose }: LocationPickerProps)
 
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="slide"
