@@ -189,6 +189,10 @@ describe('the iOS project', () => {
     assert.match(readProjectFile('ios/Kinloop/AppDelegate.swift'), /isExcludedFromBackup = true/);
   });
 
+  test('starts Firebase at launch', () => {
+    assert.match(readProjectFile('ios/Kinloop/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
+  });
+
   test('installs Firebase with CocoaPods', () => {
     assert.match(readProjectFile('ios/Podfile'), /\$RNFirebaseDisableSPM = true/);
   });

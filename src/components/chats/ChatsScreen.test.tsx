@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { useChatPreview } from '@/hooks/chats/useChatPreview';
 import { addPeer, connectSocket, createChat, sendTexts } from '@test/chat/conversations';
@@ -96,4 +97,16 @@ test('a first start without a network offers Retry', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test("Android's back button clears the search", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ user: await createUser() });
+  const searchField = await screen.findByLabelText('Search chats and messages');
+  await userEvent.paste(searchField, 'fig');
+  const [, handleBack] = addListener.mock.lastCall!;
+
+  act(() => void handleBack());
+
+  expect(searchField).toHaveDisplayValue('');
 });
