@@ -14,7 +14,6 @@ const ARTWORK_CODE_POINTS = {
   bell: '1f514',
   blocked: '1f6ab',
   camera: '1f4f8',
-  chats: '1f4ac',
   compass: '1f9ed',
   error: '1f6a7',
   feed: '1f3de-fe0f',

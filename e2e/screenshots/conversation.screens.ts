@@ -214,3 +214,12 @@ test('a deleted user', async ({ chat, database, openApp }) => {
   await expect(page.getByText('This account was deleted')).toBeVisible();
   await captureScreen(page, 'conversation-deleted-user');
 });
+
+test('emoji picker', async ({ chat, openApp }) => {
+  await sendMessage(chat.maya, chat.id, { body: 'We got the tickets' });
+  const page = await openApp(chat.alex, chat);
+  await openMessageMenu(page, 'We got the tickets');
+  await page.getByRole('button', { name: 'More reactions' }).click();
+  await expect(page.getByText('😀')).toBeInViewport();
+  await captureScreen(page, 'conversation-emoji-picker', { allSizes: true });
+});

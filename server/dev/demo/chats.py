@@ -44,15 +44,14 @@ def list_transcripts(sticker_ids: dict[str, str]) -> dict[str, list[Line]]:
             Line(
                 28, "maya_l", "Worth the 5 am start", "mountain-trail.jpg", reactions={"alex": "😍"}
             ),
+            Line(21, "alex", "That view! Which trail is it?", reply_to="Worth the 5 am start"),
             Line(
-                21,
+                20,
                 "alex",
-                "That view! Which trail is it?",
-                reply_to="Worth the 5 am start",
+                fields=build_sticker_fields("Lion: Proud of you"),
                 seen_by=["alex", "maya_l"],
             ),
             Line(10, "maya_l", file_name="voice-note.m4a"),
-            Line(3, "alex", fields=build_sticker_fields("Lion: Proud of you")),
             Line(2, "maya_l", "Come with me next Saturday?"),
         ],
         "dara": [

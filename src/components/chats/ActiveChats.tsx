@@ -43,7 +43,7 @@ function NoChats() {
   return (
     <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
       <EmptyState
-        artwork="chats"
+        artwork="wave"
         title={t('chats.emptyTitle')}
         message={t(hasFriends ? 'chats.emptyWithFriendsMessage' : 'chats.emptyMessage')}
         action={

@@ -5,12 +5,24 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormField } from '@/components/ui/FormField';
+import type { IconName } from '@/components/ui/Icon';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { MAX_REPORT_TEXT_LENGTH } from '@/constants/limits.generated';
 import { REPORT_REASONS, useReportForm, type ReportReason } from '@/hooks/reports/useReportForm';
 import type { ReportTarget } from '@/services/reports';
 import { validateLength } from '@/utils/validation';
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  spam: 'mail-unread-outline',
+  harassment: 'sad-outline',
+  hate: 'megaphone-outline',
+  violence: 'warning-outline',
+  sexual: 'eye-off-outline',
+  selfHarm: 'medkit-outline',
+  impersonation: 'id-card-outline',
+  other: 'ellipsis-horizontal-circle-outline',
+};
 
 interface ReportFormProps {
   target: ReportTarget;
@@ -32,6 +44,7 @@ export function ReportForm({ target, onSent }: ReportFormProps) {
         {REPORT_REASONS.map((option) => (
           <SheetRow
             key={option}
+            icon={REASON_ICONS[option]}
             label={t(`reports.reasons.${option}`)}
             onPress={() => setReason(option)}
           />

@@ -9,9 +9,11 @@ import { Sheet } from './Sheet';
 
 const PICKER_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
+  // The library centres the bar, which cuts off both ends on a narrow screen instead of scrolling.
+  category: { container: { alignItems: 'stretch', paddingHorizontal: 12 } },
   header: { fontFamily: FONT_FAMILIES.semibold, opacity: 1 },
   searchBar: { text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 } },
-};
+} as const;
 
 interface EmojiPickerProps {
   isOpen: boolean;
