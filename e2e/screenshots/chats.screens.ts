@@ -109,7 +109,7 @@ test('chats while loading', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
     beforeLoad: (newPage) => stallRequests(newPage, '**/conversations/sync-state'),
   });
-  await page.getByLabel('Loading').waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'chats-loading');
 });
 

@@ -77,7 +77,7 @@ test('feed while loading', async ({ openDemoApp, server }) => {
     path: '/feed',
     beforeLoad: (newPage) => stallRequests(newPage, `${server.url}/feed`),
   });
-  await page.getByLabel('Loading').first().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'feed-loading');
 });
 

@@ -39,7 +39,7 @@ test('friends while loading', async ({ openDemoApp }) => {
     path: '/friends',
     beforeLoad: (newPage) => stallRequests(newPage, '**/friendships?*'),
   });
-  await page.getByLabel('Loading').waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'friends-loading');
 });
 

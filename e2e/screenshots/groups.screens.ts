@@ -159,7 +159,7 @@ test('group info without a group', async ({ createUser, openApp }) => {
 
   await stallRequests(page, `**/conversations/${groupId}`);
   await getButton(page, 'Retry').click();
-  await page.getByLabel('Loading').waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'group-info-loading');
 });
 
@@ -231,7 +231,7 @@ for (const { name, screen, request } of [
 
     await stallRequests(page, request);
     await page.reload();
-    await page.getByLabel('Loading').last().waitFor();
+    await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
     await captureScreen(page, `${name}-loading`);
   });
 }
@@ -246,6 +246,6 @@ test('invite preview while loading and after a server fault', async ({ createUse
 
   await stallRequests(page, '**/invites/*');
   await page.reload();
-  await page.getByLabel('Loading').last().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'group-join-loading');
 });

@@ -101,7 +101,7 @@ for (const { name, path, request } of [
       path,
       beforeLoad: (newPage) => stallRequests(newPage, request),
     });
-    await page.getByLabel('Loading').first().waitFor();
+    await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
     await captureScreen(page, `${name}-loading`);
 
     await failRequests(page, request);

@@ -78,7 +78,7 @@ test('profile while loading', async ({ openDemoApp }) => {
     path: `/user/${randomUUID()}`,
     beforeLoad: (newPage) => stallRequests(newPage, '**/users/*'),
   });
-  await page.getByLabel('Loading').last().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'profile-loading');
 });
 

@@ -85,7 +85,7 @@ test('devices while loading', async ({ openDemoApp }) => {
     path: '/settings/devices',
     beforeLoad: (newPage) => stallRequests(newPage, '**/account/devices?*'),
   });
-  await page.getByLabel('Loading').last().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'settings-devices-loading');
 });
 

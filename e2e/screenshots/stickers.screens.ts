@@ -42,7 +42,7 @@ test('sticker store without content', async ({ createUser, openApp }) => {
     path: '/stickers',
     beforeLoad: (newPage) => stallRequests(newPage, PACKS_URL),
   });
-  await page.getByLabel('Loading').waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'sticker-store-loading');
 
   await failRequests(page, PACKS_URL);
@@ -104,6 +104,6 @@ test('sticker tray while loading and after a server fault', async ({ createUser,
 
   await stallRequests(page, PACKS_URL);
   await page.getByRole('button', { name: 'Retry' }).click();
-  await page.getByLabel('Loading').last().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'sticker-tray-loading');
 });

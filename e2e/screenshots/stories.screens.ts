@@ -48,7 +48,7 @@ test('stories while loading and after a fault', async ({ openDemoApp }) => {
     path: '/stories',
     beforeLoad: (newPage) => stallRequests(newPage, '**/stories?*'),
   });
-  await page.getByLabel('Loading').waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, 'stories-loading');
 
   await failRequests(page, '**/stories?*');
