@@ -5,6 +5,7 @@ import {
   createFriendship,
   failRequests,
   goOffline,
+  goOnline,
   stallRequests,
   test,
   type TestUser,
@@ -53,6 +54,8 @@ test('feed with new posts, then offline', async ({ createUser, openApp }) => {
   await createPost(friend, 'Worth a read', { linkUrl: `example.org/${'long-path/'.repeat(12)}` });
   const page = await openApp(user, { path: '/feed' });
   await page.getByText('Worth a read').waitFor();
+  // The refresh that follows the first connection would otherwise fetch the next post.
+  await page.waitForLoadState('networkidle');
 
   await createPost(friend, 'Newer');
   await getButton(page, 'New posts').waitFor();
@@ -191,11 +194,12 @@ test('feed after a failed refresh', async ({ createUser, openApp, server }) => {
   await createPost(friend, 'The allotment has its first tomatoes.');
   const page = await openApp(user, { path: '/feed' });
   await page.getByText('first tomatoes').waitFor();
-  await createPost(friend, 'Newer');
-  await getButton(page, 'New posts').waitFor();
 
+  // Reconnecting refreshes the feed.
   await failRequests(page, `${server.url}/feed`);
-  await getButton(page, 'New posts').click();
+  await goOffline(page);
+  await page.getByText('Waiting for network').last().waitFor();
+  await goOnline(page);
   await page.getByText("Couldn't refresh the feed").waitFor();
   await captureScreen(page, 'feed-refresh-failed');
 });

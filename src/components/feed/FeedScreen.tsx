@@ -73,7 +73,7 @@ export function FeedScreen() {
               action={{ label: t('feed.writePost'), variant: 'tinted', onPress: handleCompose }}
             />
           }
-          endLine={<FeedEndLine />}
+          endLine={hasRefreshFailed ? undefined : <FeedEndLine />}
         />
         {hasNewPosts && <NewPostsPill onPress={handleShowNewPosts} />}
       </View>

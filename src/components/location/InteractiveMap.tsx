@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { ScrollView, View, type AccessibilityActionEvent } from 'react-native';
 
 import type { MapViewProps } from '@/adapters/maps';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -48,12 +48,14 @@ export function InteractiveMap({
 
   if (loadStatus === 'error') {
     return (
-      <EmptyState
-        artwork="map"
-        title={t('location.mapErrorTitle')}
-        message={t('location.mapErrorMessage')}
-        action={{ label: t('common.retry'), variant: 'tinted', onPress: reload }}
-      />
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState
+          artwork="map"
+          title={t('location.mapErrorTitle')}
+          message={t('location.mapErrorMessage')}
+          action={{ label: t('common.retry'), icon: 'refresh', variant: 'tinted', onPress: reload }}
+        />
+      </ScrollView>
     );
   }
   return (

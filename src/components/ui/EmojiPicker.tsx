@@ -10,9 +10,12 @@ import { Sheet } from './Sheet';
 const PICKER_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
   // The library centres the bar, which cuts off both ends on a narrow screen instead of scrolling.
-  category: { container: { alignItems: 'stretch', paddingHorizontal: 12 } },
+  category: { container: { alignItems: 'stretch', paddingHorizontal: 12, paddingTop: 4 } },
   header: { fontFamily: FONT_FAMILIES.semibold, opacity: 1 },
-  searchBar: { text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 } },
+  searchBar: {
+    container: { marginRight: 0, borderRadius: 12, borderWidth: 0 },
+    text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
+  },
 } as const;
 
 interface EmojiPickerProps {
@@ -50,8 +53,8 @@ export function EmojiPicker({ isOpen, onClose, onSelect }: EmojiPickerProps) {
           category: {
             icon: colors.secondary,
             iconActive: colors.accent,
-            container: colors.input,
-            containerActive: colors.surface,
+            container: colors.surface,
+            containerActive: colors.accentTint,
           },
           search: {
             background: colors.input,
