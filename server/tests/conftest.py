@@ -47,6 +47,8 @@ async def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def shared_server(settings):
+    # The periodic session check would close sockets at an arbitrary point of a test.
+    settings = settings.model_copy(update={"session_check_seconds": 24 * 3600})
     async with run_local_server(settings, create_test_adapters(settings)) as server:
         yield server
 
