@@ -68,6 +68,7 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { paths: [alertImport] }],
       'no-restricted-properties': [
         'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
         { property: 'toSorted', message: 'Hermes lacks toSorted. Use [...items].sort().' },
         {
           object: 'Intl',

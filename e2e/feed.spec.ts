@@ -8,6 +8,7 @@ import {
   test as base,
   type TestUser,
 } from './fixtures';
+import { getButton } from './harness/authActions';
 import { addPostPhotos } from './harness/composeActions';
 import { createComment, createPost } from './harness/posts';
 
@@ -19,10 +20,6 @@ const test = base.extend<{ author: TestUser; reader: TestUser }>({
     await use(reader);
   },
 });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Fails the next request to `urlPattern` after the server has handled it. */
 async function dropNextResponse(page: Page, urlPattern: string) {

@@ -2,14 +2,14 @@ import { buildCredentials, type Credentials, signUp, type TestUser } from '../e2
 
 export { createGroup, createInvitePath, removeMember } from '../e2e/harness/groups';
 export { sendDemoFile, uploadDemoFile } from '../e2e/harness/media';
+export { createPost } from '../e2e/harness/posts';
+export { createStory } from '../e2e/harness/stories';
 export {
   createDirectConversation,
   createFriendship,
   sendMessage,
   type TestUser,
 } from '../e2e/harness/users';
-
-export { createPost } from '../e2e/harness/posts';
 
 export const API_URL = process.env.TEST_API_URL!;
 

@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { Coordinates, MapCamera, Size } from '@/utils/mapProjection';
+import type { Size } from '@/utils/geometry';
+import type { Coordinates, MapCamera } from '@/utils/mapProjection';
 
 export interface MapHandle {
   moveCamera(camera: MapCamera): void;

@@ -7,7 +7,6 @@ export type ConversationDetail = Schemas['ConversationDetail'];
 export type ConversationSyncState = Schemas['ConversationSyncState'];
 export type Participant = Schemas['Participant'];
 export type ChatSettingsUpdate = Schemas['ChatSettingsUpdate'];
-export type MutePeriod = Schemas['MutePeriod'];
 
 export function fetchConversations(http: HttpClient): Promise<Conversation[]> {
   return fetchAllPages(http, '/conversations');

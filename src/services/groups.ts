@@ -6,11 +6,6 @@ import type { HttpClient } from './http';
 export type Group = ConversationDetail;
 export type GroupUpdate = Schemas['GroupUpdate'];
 export type MemberRole = Schemas['MemberRole'];
-export type NewGroup = Omit<Schemas['ConversationRequest'], 'type'>;
-
-export async function createGroup(http: HttpClient, group: NewGroup): Promise<Group> {
-  return (await http.post<Group>('/conversations', { ...group, type: 'group' })).data;
-}
 
 export async function updateGroup(
   http: HttpClient,

@@ -3,7 +3,7 @@ import type { Schemas } from '@/types/api';
 import type { Group } from './groups';
 import type { HttpClient } from './http';
 
-export type InviteLink = Schemas['InviteLink'];
+type InviteLink = Schemas['InviteLink'];
 export type InvitePreview = Schemas['InvitePreview'];
 
 export async function fetchInviteLink(http: HttpClient, groupId: string): Promise<InviteLink> {

@@ -5,7 +5,7 @@ import type { Schemas } from '@/types/api';
 import { ApiError, type HttpClient } from './http';
 
 export type Media = Schemas['Media'];
-export type MediaKind = Schemas['MediaKind'];
+type MediaKind = Schemas['MediaKind'];
 export type MediaVariant = 'content' | 'thumbnail';
 
 /** Media of which only the id may be known, such as an avatar. Without `kind`, it is an image. */

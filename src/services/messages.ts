@@ -7,7 +7,7 @@ export const HISTORY_PAGE_SIZE = 50;
 
 export type Message = Schemas['MessageResponse'];
 export type HistoryPage = Schemas['HistoryPage'];
-export type ChangesPage = Schemas['ChangesPage'];
+type ChangesPage = Schemas['ChangesPage'];
 export type DeletionScope = 'me' | 'everyone';
 export type SendRequest = Schemas['SendMessageRequest'] | Schemas['ForwardMessageRequest'];
 

@@ -4,7 +4,7 @@ import type { Account } from './account';
 import type { HttpClient } from './http';
 
 export type UserProfile = Schemas['UserProfile'];
-export type ProfileUpdate = Schemas['ProfileUpdate'];
+type ProfileUpdate = Schemas['ProfileUpdate'];
 export type Privacy = Schemas['Privacy'];
 export type Visibility = Schemas['Visibility'];
 

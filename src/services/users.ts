@@ -3,7 +3,7 @@ import type { Page, Schemas } from '@/types/api';
 import type { HttpClient } from './http';
 
 export type UserSummary = Schemas['UserSummary'];
-export type UserSearchResult = Schemas['UserSearchResult'];
+type UserSearchResult = Schemas['UserSearchResult'];
 export type Relation = Schemas['Relation'];
 
 export async function searchUsers(

@@ -11,6 +11,7 @@ import {
 } from '@/services/notifications';
 import type { ChatState } from '@/sync/chatState';
 import { getEndpointId, keepPushRegistered } from '@/sync/pushRegistration';
+import { isTombstone } from '@/sync/thread';
 
 import type { AccountCore } from './accountCore';
 import type { Chats } from './chats';
@@ -103,7 +104,7 @@ export function openNotifications(core: AccountCore, chats: Chats): Notification
   // A push can be lost, and a moderator's deletion sends none.
   addCleanup(
     chats.cache.subscribeToMessages((message) => {
-      if (message.deletedForAll || message.isHidden) {
+      if (isTombstone(message)) {
         void cancelNotifications(({ id }) => id === message.id);
       }
     }),

@@ -12,7 +12,7 @@ const SAMPLE_INTERVAL_MS = 100;
 const MAX_DURATION_MS = MAX_VOICE_SECONDS * 1000 - 500;
 const WAVEFORM_BAR_COUNT = 48;
 
-export interface RecordingMeter {
+interface RecordingMeter {
   durationMs: number;
   levels: number[];
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationObserver } from '@tanstack/react-query';
+import { fetchAllBodies } from '@test/chat/conversations';
 import { waitFor } from '@testing-library/react-native';
 
 import { deviceStorage, PrefixedStorage } from '@/sync/storage';
@@ -40,11 +41,6 @@ async function getAccountStatus(user) {
   return (await user.api.get('/account', { validateStatus: null })).status;
 }
 
-async function listBodies(user, conversationId) {
-  const { data } = await user.api.get(`/conversations/${conversationId}/messages`);
-  return data.items.map((message) => message.body);
-}
-
 /** Returns an offline app whose user has one unsent message. */
 async function startWithUnsentMessage() {
   const [user, peer] = await Promise.all([createUser(), createUser()]);
@@ -77,7 +73,7 @@ test('nothing of an account that signed out offline reaches the next account', a
   await waitFor(() => expect(adapters.sessionStorage.signedOutTokens).toEqual([]));
   expect(await getAccountStatus(user)).toBe(401);
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(user.id);
-  expect(await listBodies(peer, conversationId)).toEqual([]);
+  expect(await fetchAllBodies(peer, conversationId)).toEqual([]);
 });
 
 test('the outbox survives a 401 and is sent when the same user signs in', async () => {
@@ -89,7 +85,7 @@ test('the outbox survives a 401 and is sent when the same user signs in', async 
 
   await signIn(onlineStore, user);
 
-  await waitFor(async () => expect(await listBodies(peer, conversationId)).toEqual(['Unsent']));
+  await waitFor(async () => expect(await fetchAllBodies(peer, conversationId)).toEqual(['Unsent']));
 });
 
 test('a refused deletion keeps the user signed in', async () => {
@@ -158,7 +154,7 @@ test('the start after a failed one sends the outbox', async () => {
 
   await startApp(adapters);
 
-  await waitFor(async () => expect(await listBodies(peer, conversationId)).toEqual(['Unsent']));
+  await waitFor(async () => expect(await fetchAllBodies(peer, conversationId)).toEqual(['Unsent']));
 });
 
 test('signing out hides the toast of the account', async () => {

@@ -13,7 +13,7 @@ import { showToast } from './toast';
 const PLAYBACK_RATES = [1, 1.5, 2];
 const STATUS_INTERVAL_MS = 100;
 
-export interface VoicePlayerState {
+interface VoicePlayerState {
   /** The note that the player has loaded. A note's id is that of its message or draft. */
   activeNoteId: string | null;
   isPlaying: boolean;

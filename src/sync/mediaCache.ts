@@ -23,7 +23,7 @@ export type MediaFileState =
 const ABSENT_STATE: MediaFileState = { status: 'absent' };
 const REMOVED_STATE: MediaFileState = { status: 'failed', errorCode: 'not_found' };
 
-export interface MediaFile {
+interface MediaFile {
   /** The name in the cache directory. It starts with `mediaId`. */
   name: string;
   mediaId: string;

@@ -2,9 +2,11 @@ import type { SessionStorage } from '@/adapters/sessionStorage';
 import { logOut } from '@/services/auth';
 import type { HttpClient } from '@/services/http';
 
+import { TaskQueue } from './taskQueue';
+
 /** Keeps the token of a signed-out session until the server has revoked it and its push token. */
 export class SignOutQueue {
-  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(
     private readonly storage: SessionStorage,
@@ -30,10 +32,8 @@ export class SignOutQueue {
 
   /** Updates run one at a time, so that none overwrites another. */
   private updateTokens(update: (tokens: string[]) => string[]): Promise<void> {
-    const result = this.lastUpdate.then(async () =>
+    return this.queue.runTask('tokens', async () =>
       this.storage.writeSignedOutTokens(update(await this.storage.readSignedOutTokens())),
     );
-    this.lastUpdate = result.catch(() => undefined);
-    return result;
   }
 }

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
 import { i18n } from '@/locales';
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
-const DAYS_PER_WEEK = 7;
 
 /** Formats how long ago `isoTime` was: "Now", "5 min", "2 h", "Yesterday", "3 d", then a date. */
 export function formatAge(isoTime: string, now = new Date()): string {
@@ -17,6 +17,6 @@ export function formatAge(isoTime: string, now = new Date()): string {
   if (hourCount < 1) return i18n.t('feed.age.minutes', { count: minuteCount });
   if (hourCount < HOURS_PER_DAY) return i18n.t('feed.age.hours', { count: hourCount });
   if (dayCount <= 1) return i18n.t('feed.age.yesterday');
-  if (dayCount < DAYS_PER_WEEK) return i18n.t('feed.age.days', { count: dayCount });
+  if (dayCount < daysInWeek) return i18n.t('feed.age.days', { count: dayCount });
   return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
 }

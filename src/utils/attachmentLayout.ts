@@ -1,3 +1,5 @@
+import { clampNumber } from './numbers';
+
 const MAX_WIDTH = 244;
 const WINDOW_WIDTH_RATIO = 0.64;
 const DEFAULT_HEIGHT_RATIO = 0.75;
@@ -16,6 +18,6 @@ export function calculateAttachmentSize(
 ): { width: number; height: number } {
   const width = calculateAttachmentWidth(windowWidth);
   const ratio = pixels.width && pixels.height ? pixels.height / pixels.width : DEFAULT_HEIGHT_RATIO;
-  const boundedRatio = Math.min(Math.max(ratio, MIN_HEIGHT_RATIO), MAX_HEIGHT_RATIO);
+  const boundedRatio = clampNumber(ratio, MIN_HEIGHT_RATIO, MAX_HEIGHT_RATIO);
   return { width, height: Math.round(width * boundedRatio) };
 }

@@ -1,7 +1,5 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from './geometry';
+import { clampNumber } from './numbers';
 
 export interface CropTransform {
   /** 1 is the smallest size at which the image covers the frame. */
@@ -11,7 +9,7 @@ export interface CropTransform {
   y: number;
 }
 
-export const MAX_CROP_ZOOM = 5;
+const MAX_CROP_ZOOM = 5;
 
 /** Returns the points per image pixel at which `image` just covers `frame`. */
 export function calculateCoverScale(image: Size, frame: Size): number {
@@ -22,27 +20,27 @@ export function calculateCoverScale(image: Size, frame: Size): number {
 /** Returns the nearest transform under which the image still covers the frame. */
 export function clampTransform(transform: CropTransform, image: Size, frame: Size): CropTransform {
   'worklet';
-  const zoom = Math.min(Math.max(transform.zoom, 1), MAX_CROP_ZOOM);
+  const zoom = clampNumber(transform.zoom, 1, MAX_CROP_ZOOM);
   const scale = calculateCoverScale(image, frame) * zoom;
   const maxX = (image.width * scale - frame.width) / 2;
   const maxY = (image.height * scale - frame.height) / 2;
   return {
     zoom,
-    x: Math.min(Math.max(transform.x, -maxX), maxX),
-    y: Math.min(Math.max(transform.y, -maxY), maxY),
+    x: clampNumber(transform.x, -maxX, maxX),
+    y: clampNumber(transform.y, -maxY, maxY),
   };
 }
 
 /** Returns the pixels inside the frame. Native cropping rejects an area that leaves the image. */
 export function calculateCropArea(transform: CropTransform, image: Size, frame: Size) {
   const scale = calculateCoverScale(image, frame) * transform.zoom;
-  const width = Math.min(Math.max(Math.round(frame.width / scale), 1), image.width);
-  const height = Math.min(Math.max(Math.round(frame.height / scale), 1), image.height);
+  const width = clampNumber(Math.round(frame.width / scale), 1, image.width);
+  const height = clampNumber(Math.round(frame.height / scale), 1, image.height);
   const originX = Math.round((image.width - width) / 2 - transform.x / scale);
   const originY = Math.round((image.height - height) / 2 - transform.y / scale);
   return {
-    originX: Math.min(Math.max(originX, 0), image.width - width),
-    originY: Math.min(Math.max(originY, 0), image.height - height),
+    originX: clampNumber(originX, 0, image.width - width),
+    originY: clampNumber(originY, 0, image.height - height),
     width,
     height,
   };

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Set when the segment is a link. */
   url?: string;

@@ -1,5 +1,6 @@
 /** Web Mercator, in which the world is a square of `256 × 2^zoom` points. */
 
+import type { Size } from './geometry';
 import { clampNumber } from './numbers';
 
 export const TILE_POINTS = 256;
@@ -19,12 +20,7 @@ export interface Point {
   y: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface PlacedTile {
+interface PlacedTile {
   /** `z/x/y` */
   path: string;
   left: number;
@@ -40,7 +36,7 @@ export function normalizeLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : calculateModulo(lng + 180, 360) - 180;
 }
 
-export function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
+function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
   const worldSize = TILE_POINTS * 2 ** zoom;
   const radians = (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return {

@@ -6,7 +6,7 @@ const MAX_SUGGESTION_COUNT = 20;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}_]/u;
 const MENTION_QUERY_PATTERN = /(?:^|[\s(])@([^\s@]*)$/;
 
-export interface MentionSegment {
+interface MentionSegment {
   text: string;
   /** Set when the segment is a mention. */
   userId?: string;

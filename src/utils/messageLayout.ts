@@ -11,7 +11,7 @@ const MAX_LARGE_EMOJI_TEXT_LENGTH = 64;
 const EMOJI_SELECTOR = '\uFE0F';
 const LETTER_PATTERN = /\p{L}/u;
 
-export interface TextBlock {
+interface TextBlock {
   text: string;
   direction: 'ltr' | 'rtl';
 }

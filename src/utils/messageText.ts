@@ -46,6 +46,13 @@ function getShortName(user: UserSummary): string {
   return user.isDeleted ? getUserName(user) : getFirstName(user.displayName);
 }
 
+/** Returns "You", the sender's full name, or "Deleted user". */
+export function getSenderName({ senderId, senderName }: Message, ownUserId: string): string {
+  return senderId === ownUserId
+    ? i18n.t('common.you')
+    : (senderName ?? i18n.t('common.deletedUser'));
+}
+
 /** Returns "You", the sender's first name, or "Deleted user". */
 export function getSenderLabel(message: Message, { userId, users }: NameContext): string {
   if (message.senderId === userId) return i18n.t('common.you');

@@ -1,9 +1,8 @@
 // Message times in the device's time zone.
 import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
 import { i18n } from '@/locales';
-
-const DAYS_PER_WEEK = 7;
 
 export function formatClockTime(isoTime: string): string {
   return format(isoTime, 'H:mm');
@@ -14,7 +13,7 @@ export function formatDayLabel(isoTime: string, now: number): string {
   const dayCount = differenceInCalendarDays(now, isoTime);
   if (dayCount <= 0) return i18n.t('conversation.today');
   if (dayCount === 1) return i18n.t('chats.yesterday');
-  if (dayCount < DAYS_PER_WEEK) return format(isoTime, 'EEEE');
+  if (dayCount < daysInWeek) return format(isoTime, 'EEEE');
   return format(isoTime, isSameYear(isoTime, now) ? 'd MMMM' : 'd MMMM yyyy');
 }
 

@@ -25,7 +25,7 @@ export function matchesUser(
   return matchesQuery(`${user.displayName} @${user.handle ?? ''}`, query);
 }
 
-export interface Snippet {
+interface Snippet {
   before: string;
   match: string;
   after: string;

@@ -15,11 +15,15 @@ IS_CURRENT_MEMBER = Membership.left_sequence.is_(None)
 
 
 async def insert_group(
-    session: AsyncSession, *, name: str, photo_media_id: UUID | None, owner_id: UUID
-) -> Conversation:
-    group = Conversation(type=ConversationType.GROUP, name=name, photo_media_id=photo_media_id)
-    session.add(group)
-    await session.flush()
+    session: AsyncSession, group_id: UUID, *, name: str, photo_media_id: UUID | None, owner_id: UUID
+) -> Conversation | None:
+    """Return None if a conversation has `group_id` already."""
+    statement = insert(Conversation).values(
+        id=group_id, type=ConversationType.GROUP, name=name, photo_media_id=photo_media_id
+    )
+    group = await session.scalar(statement.on_conflict_do_nothing().returning(Conversation))
+    if group is None:
+        return None
     session.add(Membership(conversation_id=group.id, user_id=owner_id, role=MemberRole.OWNER))
     await session.flush()
     return group

@@ -9,7 +9,7 @@ from kinloop import limits
 from kinloop.clock import get_current_time
 from kinloop.models.conversations import ConversationType, MemberRole
 from kinloop.schemas.common import Schema
-from kinloop.schemas.fields import limit_text
+from kinloop.schemas.fields import ClientId, limit_text
 from kinloop.schemas.media import build_content_path
 from kinloop.schemas.messages import MessageResponse
 from kinloop.schemas.users import Relation, UserSummary
@@ -108,6 +108,7 @@ class ConversationDetail(ConversationResponse):
 
 
 class ConversationRequest(Schema):
+    id: ClientId
     type: ConversationType
     member_ids: list[UUID] = Field(
         max_length=10 * limits.MAX_GROUP_MEMBER_COUNT, description="Without the caller"

@@ -2,9 +2,10 @@
 
 import re
 from typing import Annotated
+from uuid import UUID, uuid4
 
 import regex
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from kinloop import limits
 
@@ -88,3 +89,8 @@ NewPassword = Annotated[str, AfterValidator(validate_password)]
 EnteredPassword = Annotated[str, AfterValidator(validate_entered_password)]
 DisplayName = Annotated[str, limit_text(limits.MAX_DISPLAY_NAME_LENGTH)]
 Emoji = Annotated[str, StringConstraints(max_length=16), AfterValidator(validate_emoji)]
+
+ClientId = Annotated[
+    UUID,
+    Field(default_factory=uuid4, description="A repeated request with this id creates nothing."),
+]

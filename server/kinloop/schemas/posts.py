@@ -1,21 +1,16 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
 
 from kinloop import limits
 from kinloop.models.users import Visibility
 from kinloop.schemas.common import Schema
-from kinloop.schemas.fields import limit_text
+from kinloop.schemas.fields import ClientId, limit_text
 from kinloop.schemas.links import LinkPreview, LinkUrl
 from kinloop.schemas.media import Media
 from kinloop.schemas.users import UserSummary
-
-ClientId = Annotated[
-    UUID,
-    Field(default_factory=uuid4, description="A repeated request with this id creates nothing."),
-]
 
 
 class PostRequest(Schema):

@@ -35,10 +35,14 @@ class GroupService(Service):
         )
         group = await groups.insert_group(
             self.session,
+            request.id,
             name=request.name,
             photo_media_id=request.photo_media_id,
             owner_id=actor_id,
         )
+        if group is None:
+            # A retry after a lost response gets the stored group. A non-member gets a 404.
+            return await ConversationService(self.work).get_conversation(request.id, actor_id)
         await GroupMemberService(self.work).insert_friends(
             group, request.member_ids, actor_id=actor_id, field="memberIds"
         )

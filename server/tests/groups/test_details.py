@@ -1,5 +1,7 @@
 """Creating a group, and changing its name, photo, rules and send setting."""
 
+from uuid import uuid4
+
 import pytest
 
 from dev.api_client import create_friendship, read_json
@@ -13,6 +15,24 @@ async def test_creator_becomes_owner(alice, bob, carol):
     group = await create_group(alice, [bob, carol])
 
     assert await group.get_roles(bob) == {alice.id: "owner", bob.id: "member", carol.id: "member"}
+
+
+async def test_repeated_creation_returns_the_stored_group(alice):
+    request = {"id": str(uuid4()), "type": "group", "name": "Hikers", "memberIds": []}
+    group = read_json(await alice.post("/conversations", json=request))
+
+    response = await alice.post("/conversations", json=request)
+
+    assert read_json(response) == group
+
+
+async def test_creation_with_the_id_of_another_group_is_refused(alice, bob):
+    group = await create_group(alice, [])
+    request = {"id": group.id, "type": "group", "name": "Hikers", "memberIds": []}
+
+    response = await bob.post("/conversations", json=request)
+
+    assert response.status_code == 404
 
 
 async def test_members_are_notified_of_new_group(alice, bob, connect_socket):

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MediaViewer, type ViewerItem } from '@/components/media/MediaViewer';
 import { useMessages } from '@/hooks/chats/useMessages';
@@ -7,6 +6,7 @@ import { useConversationView, useViewState } from '@/hooks/conversation/useConve
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { Media } from '@/services/media';
 import type { Message } from '@/services/messages';
+import { getSenderName } from '@/utils/messageText';
 import { formatDayAndTime } from '@/utils/messageTime';
 
 type VisualMessage = Message & { media: Media };
@@ -22,7 +22,6 @@ export function AttachmentViewer() {
 }
 
 function OpenAttachmentViewer({ messageId }: { messageId: string }) {
-  const { t } = useTranslation();
   const { userId, chats } = useAccountScope();
   const { conversationId, viewStore } = useConversationView();
   const { messages } = useMessages(conversationId);
@@ -37,12 +36,12 @@ function OpenAttachmentViewer({ messageId }: { messageId: string }) {
     if (isStale) viewStore.setState({ viewedAttachmentId: null });
   }, [isStale, viewStore]);
 
-  function createItem({ media, body, senderId, senderName, createdAt }: VisualMessage): ViewerItem {
+  function createItem(message: VisualMessage): ViewerItem {
     return {
-      media,
-      caption: body,
-      title: senderId === userId ? t('common.you') : (senderName ?? t('common.deletedUser')),
-      subtitle: formatDayAndTime(createdAt, chats.getServerTime()),
+      media: message.media,
+      caption: message.body,
+      title: getSenderName(message, userId),
+      subtitle: formatDayAndTime(message.createdAt, chats.getServerTime()),
     };
   }
 

@@ -15,7 +15,7 @@ export function ConfirmEmailPrompt() {
       title={t('auth.confirmPromptTitle')}
       message={unconfirmedEmail}
       dismissLabel={t('auth.confirmPromptDismiss')}
-      onPress={() => router.push('/confirm-email')}
+      onPress={() => router.navigate('/confirm-email')}
       onDismiss={dismissPrompt}
     />
   );

@@ -4,11 +4,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ChatPreview } from '@/hooks/chats/useChatPreview';
 
-const DELIVERY_ICONS = {
-  pending: { name: 'time-outline', tone: 'secondary' },
-  failed: { name: 'alert-circle', tone: 'danger' },
-  sent: { name: 'checkmark', tone: 'secondary' },
-  seen: { name: 'checkmark-done', tone: 'accent' },
+import { DELIVERY_ICONS } from './deliveryIcons';
+
+const DELIVERY_TONES = {
+  pending: 'secondary',
+  failed: 'danger',
+  sent: 'secondary',
+  seen: 'accent',
 } as const;
 
 interface ChatPreviewLineProps {
@@ -28,7 +30,13 @@ export function ChatPreviewLine({ preview, isEmphasized }: ChatPreviewLineProps)
 
   return (
     <View className="flex-1 flex-row items-center gap-1">
-      {deliveryStatus && <Icon {...DELIVERY_ICONS[deliveryStatus]} size={16} />}
+      {deliveryStatus && (
+        <Icon
+          name={DELIVERY_ICONS[deliveryStatus]}
+          tone={DELIVERY_TONES[deliveryStatus]}
+          size={16}
+        />
+      )}
       {icon && prefix ? (
         <Text {...textProps} className="max-w-[50%]">
           {prefix.trimEnd()}

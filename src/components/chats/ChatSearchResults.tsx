@@ -14,6 +14,7 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { Conversation } from '@/services/conversations';
 import { hasErrorCode } from '@/services/http';
 import type { Message } from '@/services/messages';
+import { createSection } from '@/utils/listSections';
 import { getConversationTitle } from '@/utils/messageText';
 import { matchesQuery } from '@/utils/search';
 
@@ -21,10 +22,6 @@ import { CHAT_AVATAR_SIZE, CHAT_ROW_HEIGHT, ChatRow } from './ChatRow';
 import { MessageResultRow } from './MessageResultRow';
 
 type ResultRow = string | Conversation | Message;
-
-function createSection(title: string, rows: ResultRow[]): ResultRow[] {
-  return rows.length > 0 ? [title, ...rows] : [];
-}
 
 function getSearchableText(conversation: Conversation): string {
   const handle = conversation.peer?.handle;

@@ -3,7 +3,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { LocalImage } from '@/components/media/LocalImage';
-import { calculateCoverScale, clampTransform, type CropTransform, type Size } from '@/utils/crop';
+import { calculateCoverScale, clampTransform, type CropTransform } from '@/utils/crop';
+import type { Size } from '@/utils/geometry';
 
 interface CropAreaProps {
   uri: string;

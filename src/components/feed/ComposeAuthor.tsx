@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { UserAvatar } from '@/components/user/UserAvatar';
 import { usePrivacy } from '@/hooks/profile/usePrivacy';
 import { useAccount } from '@/hooks/useAccount';
-
-import { VISIBILITY_ICONS } from './visibilityIcons';
 
 /** Who posts, and who will see the post. */
 export function ComposeAuthor() {

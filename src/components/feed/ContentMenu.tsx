@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { showToast } from '@/store/toast';
+import { copyToClipboard } from '@/store/clipboard';
 
 interface ContentMenuProps {
   type: 'post' | 'comment';
@@ -30,11 +29,6 @@ export function ContentMenu({
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'delete' | null>(null);
   const handleClose = () => setOpenSheet(null);
 
-  async function handleCopy() {
-    await setStringAsync(content.text);
-    showToast(t('common.copied'));
-  }
-
   return (
     <>
       <IconButton
@@ -52,7 +46,7 @@ export function ContentMenu({
           content.text !== '' && {
             label: t('feed.copyText'),
             icon: 'copy-outline',
-            onPress: () => void handleCopy(),
+            onPress: () => void copyToClipboard(content.text),
           },
           content.authorId !== userId && {
             label: t(`reports.titles.${type}`),

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/screenActions';
 import { screen, userEvent } from '@testing-library/react-native';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
@@ -12,10 +13,6 @@ async function renderFeedWithPost(text = 'A post') {
   await createPost(friend, text);
   await renderApp({ user, path: '/feed' });
   await screen.findByText(text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a like shows at once, and rolls back with a message when it fails', async () => {

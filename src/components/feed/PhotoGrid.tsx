@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '@/utils/numbers';
+
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
-interface Size {
+interface PhotoSize {
   width?: number | null;
   height?: number | null;
 }
@@ -15,13 +17,13 @@ interface GridLayout {
   columns: { flex: number; indexes: number[] }[];
 }
 
-function getLayout(photos: readonly Size[]): GridLayout {
+function getLayout(photos: readonly PhotoSize[]): GridLayout {
   switch (photos.length) {
     case 1: {
       const { width, height } = photos[0] ?? {};
       const ratio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
       return {
-        aspectRatio: Math.min(Math.max(ratio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
+        aspectRatio: clampNumber(ratio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
         columns: [{ flex: 1, indexes: [0] }],
       };
     }
@@ -59,7 +61,7 @@ interface PhotoGridProps<Photo> {
   renderPhoto: (photo: Photo, index: number) => ReactNode;
 }
 
-export function PhotoGrid<Photo extends Size>({ photos, renderPhoto }: PhotoGridProps<Photo>) {
+export function PhotoGrid<Photo extends PhotoSize>({ photos, renderPhoto }: PhotoGridProps<Photo>) {
   const { aspectRatio, columns } = getLayout(photos);
   const cells = photos.map(renderPhoto);
   return (

@@ -4,11 +4,10 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { UserAvatar } from '@/components/user/UserAvatar';
 import { useAgeText } from '@/hooks/useAgeText';
 import type { Post } from '@/services/posts';
-
-import { VISIBILITY_ICONS } from './visibilityIcons';
 
 export function PostByline({ post }: { post: Post }) {
   const { t } = useTranslation();

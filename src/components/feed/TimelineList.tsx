@@ -22,7 +22,7 @@ export function TimelineList({ userId, onRefresh, ...listProps }: TimelineListPr
   const composeAction = {
     label: t('feed.writePost'),
     variant: 'tinted',
-    onPress: () => router.push('/post/new'),
+    onPress: () => router.navigate('/post/new'),
   } as const;
 
   return (

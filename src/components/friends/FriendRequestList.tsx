@@ -10,6 +10,7 @@ import { UserRow } from '@/components/user/UserRow';
 import { useFriendshipActions } from '@/hooks/friends/useFriendshipActions';
 import { useFriendships } from '@/hooks/friends/useFriendships';
 import type { Friendship } from '@/services/friendships';
+import { createSection } from '@/utils/listSections';
 
 import { RelationButton } from './RelationButton';
 
@@ -38,10 +39,6 @@ function RequestRow({ request: { id, user, requesterId } }: { request: Friendshi
       }
     />
   );
-}
-
-function createSection(title: string, requests: Friendship[]): (string | Friendship)[] {
-  return requests.length > 0 ? [title, ...requests] : [];
 }
 
 export function FriendRequestList({ onFindFriends }: { onFindFriends: () => void }) {

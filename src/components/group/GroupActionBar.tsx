@@ -36,13 +36,13 @@ export function GroupActionBar({ group }: { group: Group }) {
             icon="person-add-outline"
             label={t('common.add')}
             accessibilityLabel={t('groups.picker.title')}
-            onPress={() => router.push(`/chat/${group.id}/add-members`)}
+            onPress={() => router.navigate(`/chat/${group.id}/add-members`)}
           />
           <RoundAction
             icon="link-outline"
             label={t('groups.info.invite')}
             accessibilityLabel={t('groups.invite.title')}
-            onPress={() => router.push(`/chat/${group.id}/invite`)}
+            onPress={() => router.navigate(`/chat/${group.id}/invite`)}
           />
         </>
       )}

@@ -59,7 +59,7 @@ function GroupInfo({ group }: { group: Group }) {
           canManage && (
             <HeaderAction
               label={t('common.edit')}
-              onPress={() => router.push(`/chat/${group.id}/edit`)}
+              onPress={() => router.navigate(`/chat/${group.id}/edit`)}
             />
           )
         }

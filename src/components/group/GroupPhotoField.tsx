@@ -8,9 +8,10 @@ import { AvatarPhoto } from '@/components/media/AvatarPhoto';
 import { LocalImage } from '@/components/media/LocalImage';
 import { Icon } from '@/components/ui/Icon';
 import { AVATAR_RADIUS_RATIO } from '@/constants/theme';
-import type { GroupFormValues, GroupPhoto } from '@/hooks/groups/useGroupForm';
+import type { GroupFormValues } from '@/hooks/groups/useGroupForm';
+import type { EditablePhoto } from '@/hooks/media/useUploadMedia';
 
-function PhotoPreview({ photo }: { photo: GroupPhoto }) {
+function PhotoPreview({ photo }: { photo: EditablePhoto }) {
   if (photo === null) return <Icon name="camera-outline" size={28} tone="accent" />;
   return typeof photo === 'string' ? (
     <AvatarPhoto mediaId={photo} />

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/screenActions';
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import {
@@ -11,10 +12,6 @@ import { renderApp } from '@test/renderApp';
 
 function createUsers() {
   return Promise.all([createUser({ displayName: 'Ana' }), createUser({ displayName: 'Ben' })]);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a blank group name is refused beside its field', async () => {

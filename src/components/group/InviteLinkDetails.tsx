@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Share, View } from 'react-native';
@@ -10,6 +9,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Text } from '@/components/ui/Text';
 import type { Group } from '@/services/groups';
+import { copyToClipboard } from '@/store/clipboard';
 import { showToast } from '@/store/toast';
 import { getConversationTitle } from '@/utils/messageText';
 
@@ -41,11 +41,6 @@ export function InviteLinkDetails({
     );
   }
 
-  async function copyLink() {
-    await setStringAsync(url);
-    showToast(t('groups.invite.copied'));
-  }
-
   return (
     <ScrollView>
       <GroupHeading
@@ -69,7 +64,7 @@ export function InviteLinkDetails({
             icon="copy-outline"
             variant="tinted"
             isDisabled={isPending}
-            onPress={copyLink}
+            onPress={() => void copyToClipboard(url, t('groups.invite.copied'))}
           />
         </View>
       </SettingsSection>

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useMembers } from '@/hooks/groups/useMembers';
+import { useMemberList } from '@/hooks/groups/useMemberList';
 import type { Group } from '@/services/groups';
 import { canManageGroup } from '@/utils/groupRoles';
 import { matchesUser } from '@/utils/search';
@@ -31,7 +31,7 @@ export function MembersScreen() {
 function MemberList({ group }: { group: Group }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { members, selectedMember, selectMember, clearSelection } = useMembers(group);
+  const { members, selectedMember, selectMember, clearSelection } = useMemberList(group);
 
   return (
     <Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
-import { useMembers } from '@/hooks/groups/useMembers';
+import { useMemberList } from '@/hooks/groups/useMemberList';
 import type { Group } from '@/services/groups';
 
 import { MemberMenu } from './MemberMenu';
@@ -13,7 +13,7 @@ const PREVIEW_MEMBER_COUNT = 8;
 
 export function MembersSection({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const { members, selectedMember, selectMember, clearSelection } = useMembers(group);
+  const { members, selectedMember, selectMember, clearSelection } = useMemberList(group);
 
   return (
     <>

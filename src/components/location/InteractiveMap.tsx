@@ -10,7 +10,8 @@ import { SHADOWS } from '@/constants/theme';
 import type { MapCameraControl } from '@/hooks/location/useMapCamera';
 import { useMapTiles } from '@/hooks/location/useMapTiles';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { panCamera, type Size } from '@/utils/mapProjection';
+import type { Size } from '@/utils/geometry';
+import { panCamera } from '@/utils/mapProjection';
 
 import { MapAttribution } from './MapAttribution';
 

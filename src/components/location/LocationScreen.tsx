@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { MAP_MAX_TILE_ZOOM } from '@/constants/mapTiles';
 import { useMapCamera } from '@/hooks/location/useMapCamera';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
-import { showToast } from '@/store/toast';
+import { copyToClipboard } from '@/store/clipboard';
 import {
   buildMapsUrl,
   formatCoordinates,
@@ -50,11 +49,6 @@ function SharedLocation({ pin }: { pin: Coordinates }) {
   const pinCamera = { ...pin, zoom: MAP_MAX_TILE_ZOOM };
   const map = useMapCamera(pinCamera);
 
-  async function handleCopy(): Promise<void> {
-    await Clipboard.setStringAsync(serializeCoordinates(pin));
-    showToast(t('common.copied'));
-  }
-
   return (
     <>
       <InteractiveMap
@@ -76,7 +70,7 @@ function SharedLocation({ pin }: { pin: Coordinates }) {
               icon="copy-outline"
               iconSize={21}
               accessibilityLabel={t('location.copyCoordinates')}
-              onPress={handleCopy}
+              onPress={() => void copyToClipboard(serializeCoordinates(pin))}
             />
           }
         />

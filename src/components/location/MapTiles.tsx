@@ -2,7 +2,8 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { MAP_MAX_TILE_ZOOM } from '@/constants/mapTiles';
-import { listVisibleTiles, type MapCamera, type Size } from '@/utils/mapProjection';
+import type { Size } from '@/utils/geometry';
+import { listVisibleTiles, type MapCamera } from '@/utils/mapProjection';
 
 interface MapTilesProps {
   tileDirectory: string;

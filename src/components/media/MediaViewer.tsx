@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { clampNumber } from '@/utils/numbers';
+
 import { FullScreenModal } from './FullScreenModal';
 import { ViewerFooter, ViewerHeader, type ViewerItem } from './ViewerBars';
 import { ViewerPage } from './ViewerPage';
@@ -50,7 +52,7 @@ export function MediaViewer({ items: currentItems, initialIndex = 0, onClose }: 
   }
 
   function handleScroll(offset: number) {
-    setIndex(Math.min(Math.max(Math.round(offset / width), 0), items.length - 1));
+    setIndex(clampNumber(Math.round(offset / width), 0, items.length - 1));
   }
 
   return (

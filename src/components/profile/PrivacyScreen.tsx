@@ -6,7 +6,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { VISIBILITY_ICONS } from '@/components/feed/visibilityIcons';
+import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { usePrivacy } from '@/hooks/profile/usePrivacy';
 
 const SETTING_NAMES = ['profileVis', 'timelineVis', 'storiesVis'] as const;

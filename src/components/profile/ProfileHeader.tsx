@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
-import { MediaShade } from '@/components/story/MediaShade';
+import { MediaShade } from '@/components/media/MediaShade';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { UserAvatar } from '@/components/user/UserAvatar';
@@ -26,7 +26,7 @@ function ProfileAvatar({ profile }: { profile: Profile }) {
         <Pressable
           role="button"
           aria-label={describeStoryGroup(group)}
-          onPress={() => router.push(`/story/${profile.id}`)}
+          onPress={() => router.navigate(`/story/${profile.id}`)}
           className="active:opacity-70"
         >
           {avatar}

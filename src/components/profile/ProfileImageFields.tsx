@@ -7,7 +7,7 @@ import { AvatarPhoto } from '@/components/media/AvatarPhoto';
 import { LocalImage } from '@/components/media/LocalImage';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import type { ProfileImage } from '@/hooks/profile/useProfileForm';
+import type { EditablePhoto } from '@/hooks/media/useUploadMedia';
 import type { Account } from '@/services/account';
 
 import { COVER_ASPECT_RATIO, ProfileCover } from './ProfileCover';
@@ -22,10 +22,10 @@ type ImageName = (typeof IMAGE_NAMES)[number];
 
 interface ProfileImageFieldsProps {
   account: Account;
-  fields: Record<ImageName, { value: ProfileImage; onChange: (image: ProfileImage) => void }>;
+  fields: Record<ImageName, { value: EditablePhoto; onChange: (image: EditablePhoto) => void }>;
 }
 
-function renderAvatarImage(image: ProfileImage) {
+function renderAvatarImage(image: EditablePhoto) {
   if (typeof image === 'string') return <AvatarPhoto mediaId={image} />;
   return image && <LocalImage uri={image.uri} />;
 }

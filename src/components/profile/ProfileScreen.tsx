@@ -19,7 +19,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
   const settingsAction = {
     icon: 'settings-outline',
     accessibilityLabel: t('profile.settings'),
-    onPress: () => router.push('/settings'),
+    onPress: () => router.navigate('/settings'),
   } as const;
 
   if (!account) {
@@ -49,7 +49,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
             variant="tinted"
             size="medium"
             className="flex-1"
-            onPress={() => router.push('/edit-profile')}
+            onPress={() => router.navigate('/edit-profile')}
           />
           <Button
             label={t('friends.title')}
@@ -57,7 +57,7 @@ export function ProfileScreen({ hasBackButton = false }: { hasBackButton?: boole
             variant="tinted"
             size="medium"
             className="flex-1"
-            onPress={() => router.push('/friends')}
+            onPress={() => router.navigate('/friends')}
           />
         </View>
       </ProfileTimeline>

@@ -24,7 +24,7 @@ export function SharedMediaSection({ conversationId }: { conversationId: string 
         <SettingsRow
           icon="images-outline"
           label={t('groups.sharedMedia.title')}
-          onPress={() => router.push(`/chat/${conversationId}/media`)}
+          onPress={() => router.navigate(`/chat/${conversationId}/media`)}
         />
         {items.length > 0 && (
           <ScrollView

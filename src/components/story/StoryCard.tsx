@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
+import { MediaShade } from '@/components/media/MediaShade';
 import { Text } from '@/components/ui/Text';
 import { UserAvatar } from '@/components/user/UserAvatar';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
 import { describeStoryGroup, getStoryRing, type StoryGroup } from '@/utils/storyGroups';
-
-import { MediaShade } from './MediaShade';
 
 export function StoryCard({ group }: { group: StoryGroup }) {
   const ageText = useAgeText(group.latestStory.createdAt);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import { MediaDownloadButton } from '@/components/media/MediaDownloadButton';
+import { MediaShade } from '@/components/media/MediaShade';
 import { Button } from '@/components/ui/Button';
 import { useStoryActions } from '@/hooks/stories/useStoryActions';
 import { useStoryTimer } from '@/hooks/stories/useStoryTimer';
@@ -12,7 +13,6 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Story } from '@/services/stories';
 import type { StoryGroup } from '@/utils/storyGroups';
 
-import { MediaShade } from './MediaShade';
 import { StoryHeader } from './StoryHeader';
 import { getStoryDownloadMode, StoryMedia } from './StoryMedia';
 import { StoryProgress } from './StoryProgress';

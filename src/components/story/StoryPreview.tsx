@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { VISIBILITY_ICONS } from '@/components/feed/visibilityIcons';
 import { LocalImage } from '@/components/media/LocalImage';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -12,6 +11,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
+import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { usePrivacy } from '@/hooks/profile/usePrivacy';
 import { usePublishStory } from '@/hooks/stories/usePublishStory';
 import type { LocalMedia } from '@/services/media';

@@ -2,10 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 
-import { createFriendship, createUser, type TestUser } from '@test/factories';
+import { createFriendship, createStory, createUser, type TestUser } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-
-import { createStory } from '../../../e2e/harness/stories';
 
 const MINUTE_MS = 60_000;
 const SHEET_CLOSE_MS = 400;

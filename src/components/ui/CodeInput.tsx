@@ -2,13 +2,12 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { CODE_LENGTH } from '@/constants/limits.generated';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useTheme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
-
-export const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   value: string;

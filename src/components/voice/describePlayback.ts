@@ -3,7 +3,7 @@ import type { useVoicePlayback } from '@/hooks/voice/useVoicePlayback';
 import { i18n } from '@/locales';
 import { formatDuration } from '@/utils/duration';
 
-export interface PlayableNote {
+interface PlayableNote {
   noteId: string;
   uri: string | undefined;
   durationSeconds: number;

@@ -1,8 +1,7 @@
 import { useUploadProgress } from '@/hooks/chats/useChatState';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { showToast } from '@/store/toast';
+import { showErrorToast } from '@/store/toast';
 import type { OutboxEntry } from '@/sync/outboxEntry';
-import { getErrorText } from '@/utils/errors';
 
 export interface AttachmentUpload {
   status: 'waiting' | 'uploading' | 'failed';
@@ -21,12 +20,11 @@ export function useAttachmentUpload(entry: OutboxEntry): AttachmentUpload {
   const { outbox } = useAccountScope().chats;
   const messageId = entry.message.id;
   const progress = useUploadProgress(messageId);
-  const showError = (error: unknown) => showToast(getErrorText(error));
 
   return {
     status: getStatus(entry, progress),
     progress: entry.uploadedMediaId ? 1 : (progress ?? 0),
-    cancelUpload: () => void outbox.discardMessage(messageId).catch(showError),
-    retryUpload: () => void outbox.retryMessage(messageId).catch(showError),
+    cancelUpload: () => void outbox.discardMessage(messageId).catch(showErrorToast),
+    retryUpload: () => void outbox.retryMessage(messageId).catch(showErrorToast),
   };
 }

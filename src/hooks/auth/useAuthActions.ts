@@ -10,12 +10,12 @@ import { getDeviceName } from '@/utils/deviceName';
 const PROFILE_SETUP_ROUTE = '/profile-setup';
 const NEW_PASSWORD_ROUTE = '/settings/password?reason=revoked';
 
-export interface PasswordCredentials {
+interface PasswordCredentials {
   email: string;
   password: string;
 }
 
-export interface CodeCredentials {
+interface CodeCredentials {
   email: string;
   code: string;
 }

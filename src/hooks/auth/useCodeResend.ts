@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CODE_RESEND_SECONDS } from '@/constants/limits.generated';
-import { showToast } from '@/store/toast';
-import { getErrorText } from '@/utils/errors';
+import { showErrorToast, showToast } from '@/store/toast';
 
 import { useAuthActions } from './useAuthActions';
 
@@ -35,7 +34,7 @@ export function useCodeResend(email: string, onResent: () => void) {
       onResent();
       showToast(t('auth.codeResent'));
     } catch (error) {
-      showToast(getErrorText(error));
+      showErrorToast(error);
     }
     setIsSending(false);
   }

@@ -25,6 +25,6 @@ export function useEntryRoutes(): void {
   useEffect(() => {
     if (entryRoutes.length === 0) return;
     sessionStore.setState({ entryRoutes: [] });
-    entryRoutes.forEach((route) => router.push(route));
+    entryRoutes.forEach((route) => router.navigate(route));
   }, [entryRoutes, sessionStore]);
 }

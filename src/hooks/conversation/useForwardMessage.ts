@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChatState } from '@/hooks/chats/useChatState';
+import { useSortedConversations } from '@/hooks/chats/useChatList';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { Message } from '@/services/messages';
 import { showToast } from '@/store/toast';
 import { triggerHaptic } from '@/utils/haptics';
 
-/** The chats to which the user can forward `source`, newest first, and the selection among them. */
+/** The chats to which the user can forward `source`, and the selection among them. */
 export function useForwardMessage(source: Message, onForwarded: () => void) {
   const { t } = useTranslation();
   const { outbox } = useAccountScope().chats;
-  const conversationsById = useChatState((state) => state.conversations);
+  const conversations = useSortedConversations();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const deselect = (id: string) => setSelectedIds((ids) => ids.filter((other) => other !== id));
 
@@ -32,9 +32,7 @@ export function useForwardMessage(source: Message, onForwarded: () => void) {
   });
 
   return {
-    conversations: Object.values(conversationsById)
-      .filter(({ sendRestriction }) => sendRestriction === null)
-      .sort((first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt)),
+    conversations: conversations.filter(({ sendRestriction }) => sendRestriction === null),
     selectedIds,
     isPending,
     toggleConversation(id: string): void {

@@ -12,7 +12,7 @@ export interface HistoryPaging {
 
 /** Loads the page before or after the displayed messages. A failed load repeats on reconnection. */
 export function useHistoryPaging(direction: 'older' | 'newer'): HistoryPaging {
-  const { chats, connection } = useAccountScope();
+  const { chats, realtime } = useAccountScope();
   const { conversationId } = useConversationView();
   const { mutate, isError } = useMutation({
     mutationFn: () =>
@@ -24,10 +24,10 @@ export function useHistoryPaging(direction: 'older' | 'newer'): HistoryPaging {
 
   useEffect(() => {
     if (!isError) return;
-    return connection.subscribe((state, previous) => {
-      if (state.realtimeStatus === 'connected' && previous.realtimeStatus !== 'connected') mutate();
+    return realtime.subscribeToStatus((status) => {
+      if (status === 'connected') mutate();
     });
-  }, [connection, isError, mutate]);
+  }, [realtime, isError, mutate]);
 
   return { loadPage: () => mutate(), hasFailed: isError };
 }

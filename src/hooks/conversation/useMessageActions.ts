@@ -1,18 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { i18n } from '@/locales';
 import type { DeletionScope, Message } from '@/services/messages';
+import { copyToClipboard } from '@/store/clipboard';
 import type { MessageSheetType } from '@/store/conversationView';
-import { showToast } from '@/store/toast';
-import { getErrorText } from '@/utils/errors';
+import { showErrorToast } from '@/store/toast';
 import { triggerHaptic } from '@/utils/haptics';
 
 import { useConversationView } from './useConversationView';
-
-function reportFailure(request: Promise<unknown>): void {
-  request.catch((error: unknown) => showToast(getErrorText(error)));
-}
 
 /** What the user can do with one message. It subscribes to nothing, and a failure is a toast. */
 export function useMessageActions(message: Message) {
@@ -42,26 +35,24 @@ export function useMessageActions(message: Message) {
       focusComposer();
     },
     copyText(): void {
-      reportFailure(
-        setStringAsync(message.body ?? '').then(() => showToast(i18n.t('common.copied'))),
-      );
+      void copyToClipboard(message.body ?? '');
     },
     /** Choosing the user's current reaction removes it. */
     toggleReaction(emoji: string): void {
       triggerHaptic('light');
-      reportFailure(chats.actions.setReaction(messageId, emoji === ownEmoji ? null : emoji));
+      chats.actions.setReaction(messageId, emoji === ownEmoji ? null : emoji).catch(showErrorToast);
     },
     togglePin(): void {
-      reportFailure(chats.actions.setMessagePinned(messageId, message.pinnedAt === null));
+      chats.actions.setMessagePinned(messageId, message.pinnedAt === null).catch(showErrorToast);
     },
     deleteMessage(scope: DeletionScope): void {
-      reportFailure(chats.actions.deleteMessage(messageId, scope));
+      chats.actions.deleteMessage(messageId, scope).catch(showErrorToast);
     },
     retryUnsent(): void {
-      reportFailure(chats.outbox.retryMessage(messageId));
+      chats.outbox.retryMessage(messageId).catch(showErrorToast);
     },
     discardUnsent(): void {
-      reportFailure(chats.outbox.discardMessage(messageId));
+      chats.outbox.discardMessage(messageId).catch(showErrorToast);
     },
   };
 }

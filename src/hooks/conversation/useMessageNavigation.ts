@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { showToast } from '@/store/toast';
+import { showErrorToast } from '@/store/toast';
 import { UNREAD_MARKER_KEY } from '@/utils/conversationRows';
-import { getErrorText } from '@/utils/errors';
 
 import { useConversationView } from './useConversationView';
 
@@ -44,7 +43,7 @@ export function useMessageNavigation(): MessageNavigation {
           try {
             await history.showMessage(conversationId, messageId);
           } catch (error) {
-            return showToast(getErrorText(error));
+            return showErrorToast(error);
           }
           openListAt(messageId);
         }

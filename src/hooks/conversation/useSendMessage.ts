@@ -1,11 +1,10 @@
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { showToast } from '@/store/toast';
+import { showErrorToast } from '@/store/toast';
 import type { OutgoingContent } from '@/sync/outboxEntry';
 import { findMessage, isTombstone } from '@/sync/thread';
-import { getErrorText } from '@/utils/errors';
 import { triggerHaptic } from '@/utils/haptics';
 
-export type ComposedContent = Exclude<OutgoingContent, { kind: 'forward' }>;
+type ComposedContent = Exclude<OutgoingContent, { kind: 'forward' }>;
 
 /**
  * Returns a function that queues a message of any kind, as the draft's reply if there is one. It
@@ -28,7 +27,7 @@ export function useSendMessage(
     try {
       await outbox.enqueueMessage(conversationId, { ...content, replyToId: getReplyToId() });
     } catch (error) {
-      showToast(getErrorText(error));
+      showErrorToast(error);
       return false;
     }
     triggerHaptic('light');

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { MAX_COMMENT_LENGTH } from '@/constants/limits.generated';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useRequestId } from '@/hooks/useRequestId';
 import { createComment, deleteComment, fetchComments, type Comment } from '@/services/posts';
 import { prependPagedItem, removePagedItem } from '@/store/pagedCache';
 import { postKeys, refreshPost } from '@/store/posts';
 import { getErrorText } from '@/utils/errors';
 import { triggerHaptic } from '@/utils/haptics';
 import { exceedsLengthLimit } from '@/utils/validation';
-
-import { useRequestId } from './useRequestId';
 
 export function useComments(postId: string) {
   const { http } = useAccountScope();

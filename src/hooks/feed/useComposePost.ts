@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUploadMedia } from '@/hooks/media/useUploadMedia';
 import { useAccountScope } from '@/hooks/useAccountScope';
+import { useRequestId } from '@/hooks/useRequestId';
 import { ApiError } from '@/services/http';
 import type { LocalMedia } from '@/services/media';
 import { createPost } from '@/services/posts';
@@ -12,8 +13,6 @@ import { showToast } from '@/store/toast';
 import { getErrorText } from '@/utils/errors';
 import { triggerHaptic } from '@/utils/haptics';
 import { findWebUrl } from '@/utils/links';
-
-import { useRequestId } from './useRequestId';
 
 export interface PostDraft {
   text: string;

@@ -3,35 +3,25 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useUploadMedia } from '@/hooks/media/useUploadMedia';
+import { useUploadMedia, type EditablePhoto } from '@/hooks/media/useUploadMedia';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { createGroup, updateGroup, type Group, type GroupUpdate } from '@/services/groups';
-import type { LocalMedia } from '@/services/media';
+import { useRequestId } from '@/hooks/useRequestId';
+import { createConversation } from '@/services/conversations';
+import { updateGroup, type Group, type GroupUpdate } from '@/services/groups';
 import { navigateBack } from '@/utils/navigation';
 
 import { useFriendSelection } from './useFriendSelection';
 
-/** The id of the stored photo, a file that is not uploaded yet, or no photo. */
-export type GroupPhoto = string | LocalMedia | null;
-
 export interface GroupFormValues {
   name: string;
   rules: string;
-  photo: GroupPhoto;
-}
-
-function usePhotoUpload() {
-  const { uploadFiles } = useUploadMedia();
-  return async function uploadPhoto(photo: GroupPhoto): Promise<string | null> {
-    if (photo === null || typeof photo === 'string') return photo;
-    const [media] = await uploadFiles([photo]);
-    return media!.id;
-  };
+  photo: EditablePhoto;
 }
 
 export function useNewGroupForm() {
   const { http, chats, userId } = useAccountScope();
-  const uploadPhoto = usePhotoUpload();
+  const { uploadPhoto } = useUploadMedia();
+  const { getRequestId } = useRequestId();
   const selection = useFriendSelection([userId]);
   const { control, handleSubmit, formState } = useForm<GroupFormValues>({
     defaultValues: { name: '', rules: '', photo: null },
@@ -43,7 +33,8 @@ export function useNewGroupForm() {
   } = useMutation({
     async mutationFn({ name, photo }: GroupFormValues) {
       const photoMediaId = await uploadPhoto(photo);
-      return createGroup(http, { name, photoMediaId, memberIds: selection.selectedIds });
+      const content = { name, photoMediaId, memberIds: selection.selectedIds };
+      return createConversation(http, { id: getRequestId(content), type: 'group', ...content });
     },
     onSuccess: (group) => chats.synchronizer.addConversation(group),
   });
@@ -64,7 +55,7 @@ export function useNewGroupForm() {
 
 export function useEditGroupForm(group: Group) {
   const { http, chats } = useAccountScope();
-  const uploadPhoto = usePhotoUpload();
+  const { uploadPhoto } = useUploadMedia();
   const { control, handleSubmit, formState } = useForm<GroupFormValues>({
     defaultValues: { name: group.name ?? '', rules: group.rules ?? '', photo: group.photoMediaId },
   });

@@ -26,9 +26,9 @@ const PERMISSIONS = {
   },
 };
 
-export type PermissionName = keyof typeof PERMISSIONS;
+type PermissionName = keyof typeof PERMISSIONS;
 
-export interface Permission {
+interface Permission {
   isGranted: boolean;
   /** Disable the action and show a `PermissionNote`. */
   isDenied: boolean;

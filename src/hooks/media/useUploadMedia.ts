@@ -3,6 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { LocalMedia, Media } from '@/services/media';
 
+/** A form's photo: the id of the stored one, a file that is not uploaded yet, or null for none. */
+export type EditablePhoto = string | LocalMedia | null;
+
 /** Uploads for a form. Leaving the screen cancels them. Messages use the outbox instead. */
 export function useUploadMedia() {
   const scope = useAccountScope();
@@ -35,11 +38,17 @@ export function useUploadMedia() {
     }
   }
 
+  /** Returns the media id of `photo`, which it uploads if it is a new file. */
+  async function uploadPhoto(photo: EditablePhoto): Promise<string | null> {
+    if (photo === null || typeof photo === 'string') return photo;
+    const [media] = await uploadFiles([photo]);
+    return media!.id;
+  }
+
   return {
     /** From 0 to 1 over all files, or null while nothing uploads. */
     progress,
     uploadFiles,
-    /** `uploadFiles` then rejects with the code `cancelled`. */
-    cancelUpload: () => controllerRef.current?.abort(),
+    uploadPhoto,
   };
 }

@@ -8,16 +8,14 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/utils/geometry';
+import { clampNumber } from '@/utils/numbers';
+
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 2.5;
 const ACTIVATION_DISTANCE = 12;
 const DISMISS_DISTANCE = 120;
 const DISMISS_VELOCITY = 900;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 interface ViewerGestureOptions {
   pageSize: Size;
@@ -30,16 +28,11 @@ interface ViewerGestureOptions {
   onDismiss: () => void;
 }
 
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Limits a translation, so that no edge of the content moves inside the page. */
 function clampOffset(offset: number, contentLength: number, pageLength: number): number {
   'worklet';
   const maxOffset = Math.max(0, (contentLength - pageLength) / 2);
-  return clamp(offset, -maxOffset, maxOffset);
+  return clampNumber(offset, -maxOffset, maxOffset);
 }
 
 /** Pinch and double-tap to zoom, drag to pan while zoomed, and swipe down to close. */
@@ -88,7 +81,7 @@ export function useViewerGestures({
   const pinch = Gesture.Pinch()
     .enabled(canZoom)
     .onChange((event) => {
-      const nextScale = clamp(scale.get() * event.scaleChange, 1, MAX_SCALE);
+      const nextScale = clampNumber(scale.get() * event.scaleChange, 1, MAX_SCALE);
       const { x, y } = calculateOffsets(nextScale, event.focalX, event.focalY);
       scale.set(nextScale);
       offsetX.set(x);

@@ -2,28 +2,24 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { useUploadMedia } from '@/hooks/media/useUploadMedia';
+import { useUploadMedia, type EditablePhoto } from '@/hooks/media/useUploadMedia';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { Account } from '@/services/account';
-import type { LocalMedia } from '@/services/media';
 import { updateProfile } from '@/services/profiles';
 import { ACCOUNT_QUERY_KEY } from '@/store/session';
 import { navigateBack } from '@/utils/navigation';
 
-/** The id of the stored image, a new file, or null for none. */
-export type ProfileImage = string | LocalMedia | null;
-
 interface ProfileValues {
   displayName: string;
   bio: string;
-  avatar: ProfileImage;
-  background: ProfileImage;
+  avatar: EditablePhoto;
+  background: EditablePhoto;
 }
 
 /** The form closes its screen once the profile is saved. A failure keeps every value. */
 export function useProfileForm(account: Account) {
   const { http, queryClient } = useAccountScope();
-  const { uploadFiles } = useUploadMedia();
+  const { uploadPhoto } = useUploadMedia();
   const { control, handleSubmit, formState } = useForm<ProfileValues>({
     defaultValues: {
       displayName: account.displayName,
@@ -33,10 +29,9 @@ export function useProfileForm(account: Account) {
     },
   });
 
-  async function getMediaId(image: ProfileImage): Promise<string | null | undefined> {
-    if (typeof image === 'string') return undefined; // Unchanged, so the request omits it.
-    return image && (await uploadFiles([image]))[0]?.id;
-  }
+  // The request omits an unchanged photo.
+  const getMediaId = (photo: EditablePhoto) =>
+    typeof photo === 'string' ? undefined : uploadPhoto(photo);
 
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: async ({ displayName, bio, avatar, background }: ProfileValues) =>

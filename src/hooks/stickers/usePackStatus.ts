@@ -1,7 +1,7 @@
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { StickerPack } from '@/services/stickers';
 
-export type PackStatus = 'get' | 'buy' | 'unavailable' | 'processing' | 'added';
+type PackStatus = 'get' | 'buy' | 'unavailable' | 'processing' | 'added';
 
 export function usePackStatus({ ownership, premium }: StickerPack): PackStatus {
   const { billing } = useAccountScope().adapters;

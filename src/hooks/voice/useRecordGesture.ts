@@ -8,7 +8,7 @@ import { clampNumber } from '@/utils/numbers';
 import type { VoiceRecorder } from './useVoiceRecorder';
 
 export const CANCEL_DISTANCE = 110;
-export const LOCK_DISTANCE = 64;
+const LOCK_DISTANCE = 64;
 const MAX_TAP_MS = 300;
 
 /** Hold to record and release to send; slide left to cancel; slide up, or just tap, to lock. */

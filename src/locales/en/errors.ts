@@ -38,6 +38,7 @@ export const errors = {
   file_too_large: 'Files and videos can be up to 100 MB',
   image_too_large: 'Photos can be up to 100 megapixels',
   invalid_media: 'This file is damaged or not supported',
+  story_too_long: 'A story video can be up to 30 seconds long',
   media_unavailable: 'This upload has expired. Please try again.',
   storage_unavailable: "Kinloop can't take uploads right now. Please try again later.",
   upload_incomplete: 'The upload was interrupted. Please try again.',

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { DELIVERY_ICONS } from '@/components/chats/deliveryIcons';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
@@ -13,12 +14,6 @@ import { formatClockTime } from '@/utils/messageTime';
 
 import type { MessageContentProps } from './types';
 
-const STATUS_ICONS = {
-  pending: 'time-outline',
-  failed: 'alert-circle',
-  sent: 'checkmark',
-  seen: 'checkmark-done',
-} as const;
 const ICON_SIZE = 14;
 const ICON_GAP = 3;
 const CHARACTER_WIDTH = 6.6;
@@ -82,7 +77,7 @@ export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) 
       </Text>
       {status && (
         <View testID={`message-${status}`}>
-          <Icon name={STATUS_ICONS[status]} size={ICON_SIZE} tone={tone} />
+          <Icon name={DELIVERY_ICONS[status]} size={ICON_SIZE} tone={tone} />
         </View>
       )}
     </Pressable>

@@ -51,7 +51,7 @@ export function SenderAvatar({ userId, name }: SenderAvatarProps) {
       accessibilityHint={t('conversation.menu.viewProfile')}
       disabled={isDeleted}
       hitSlop={(MIN_TOUCH_TARGET_SIZE - SENDER_AVATAR_SIZE) / 2}
-      onPress={() => router.push(`/user/${userId}`)}
+      onPress={() => router.navigate(`/user/${userId}`)}
       className="active:opacity-60"
     >
       <UserAvatar

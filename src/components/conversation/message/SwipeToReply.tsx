@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import { triggerHaptic } from '@/utils/haptics';
+import { clampNumber } from '@/utils/numbers';
 
 const ACTIVATION_DISTANCE = 14;
 const REPLY_DISTANCE = 56;
@@ -55,7 +56,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
     })
     .onUpdate(({ translationX }) => {
       'worklet';
-      const newDistance = Math.min(Math.max(-translationX, 0), MAX_DISTANCE);
+      const newDistance = clampNumber(-translationX, 0, MAX_DISTANCE);
       if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE) {
         scheduleOnRN(triggerHaptic, 'selection');
       }

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MuteSheet } from '@/components/chats/MuteSheet';
 import { ReportSheet } from '@/components/report/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { useChatSettings } from '@/hooks/chats/useChatSettings';
-import { useIsMuted } from '@/hooks/chats/useChatState';
+import { useChatActions } from '@/hooks/chats/useChatActions';
 import { useBlockActions } from '@/hooks/friends/useBlockActions';
 import type { Conversation } from '@/services/conversations';
 import type { ReportTarget } from '@/services/reports';
@@ -25,8 +24,7 @@ export function ConversationMenu({
 }: ConversationMenuProps) {
   const { t } = useTranslation();
   const [nextSheet, setNextSheet] = useState<'mute' | 'report' | null>(null);
-  const isMuted = useIsMuted(id);
-  const { updateChatSettings } = useChatSettings(id);
+  const { muteAction } = useChatActions(id, () => setNextSheet('mute'));
   const { blockUser, unblockUser } = useBlockActions(peer?.id ?? '');
   const isBlocked = sendRestriction === 'blockedByYou';
   const exists = !peer?.isDeleted;
@@ -48,11 +46,7 @@ export function ConversationMenu({
             icon: 'images-outline',
             onPress: () => router.navigate(`/chat/${id}/media`),
           },
-          {
-            label: t(`chats.actions.${isMuted ? 'unmute' : 'mute'}`),
-            icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
-            onPress: () => (isMuted ? updateChatSettings({ mute: 'off' }) : setNextSheet('mute')),
-          },
+          muteAction,
           peer !== null &&
             exists && {
               label: t(`conversation.menu.${isBlocked ? 'unblock' : 'block'}`),

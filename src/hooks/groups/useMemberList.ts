@@ -5,7 +5,7 @@ import type { Group } from '@/services/groups';
 import { listCurrentMembers } from '@/utils/groupRoles';
 
 /** Returns the current members in display order, and the one whose menu is open. */
-export function useMembers({ participants }: Group) {
+export function useMemberList({ participants }: Group) {
   const { userId } = useAccountScope();
   const [selectedUserId, selectMember] = useState<string>();
   const members = useMemo(() => listCurrentMembers(participants, userId), [participants, userId]);
