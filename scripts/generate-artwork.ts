@@ -32,7 +32,6 @@ const ARTWORK_CODE_POINTS = {
   offline: '1f4e1',
   package: '1f4e6',
   party: '1f389',
-  partyFace: '1f973',
   search: '1f50d',
   shield: '1f6e1-fe0f',
   smilingHearts: '1f970',

@@ -18,7 +18,7 @@ export function useOpenUrl(): (url: string) => void {
   return (url) => {
     const invitePath = findInvitePath(url);
     const isInvite = invitePath && url.startsWith(apiUrl.replace(/\/$/, '') + invitePath);
-    if (isInvite) router.push(invitePath);
+    if (isInvite) router.navigate(invitePath);
     else Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
   };
 }

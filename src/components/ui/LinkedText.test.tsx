@@ -15,12 +15,12 @@ function renderWithEnvironment(element) {
 }
 
 test("opens the server's invite link in the app", () => {
-  const pushRoute = jest.spyOn(router, 'push').mockImplementation();
+  const navigateToRoute = jest.spyOn(router, 'navigate').mockImplementation();
   renderWithEnvironment(<LinkedText text="Join us: https://chat.example.org/join/aB-3_x" />);
 
   fireEvent.press(screen.getByRole('link'));
 
-  expect(pushRoute).toHaveBeenCalledWith('/join/aB-3_x');
+  expect(navigateToRoute).toHaveBeenCalledWith('/join/aB-3_x');
 });
 
 test("opens another site's /join link in the browser", () => {
