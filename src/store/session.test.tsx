@@ -88,6 +88,16 @@ test('the outbox survives a 401 and is sent when the same user signs in', async 
   await waitFor(async () => expect(await fetchAllBodies(peer, conversationId)).toEqual(['Unsent']));
 });
 
+test('the first connection stores a renewed token', async () => {
+  const adapters = await createSignedInDevice(await createUser());
+  const writeSession = jest.spyOn(adapters.sessionStorage, 'writeSession');
+
+  const store = await startApp(adapters);
+
+  await waitFor(() => expect(writeSession).toHaveBeenCalled());
+  expect(adapters.sessionStorage.session.accessToken).toBe(store.getState().scope.getAccessToken());
+});
+
 test('a refused deletion keeps the user signed in', async () => {
   const store = await startApp(await createSignedInDevice(await createUser()));
 

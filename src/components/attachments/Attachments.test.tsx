@@ -12,6 +12,7 @@ import { renderApp } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 let user: TestUser;
@@ -73,6 +74,16 @@ test('each selected photo is sent with its own caption', async () => {
       { kind: 'image', body: 'Last light' },
     ]),
   );
+});
+
+test('a GIF is not compressed, which would keep only its first frame', async () => {
+  jest.mocked(ImageManipulator.manipulate).mockClear();
+  await openConversation();
+
+  await attachFrom('Gallery', [{ ...createPhotoAsset('story-dogs.jpg'), mimeType: 'image/gif' }]);
+
+  await screen.findByLabelText('Add a caption');
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
 });
 
 test('a video over 3 minutes is refused with the limit', async () => {
