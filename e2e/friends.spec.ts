@@ -42,6 +42,6 @@ test('the friends list opens from the cache after an offline start', async ({
   await goOffline(page);
   await page.reload();
 
-  await expect(page.getByText('Waiting for network')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Waiting for network')).toBeVisible();
   await expect(page.getByText('Dara', { exact: true })).toBeVisible();
 });

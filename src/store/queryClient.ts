@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/services/http';
+import { ApiError, hasErrorCode } from '@/services/http';
 import type { RealtimeClient } from '@/services/realtime';
 
 import type { ConnectionStore } from './connection';
@@ -15,11 +15,20 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const SERVICE_UNAVAILABLE_STATUS = 503;
+const MAX_RETRY_COUNT = 3;
+
+/** A 503 is brief and leaves the socket open, so no reconnection would repeat the read. */
+function shouldRetryQuery(retryCount: number, error: Error): boolean {
+  const isUnavailable = error instanceof ApiError && error.status === SERVICE_UNAVAILABLE_STATUS;
+  return isUnavailable && retryCount < MAX_RETRY_COUNT;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // A request is always tried and fails at once; `keepQueriesCurrent` repeats the reads.
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      // Offline, a request is tried and fails at once; `keepQueriesCurrent` repeats the reads.
+      queries: { networkMode: 'always', retry: shouldRetryQuery, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: Infinity },
     },
     queryCache: new QueryCache({
