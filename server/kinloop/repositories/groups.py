@@ -85,6 +85,7 @@ async def upsert_members(
         "role": MemberRole.MEMBER,
         "joined_sequence": group.change_sequence,
         "left_sequence": None,
+        "left_at": None,
         "was_removed": False,
         "name_at_leaving": None,
         "last_read_message_id": None,

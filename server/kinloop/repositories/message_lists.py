@@ -25,6 +25,7 @@ from kinloop.repositories.message_views import (
 from kinloop.repositories.pagination import RecordPage, fetch_page, sort_candidates
 from kinloop.repositories.parameters import ANY_ID
 from kinloop.repositories.search_terms import build_search_query
+from kinloop.repositories.visibility import has_left_before
 from kinloop.schemas.messages import MessageResponse, MessageSearchQuery
 from kinloop.schemas.pagination import Page, PageQuery
 
@@ -80,7 +81,10 @@ async def list_pinned_messages(
     session: AsyncSession, conversation_id: UUID, viewer_id: UUID, query: PageQuery
 ) -> Page[MessageResponse]:
     statement = _select_listed_ids(
-        viewer_id, Message.conversation_id == conversation_id, Message.pinned_at.is_not(None)
+        viewer_id,
+        Message.conversation_id == conversation_id,
+        Message.pinned_at.is_not(None),
+        ~has_left_before(viewer_id, Message.pinned_at),
     )
     page = await fetch_page(
         session,

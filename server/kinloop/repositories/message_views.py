@@ -28,7 +28,12 @@ from kinloop.models.media import MediaObject
 from kinloop.models.messages import HiddenMessage, Message, MessageKind, MessageReaction
 from kinloop.models.stickers import Sticker
 from kinloop.models.users import User
-from kinloop.repositories.visibility import IdExpression, can_read_message, is_blocked_between
+from kinloop.repositories.visibility import (
+    IdExpression,
+    can_read_message,
+    has_left_before,
+    is_blocked_between,
+)
 from kinloop.schemas.messages import MessageResponse
 
 # What remains of a message for a user who deleted it for themselves.
@@ -102,6 +107,7 @@ def list_viewer_columns(viewer_id: IdExpression) -> list[Label[Any]]:
         .where(
             MessageReaction.message_id == Message.id,
             ~is_blocked_between(viewer_id, MessageReaction.user_id),
+            ~has_left_before(viewer_id, MessageReaction.created_at),
         )
         .correlate_except(MessageReaction)
         .scalar_subquery()
@@ -111,6 +117,9 @@ def list_viewer_columns(viewer_id: IdExpression) -> list[Label[Any]]:
         is_hidden_from(viewer_id).label("is_hidden"),
         is_collapsed_for(viewer_id).label("is_collapsed"),
         get_body_at_leaving(viewer_id).label("body_at_leaving"),
+        and_(Message.pinned_at.is_not(None), has_left_before(viewer_id, Message.pinned_at)).label(
+            "is_pinned_after_leaving"
+        ),
     ]
 
 
@@ -133,6 +142,8 @@ def parse_message(row: Row[*tuple[Any, ...]]) -> MessageResponse:
     fields = row._asdict()
     if row.body_at_leaving is not None:
         fields |= {"body": row.body_at_leaving, "edited_at": None, "mentioned_user_ids": []}
+    if row.is_pinned_after_leaving:
+        fields["pinned_at"] = None
     if row.is_hidden:
         fields = {name: fields[name] for name in TOMBSTONE_FIELDS}
     return MessageResponse.model_validate(fields)

@@ -5,7 +5,7 @@ see" and "which of these users may see it".
 """
 
 from datetime import datetime
-from typing import TypeAlias
+from typing import Any, TypeAlias
 from uuid import UUID
 
 from sqlalchemy import (
@@ -172,6 +172,19 @@ def can_read_message(viewer_id: IdExpression) -> ColumnElement[bool]:
             _membership.conversation_id == Message.conversation_id,
             _membership.user_id == viewer_id,
             is_in_membership_range(_membership),
+        )
+        .correlate_except(_membership)
+    )
+
+
+def has_left_before(viewer_id: IdExpression, time: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """The viewer's membership in the enclosing Message row's conversation ended before `time`."""
+    return (
+        exists()
+        .where(
+            _membership.conversation_id == Message.conversation_id,
+            _membership.user_id == viewer_id,
+            _membership.left_at < time,
         )
         .correlate_except(_membership)
     )

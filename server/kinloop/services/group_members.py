@@ -4,6 +4,7 @@ from uuid import UUID
 from limits import parse
 
 from kinloop.adapters.rate_limiter import RateLimit
+from kinloop.clock import get_current_time
 from kinloop.exceptions import ConflictError, ForbiddenError, NotFoundError
 from kinloop.limits import MAX_GROUP_MEMBER_COUNT
 from kinloop.models.conversations import Conversation, MemberRole, Membership
@@ -127,6 +128,7 @@ class GroupMemberService(Service):
     ) -> None:
         """The system message for `event` is the last message that `member` receives."""
         member.left_sequence = await add_system_message(self.work, group, actor_id, event)
+        member.left_at = get_current_time()
         member.name_at_leaving = group.name
 
     async def _pass_to_successor(self, group: Conversation, member: Membership) -> None:

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.api_client import create_friendship, read_json
-from dev.chat_client import mark_seen
+from dev.chat_client import add_reaction, mark_seen
 from kinloop.models.messages import Message
 from kinloop.models.reports import Report
 from tests.support.chats import delete_message, edit_message, get_message, search_bodies
@@ -52,6 +52,26 @@ async def test_deletion_removes_the_kept_text(edited_message, alice, bob, databa
 
     assert (await get_message(bob, edited_message))["body"] is None
     assert not any(await database.scalars(select(Message.bodies_at_leaving)))
+
+
+async def test_later_reaction_is_hidden(group, alice, bob):
+    message = await group.send(alice, "Lunch?")
+    await add_reaction(alice, message, "👍")
+    await group.remove_member(alice, bob)
+
+    await add_reaction(alice, message, "🎉")
+
+    assert (await get_message(bob, message))["reactions"] == []
+
+
+async def test_later_pin_is_hidden(group, alice, bob):
+    message = await group.send(alice, "Lunch?")
+    await group.remove_member(alice, bob)
+
+    read_json(await alice.put(f"/messages/{message['id']}/pin"))
+
+    assert (await get_message(bob, message))["pinnedAt"] is None
+    assert await bob.list_items(f"{group.url}/pinned-messages") == []
 
 
 LATER_CHANGES = {
