@@ -174,7 +174,7 @@ export class HistoryLoader {
   }
 
   private async syncChanges(conversationId: string, afterChangeSequence: number): Promise<void> {
-    const { nextCursor, changeSequence } = await this.cache.applyResponse(
+    const { hasMore, changeSequence } = await this.cache.applyResponse(
       () => fetchChanges(this.http, conversationId, afterChangeSequence),
       (page) => {
         this.cache.notifyMessageListeners(page.items);
@@ -184,7 +184,7 @@ export class HistoryLoader {
         }));
       },
     );
-    if (nextCursor !== null) await this.syncChanges(conversationId, changeSequence);
+    if (hasMore) await this.syncChanges(conversationId, changeSequence);
   }
 
   private async loadPins(conversationId: string): Promise<void> {

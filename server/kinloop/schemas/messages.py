@@ -159,11 +159,13 @@ class ChangesQuery(Schema):
 
 
 class ChangesPage(Page[MessageResponse]):
-    """Changed messages and tombstones, by `changeSequence`. The last page has no `nextCursor`."""
+    """Changed messages and tombstones, by `changeSequence`."""
 
+    next_cursor: str = Field(description="`changeSequence` as text; present on the last page too")
     change_sequence: int = Field(
         description="The next `afterChangeSequence`; on the last page, the counter"
     )
+    has_more: bool
     cache_version: int
 
 

@@ -94,7 +94,8 @@ class MessageHistoryService(Service):
         change_sequence = items[-1].change_sequence if has_next_page else access.counter
         return ChangesPage(
             items=items,
-            next_cursor=str(change_sequence) if has_next_page else None,
+            next_cursor=str(change_sequence),
+            has_more=has_next_page,
             change_sequence=change_sequence,
             cache_version=access.membership.cache_version,
         )

@@ -21,7 +21,11 @@ async def test_offline_user_gets_120_messages_and_older_deletion(chat, alice, bo
     second = await chat.get_changes(bob, first["changeSequence"])
 
     assert first["items"] + second["items"] == [*sent, tombstone]
-    assert (second["nextCursor"], second["changeSequence"]) == (None, 122)
+    assert (second["hasMore"], second["nextCursor"], second["changeSequence"]) == (
+        False,
+        "122",
+        122,
+    )
 
 
 async def test_empty_last_page_carries_counter(chat, alice, bob):
@@ -138,4 +142,4 @@ async def test_changes_accept_next_cursor_as_every_list_does(chat, alice, bob):
 
     second_page = await chat.get_changes(bob, limit=2, cursor=first_page["nextCursor"])
 
-    assert (list_bodies(second_page), second_page["nextCursor"]) == (["2"], None)
+    assert (list_bodies(second_page), second_page["hasMore"]) == (["2"], False)
