@@ -15,6 +15,7 @@ class DevSettings(Settings):
     model_config = SettingsConfigDict(env_file=REPOSITORY_DIRECTORY / ".env")
 
     database_url: PostgresDsn = PostgresDsn("postgresql://localhost/kinloop")
+    database_pool_size: int = 10
     jwt_secret: SecretStr = SecretStr("development-only-secret-of-32-bytes")
     smtp_url: SmtpUrl = AnyUrl("smtp://localhost")
     mail_from: str = "Kinloop <hello@kinloop.example>"

@@ -44,7 +44,7 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Create the server: the HTTP routes, with Socket.IO mounted at its default path."""
     socket_server = create_socket_server(settings, create_client_manager(adapters.redis))
-    engine = create_database_engine(settings.database_url)
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
     report_database_outages(engine)
     app = create_api()
     app.state.socket_server = socket_server

@@ -39,6 +39,7 @@ class Settings(DatabaseSettings):
     smtp_url: SmtpUrl
     mail_from: str
     media_directory: Path
+    database_pool_size: int = Field(default=20, ge=5)
     host: str = "127.0.0.1"
     port: int = 8000
     # The addresses or networks, separated by commas, whose X-Forwarded-For header is believed.

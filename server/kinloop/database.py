@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from kinloop.exceptions import DatabaseUnavailableError
 
 DEADLOCK_SQLSTATE = "40P01"
-POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 20
 SERVER_SETTINGS = {
     # Compiling the visibility predicates with the JIT takes longer than running them.
@@ -24,14 +23,14 @@ SERVER_SETTINGS = {
 logger = structlog.get_logger(__name__)
 
 
-def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
+def create_database_engine(database_url: PostgresDsn, *, pool_size: int = 1) -> AsyncEngine:
     """Create an asyncpg engine from a plain postgresql:// URL."""
     url = make_url(str(database_url))
     # asyncpg's name for libpq's `sslmode` parameter is `ssl`.
     query = {("ssl" if name == "sslmode" else name): value for name, value in url.query.items()}
     return create_async_engine(
         url.set(drivername="postgresql+asyncpg", query=query),
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
         # Statement parameters hold message text and email addresses.

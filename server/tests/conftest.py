@@ -42,6 +42,8 @@ async def settings(tmp_path_factory):
             rate_limits_enabled=False,
             scheduler_enabled=False,
             bcrypt_rounds=4,
+            # Parallel workers share PostgreSQL's default limit of 100 connections.
+            database_pool_size=8,
         )
 
 
