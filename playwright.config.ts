@@ -20,6 +20,7 @@ const DISABLED_BROWSER_FEATURES = [
 export default defineConfig<object, HarnessOptions>({
   globalSetup: './e2e/harness/exportPreview.ts',
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

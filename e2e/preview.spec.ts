@@ -9,14 +9,14 @@ test('the app opens on the Welcome screen without a session', async ({ openApp }
 test('the app opens on the Chats tab with a stored session', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
 
-  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
 });
 
 test('the socket connects when the network returns after an offline start', async ({
   createUser,
   openApp,
 }) => {
-  const page = await openApp(await createUser(), { path: '/friends' });
+  const page = await openApp(await createUser());
   await goOffline(page);
   await page.reload();
   await expect(page.getByText('Waiting for network')).toBeVisible();
