@@ -1,6 +1,7 @@
 import {
   captureScreen,
   createDirectConversation,
+  expect,
   failRequests,
   goOffline,
   stallRequests,
@@ -77,7 +78,7 @@ test('sticker tray', async ({ getDemoUser, openApp }) => {
   const [alex, dara] = await Promise.all([getDemoUser('alex'), getDemoUser('dara')]);
   const page = await openApp(alex, { path: `/chat/${await createDirectConversation(alex, dara)}` });
   await page.getByRole('button', { name: 'Stickers', exact: true }).click();
-  await page.getByRole('button', { name: 'Send Dog' }).waitFor();
+  await expect(page.getByRole('button', { name: 'Send Dog' })).toBeInViewport();
   await captureScreen(page, 'sticker-tray', { allSizes: true });
 
   await page.getByRole('tab', { name: 'Recent' }).click();

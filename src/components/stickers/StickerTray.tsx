@@ -26,7 +26,8 @@ export function StickerTray({ conversationId }: { conversationId: string }) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      animateOnMount={false}
+      // Without it, the sheet stays off screen when its container is measured before its handle.
+      animateOnMount
       enableContentPanningGesture={false}
       enableDynamicSizing={false}
       enableOverDrag={false}
