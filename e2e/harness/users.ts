@@ -20,11 +20,13 @@ function createApiClient(baseURL: string, token?: string): AxiosInstance {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const client = createAxios({ baseURL, headers, proxy: false });
   client.interceptors.response.use(undefined, (error) => {
-    if (isAxiosError(error) && error.response) {
-      const { config, status, data } = error.response;
-      error.message = `${config.method} ${config.url} returned ${status}: ${JSON.stringify(data)}`;
-    }
-    throw error;
+    if (!isAxiosError(error)) throw error;
+    // An AxiosError refers to its socket, and a Jest worker crashes when it serializes that.
+    const { config, response } = error;
+    const outcome = response
+      ? `${response.status} ${JSON.stringify(response.data)}`
+      : error.message;
+    throw new Error(`${config?.method} ${config?.url} failed: ${outcome}`);
   });
   return client;
 }
