@@ -1,5 +1,6 @@
 import type { ViewToken } from '@legendapp/list/react-native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { List } from '@/components/ui/List';
 import type { ConversationRows } from '@/hooks/conversation/useConversationRows';
@@ -14,7 +15,11 @@ import { DaySeparator, SystemLine, UnreadMarker } from './ListMarkers';
 import { MessageRow } from './message/MessageRow';
 import { TypingBubble } from './TypingBubble';
 
-const ESTIMATED_ROW_HEIGHT = 56;
+// A one-line message. With a larger estimate, the list fills its first frame in several renders.
+const ESTIMATED_ROW_HEIGHT = 38;
+// Points rendered beyond the viewport. The short distance keeps hidden rows out of the first frame.
+const INITIAL_DRAW_DISTANCE = 60;
+const DRAW_DISTANCE = 250;
 // Thresholds are in list heights.
 const PAGING_THRESHOLD = 1;
 const FOLLOW_END_THRESHOLD = 0.2;
@@ -24,6 +29,9 @@ const POSITION_ANCHORING = {
   size: true,
   shouldRestorePosition: (row: ConversationRow) => 'message' in row,
 };
+
+const getRowKey = (row: ConversationRow) => row.key;
+const getRowType = (row: ConversationRow) => (row.type === 'message' ? row.message.kind : row.type);
 
 function renderRow({ item: row }: { item: ConversationRow }) {
   switch (row.type) {
@@ -59,6 +67,7 @@ export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) 
     currentRange.rows.length > 0 ? currentRange : null,
   );
   const { rows, hasOlder, hasNewer } = initialRange ?? currentRange;
+  const drawDistance = useDeferredValue(initialRange ? INITIAL_DRAW_DISTANCE : DRAW_DISTANCE);
   const shouldFollowEnd = useShouldFollowEnd(hasNewer);
   const olderPaging = useHistoryPaging('older');
   const newerPaging = useHistoryPaging('newer');
@@ -85,10 +94,12 @@ export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) 
     <List
       ref={listRef}
       data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      itemsAreEqual={shallow}
       renderItem={renderRow}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      drawDistance={drawDistance}
       {...getInitialScrollProps(rows, anchorKey)}
       alignItemsAtEnd
       maintainScrollAtEnd={shouldFollowEnd}
