@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { i18n } from '@/locales';
 import { showToast } from '@/store/toast';
 import { findInvitePath } from '@/utils/links';
 
@@ -12,13 +12,12 @@ import { useAppEnvironment } from './useAppEnvironment';
  * app. It shows a toast when no app handles the URL.
  */
 export function useOpenUrl(): (url: string) => void {
-  const { t } = useTranslation();
   const { apiUrl } = useAppEnvironment();
 
   return (url) => {
     const invitePath = findInvitePath(url);
     const isInvite = invitePath && url.startsWith(apiUrl.replace(/\/$/, '') + invitePath);
     if (isInvite) router.navigate(invitePath);
-    else Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
+    else Linking.openURL(url).catch(() => showToast(i18n.t('common.linkFailed')));
   };
 }

@@ -58,30 +58,29 @@ export function MessageBubble({
       tabIndex={-1}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLongPress}
-      className="max-w-full active:opacity-80"
+      className={clsx(
+        'max-w-full active:opacity-80',
+        hasFrame && (isOwn ? 'bg-accent-fill' : 'bg-bubble-incoming'),
+      )}
+      style={
+        hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
+      }
     >
       <View
-        className={clsx(hasFrame && (isOwn ? 'bg-accent-fill' : 'bg-bubble-incoming'))}
-        style={
-          hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
-        }
+        style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden', maxWidth }]}
       >
-        <View
-          style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden', maxWidth }]}
-        >
-          {hasSenderName && <SenderName message={message} />}
-          {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
-          {message.replyToId && (
-            <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
-          )}
-          {message.storyId && (
-            <View className="mx-1.5 mt-1.5">
-              <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
-            </View>
-          )}
-          {hasHeader && isEdgeToEdge && <View className="h-1" />}
-          {children}
-        </View>
+        {hasSenderName && <SenderName message={message} />}
+        {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
+        {message.replyToId && (
+          <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
+        )}
+        {message.storyId && (
+          <View className="mx-1.5 mt-1.5">
+            <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
+          </View>
+        )}
+        {hasHeader && isEdgeToEdge && <View className="h-1" />}
+        {children}
       </View>
     </Pressable>
   );

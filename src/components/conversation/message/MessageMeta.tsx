@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { DELIVERY_ICONS } from '@/components/chats/deliveryIcons';
@@ -45,24 +44,23 @@ interface MessageMetaProps extends MessageContentProps {
 
 /** The time, the "edited" and pinned marks, and the delivery status. */
 export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) {
-  const { t } = useTranslation();
   const { message, isOwn, onLongPress } = props;
   const status = useDeliveryStatus(props);
   const timeText = getTimeText(message);
   const inlineTone = isOwn && !isFrameless(message) ? 'onFillMuted' : 'secondary';
   const tone = variant === 'overlay' ? 'onMedia' : inlineTone;
   const descriptions = [
-    isOwn ? t('common.you') : (message.senderName ?? t('common.deletedUser')),
+    isOwn ? i18n.t('common.you') : (message.senderName ?? i18n.t('common.deletedUser')),
     timeText,
-    message.pinnedAt && t('chats.pinned'),
-    status && t(`chats.delivery.${status}`),
+    message.pinnedAt && i18n.t('chats.pinned'),
+    status && i18n.t(`chats.delivery.${status}`),
   ];
 
   return (
     <Pressable
       role="button"
       aria-label={descriptions.filter(Boolean).join(', ')}
-      accessibilityHint={t('conversation.message.options')}
+      accessibilityHint={i18n.t('conversation.message.options')}
       onPress={onLongPress}
       onLongPress={onLongPress}
       className={clsx(
