@@ -1,18 +1,20 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` and leaves the focused screen open. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsFocused() && isEnabled;
+  // `useIsFocused` would re-render the caller's screen each time another one covers it.
+  const navigation = useNavigation();
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isActive) return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!navigation.isFocused()) return false;
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isActive]);
+  }, [isEnabled, navigation]);
 }

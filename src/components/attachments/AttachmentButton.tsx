@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationPicker } from '@/components/location/LocationPicker';
@@ -14,7 +14,7 @@ import { AttachmentSheet, type AttachmentSource } from './AttachmentSheet';
 const MAX_SELECTION_COUNT = 10;
 
 /** The composer's + button, with its sheet of sources and the preview of what was picked. */
-export function AttachmentButton() {
+export const AttachmentButton = memo(function AttachmentButton() {
   const { t } = useTranslation();
   const { conversationId } = useConversationView();
   const picker = useMediaPicker();
@@ -90,4 +90,4 @@ export function AttachmentButton() {
       )}
     </>
   );
-}
+});

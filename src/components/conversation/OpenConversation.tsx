@@ -25,6 +25,20 @@ import { SearchHeader } from './SearchHeader';
 import { SearchResultsBar } from './SearchResultsBar';
 import { MessageSheets } from './sheets/MessageSheets';
 
+interface ComposerHostProps {
+  conversationId: string;
+  hasComposer: boolean;
+}
+
+/** Owns the recorder, which outlives the composer and re-renders on every navigation. */
+const ComposerHost = memo(function ComposerHost({
+  conversationId,
+  hasComposer,
+}: ComposerHostProps) {
+  const voiceRecorder = useVoiceRecorder(conversationId, hasComposer);
+  return hasComposer && <Composer voiceRecorder={voiceRecorder} />;
+});
+
 interface OpenConversationProps {
   conversation: Conversation;
   readPosition: ReadPosition;
@@ -40,7 +54,6 @@ export const OpenConversation = memo(function OpenConversation({
 }: OpenConversationProps) {
   const isSearching = useViewState(({ searchText }) => searchText !== null);
   const hasComposer = !isSearching && conversation.sendRestriction === null;
-  const voiceRecorder = useVoiceRecorder(conversation.id, hasComposer);
   useConversationBackButton();
 
   return (
@@ -59,7 +72,7 @@ export const OpenConversation = memo(function OpenConversation({
       </View>
       <Divider />
       {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
-      {hasComposer && <Composer voiceRecorder={voiceRecorder} />}
+      <ComposerHost conversationId={conversation.id} hasComposer={hasComposer} />
       <KeyboardArea>{hasComposer && <StickerTray conversationId={conversation.id} />}</KeyboardArea>
       <AttachmentViewer />
       <MessageSheets conversation={conversation} />

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useComposerTray } from '@/hooks/conversation/useComposerTray';
 
-export function StickerTrayButton() {
+export const StickerTrayButton = memo(function StickerTrayButton() {
   const { t } = useTranslation();
   const { isTrayOpen, toggleTray } = useComposerTray();
   return (
@@ -15,4 +16,4 @@ export function StickerTrayButton() {
       onPress={toggleTray}
     />
   );
-}
+});
