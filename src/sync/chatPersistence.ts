@@ -41,15 +41,18 @@ export async function persistChats(
     ),
     participants: new PersistedRecord<Participant[]>(cacheStorage, 'participants.'),
     drafts: new PersistedRecord<Draft>(storage, 'draft.'),
+    clock: new PersistedRecord<number>(cacheStorage, 'clock.'),
   };
-  const [conversations, threads, participants, drafts] = await Promise.all([
+  const [conversations, threads, participants, drafts, clock] = await Promise.all([
     records.conversations.restoreRecord(),
     records.threads.restoreRecord(),
     records.participants.restoreRecord(),
     records.drafts.restoreRecord(),
+    records.clock.restoreRecord(),
   ]);
   const isListLoaded = Object.keys(conversations).length > 0;
-  store.setState({ conversations, threads, participants, drafts, isListLoaded });
+  const clockOffsetMs = clock.offsetMs ?? 0;
+  store.setState({ conversations, threads, participants, drafts, isListLoaded, clockOffsetMs });
 
   const unsubscribe = store.subscribe((state, previous) => {
     if (state.conversations !== previous.conversations) {
@@ -58,6 +61,9 @@ export async function persistChats(
     records.threads.setRecord(state.threads);
     records.participants.setRecord(state.participants);
     records.drafts.setRecord(state.drafts);
+    if (state.clockOffsetMs !== previous.clockOffsetMs) {
+      records.clock.setRecord({ offsetMs: state.clockOffsetMs });
+    }
   });
   return () => {
     unsubscribe();

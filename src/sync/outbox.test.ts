@@ -243,6 +243,18 @@ test('a sender whose clock is 7 minutes fast gets the server order and the serve
   expect(Math.round((Date.now() - device.engine.getServerTime()) / 60_000)).toBe(7);
 });
 
+test('the server time is still known after an offline restart', async () => {
+  const { user } = await createChat();
+  moveDeviceClock(7 * 60_000);
+  const device = await startDevice(user);
+  await device.engine.synchronizer.syncAll();
+
+  device.goOffline();
+  await device.restart();
+
+  expect(Math.round((Date.now() - device.engine.getServerTime()) / 60_000)).toBe(7);
+});
+
 test('a message that cannot be stored on the phone is rejected and never sent', async () => {
   const { user, conversationId } = await createChat();
   const device = await startDevice(user);
