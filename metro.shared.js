@@ -18,19 +18,11 @@ function withKinloop(config) {
   });
   config.resolver.blockList = [config.resolver.blockList, ignoredPaths].flat();
 
-  const styledConfig = withNativeWind(config, {
+  return withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });
-
-  // This path is part of Metro's cache key. A relative one lets checkouts share the cache.
-  const { transformer, transformerPath } = styledConfig;
-  transformer.cssInterop_transformerPath = path.relative(
-    path.dirname(transformerPath),
-    transformer.cssInterop_transformerPath,
-  );
-  return styledConfig;
 }
 
 module.exports = { withKinloop };
