@@ -3,6 +3,7 @@
 import os
 import shutil
 from collections.abc import Collection
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
@@ -52,8 +53,9 @@ class MediaStorage:
     def delete_staging_areas_before(self, cutoff: datetime) -> None:
         """Delete what a killed process left behind."""
         for directory in self._staging_directory.glob("*"):
-            if directory.stat().st_mtime < cutoff.timestamp():
-                self.delete_staging_area(StagingArea(directory))
+            with suppress(FileNotFoundError):  # An upload has ended since the listing.
+                if directory.stat().st_mtime < cutoff.timestamp():
+                    self.delete_staging_area(StagingArea(directory))
 
     def flush_files(self, staging: StagingArea) -> None:
         """Make the processed files durable, before a row declares them ready."""

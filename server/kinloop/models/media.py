@@ -1,11 +1,14 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import SmallInteger
+from sqlalchemy import SmallInteger, Uuid, column, table
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
+
+# A view of every column that refers to a MediaObject. The migration of a new column extends it.
+MEDIA_REFERENCES = table("media_references", column("media_id", Uuid))
 
 
 class MediaKind(StrEnum):
@@ -22,6 +25,8 @@ class MediaState(StrEnum):
 
 
 class MediaObject(Base):
+    """A trigger deletes the row when a transaction that removed its last reference commits."""
+
     __tablename__ = "media_objects"
 
     id: Mapped[PrimaryId]

@@ -8,7 +8,7 @@ from kinloop.models.base import Base, CreationTime, PrimaryId, UserId
 
 
 class Post(Base):
-    """Setting `deleted_at` fires a trigger that removes the text, link, likes and comments."""
+    """Setting `deleted_at` fires triggers that remove its content, likes and comments."""
 
     __tablename__ = "posts"
     __table_args__ = (Index(None, "author_id", "created_at", "id"),)

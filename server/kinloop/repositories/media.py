@@ -2,11 +2,11 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, true, update
+from sqlalchemy import ColumnElement, delete, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.conversations import Conversation, Membership
-from kinloop.models.media import MediaObject, MediaState, ReleasedFile
+from kinloop.models.media import MEDIA_REFERENCES, MediaObject, MediaState, ReleasedFile
 from kinloop.models.messages import Message
 from kinloop.models.posts import Post, PostPhoto
 from kinloop.models.stories import Story
@@ -19,6 +19,8 @@ from kinloop.repositories.visibility import (
     can_view_profile,
     can_view_story,
 )
+
+IS_UNREFERENCED = ~exists().where(MEDIA_REFERENCES.c.media_id == MediaObject.id)
 
 
 async def insert_media(session: AsyncSession, media: MediaObject) -> MediaObject:
@@ -74,13 +76,8 @@ async def mark_upload_failed(session: AsyncSession, media_id: UUID) -> None:
 async def list_unused_media_ids(
     session: AsyncSession, *, created_before: datetime
 ) -> Sequence[UUID]:
-    """Return unreferenced media that is old, or that belongs to a removed post."""
-    belongs_to_removed_post = or_(
-        exists().where(PostPhoto.media_id == MediaObject.id),
-        exists().where(Post.link_media_id == MediaObject.id),
-    )
     statement = select(MediaObject.id).where(
-        _is_unreferenced(), or_(MediaObject.created_at < created_before, belongs_to_removed_post)
+        IS_UNREFERENCED, MediaObject.created_at < created_before
     )
     return (await session.scalars(statement)).all()
 
@@ -94,7 +91,7 @@ async def delete_unreferenced_media(
     await session.execute(
         select(MediaObject.id).where(is_selected).order_by(MediaObject.id).with_for_update()
     )
-    statement = delete(MediaObject).where(is_selected, _is_unreferenced())
+    statement = delete(MediaObject).where(is_selected, IS_UNREFERENCED)
     return (await session.scalars(statement.returning(MediaObject.id))).all()
 
 
@@ -114,46 +111,24 @@ async def delete_released_files(session: AsyncSession, media_ids: Collection[UUI
     return set(await session.scalars(select(deleted.c.storage_key).where(~is_shared)))
 
 
-def _list_uses(
-    media_id: UUID | ColumnElement[UUID],
-    *,
-    profile: ColumnElement[bool],
-    group: ColumnElement[bool],
-    message: ColumnElement[bool],
-    story: ColumnElement[bool],
-    post: ColumnElement[bool],
-) -> list[ColumnElement[bool]]:
-    """Return one EXISTS clause for each column that refers to media, under the given condition."""
-    return [
-        exists().where(User.avatar_media_id == media_id, profile),
-        exists().where(User.background_media_id == media_id, profile),
-        exists().where(Conversation.photo_media_id == media_id, group),
-        exists().where(Message.media_id == media_id, ~Message.deleted_for_all, message),
-        exists().where(Story.media_id == media_id, story),
-        exists().where(PostPhoto.media_id == media_id, Post.id == PostPhoto.post_id, post),
-        exists().where(Post.link_media_id == media_id, post),
-    ]
-
-
 def _is_visible(media_id: UUID | ColumnElement[UUID], viewer_id: UUID) -> ColumnElement[bool]:
-    uses = _list_uses(
-        media_id,
-        profile=can_view_profile(viewer_id),
-        group=has_membership(viewer_id, Membership.left_sequence.is_(None)),
-        message=and_(can_read_message(viewer_id), ~is_hidden_from(viewer_id)),
-        story=can_view_story(viewer_id),
-        post=can_view_post(viewer_id),
+    """The viewer owns the media, or may see a row that refers to it."""
+    is_profile_visible = can_view_profile(viewer_id)
+    is_post_visible = can_view_post(viewer_id)
+    return or_(
+        MediaObject.owner_id == viewer_id,
+        exists().where(User.avatar_media_id == media_id, is_profile_visible),
+        exists().where(User.background_media_id == media_id, is_profile_visible),
+        exists().where(
+            Conversation.photo_media_id == media_id,
+            has_membership(viewer_id, Membership.left_sequence.is_(None)),
+        ),
+        exists().where(
+            Message.media_id == media_id, can_read_message(viewer_id), ~is_hidden_from(viewer_id)
+        ),
+        exists().where(Story.media_id == media_id, can_view_story(viewer_id)),
+        exists().where(
+            PostPhoto.media_id == media_id, Post.id == PostPhoto.post_id, is_post_visible
+        ),
+        exists().where(Post.link_media_id == media_id, is_post_visible),
     )
-    return or_(MediaObject.owner_id == viewer_id, *uses)
-
-
-def _is_unreferenced() -> ColumnElement[bool]:
-    uses = _list_uses(
-        MediaObject.id.expression,
-        profile=true(),
-        group=true(),
-        message=true(),
-        story=true(),
-        post=Post.deleted_at.is_(None),
-    )
-    return and_(*(~use for use in uses))

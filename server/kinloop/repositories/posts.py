@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, func, select, true, union_all
+from sqlalchemy import Select, exists, func, select, true, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -191,10 +191,9 @@ async def load_photos(
 async def erase_post(session: AsyncSession, post: Post) -> list[UUID]:
     """Reduce `post` to a tombstone, which keeps its id taken. Return the media ids it used."""
     photo_ids = await session.scalars(
-        delete(PostPhoto).where(PostPhoto.post_id == post.id).returning(PostPhoto.media_id)
+        select(PostPhoto.media_id).where(PostPhoto.post_id == post.id)
     )
     media_ids = [media_id for media_id in (*photo_ids, post.link_media_id) if media_id]
-    post.link_media_id = None
     post.deleted_at = get_current_time()
     await session.flush()
     return media_ids

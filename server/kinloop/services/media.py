@@ -119,7 +119,7 @@ class MediaService(Service):
             self.work.run_after_commit(partial(self._delete_released_files, deleted_ids))
 
     async def delete_unused_media(self) -> None:
-        """Delete abandoned uploads, and what the moderator console or a crash left behind."""
+        """Delete abandoned uploads, and the files that the moderator console or a crash left."""
         cutoff = get_current_time() - UNUSED_MEDIA_LIFETIME
         media_ids = await media_repository.list_unused_media_ids(
             self.session, created_before=cutoff

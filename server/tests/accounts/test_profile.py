@@ -50,6 +50,16 @@ async def test_removed_avatar_is_deleted(alice):
     assert (await alice.get(account["avatarUrl"])).status_code == 404
 
 
+async def test_avatar_and_background_can_be_swapped(alice):
+    first_id, second_id = await upload_image(alice), await upload_image(alice)
+    await update_profile(alice, avatarMediaId=first_id, backgroundMediaId=second_id)
+
+    await update_profile(alice, avatarMediaId=second_id, backgroundMediaId=first_id)
+
+    account = read_json(await alice.get("/account"))
+    assert (account["avatarMediaId"], account["backgroundMediaId"]) == (second_id, first_id)
+
+
 async def test_image_of_another_user_is_refused(alice, bob):
     response = await alice.patch("/account", json={"backgroundMediaId": await upload_image(bob)})
 

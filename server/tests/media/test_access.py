@@ -6,13 +6,14 @@ from uuid import UUID, uuid4
 
 import pytest
 from PIL import Image
-from sqlalchemy import delete, update
+from sqlalchemy import delete, text, update
 
 from dev.api_client import create_friendship
 from dev.link_previews import SAMPLE_PAGE_URL
 from dev.uploads import create_upload, upload_image, upload_media
 from kinloop.adapters.media_storage import MediaStorage
 from kinloop.clock import get_current_time
+from kinloop.models.base import Base
 from kinloop.models.conversations import Conversation, ConversationType, Membership
 from kinloop.models.media import MediaKind, MediaObject
 from kinloop.models.messages import HiddenMessage, Message, MessageKind
@@ -149,6 +150,8 @@ REMOVALS = {
     "link image": lambda: update(Post).values(deleted_at=get_current_time()),
     "story": lambda: delete(Story),
     "avatar": lambda: update(User).values(avatar_media_id=None),
+    "background": lambda: update(User).values(background_media_id=None),
+    "group photo": lambda: update(Conversation).values(photo_media_id=None),
 }
 
 
@@ -159,6 +162,55 @@ async def test_removed_content_ends_downloads(database, bob, media_id, add_use, 
     await database.execute(REMOVALS[use]())
 
     assert not await can_download(bob, media_id)
+
+
+@pytest.mark.parametrize("use", REMOVALS)
+async def test_removed_content_ends_downloads_of_uploader(database, alice, media_id, add_use, use):
+    await add_use(use)
+
+    await database.execute(REMOVALS[use]())
+
+    assert not await can_download(alice, media_id)
+
+
+async def test_removed_content_keeps_media_that_has_another_use(database, bob, media_id, add_use):
+    await add_use("message")
+    await add_use("avatar")
+
+    await database.execute(REMOVALS["message"]())
+
+    assert await can_download(bob, media_id)
+
+
+async def test_removal_keeps_media_that_is_being_attached(
+    runtime, alice, bob, media_id, add_use, run_behind_statement
+):
+    async def remove_story():
+        async with runtime.engine.begin() as connection:
+            await connection.execute(REMOVALS["story"]())
+
+    await add_use("story")
+    set_avatar = update(User).where(User.id == UUID(alice.id)).values(avatar_media_id=media_id)
+
+    await run_behind_statement(set_avatar, remove_story())
+
+    assert await can_download(bob, media_id)
+
+
+async def test_view_lists_every_column_that_refers_to_media(database):
+    view_columns = await database.execute(
+        text(
+            "SELECT table_name, column_name FROM information_schema.view_column_usage "
+            "WHERE view_name = 'media_references'"
+        )
+    )
+
+    assert set(view_columns) == {
+        (table.name, key.parent.name)
+        for table in Base.metadata.sorted_tables
+        for key in table.foreign_keys
+        if key.references(MediaObject.__table__)
+    }
 
 
 async def test_message_deleted_for_me_ends_downloads(database, bob, media_id, add_use):
@@ -198,12 +250,9 @@ async def test_job_keeps_media_in_use(runtime, alice, media_id, add_use, time_ma
 
 
 @pytest.mark.parametrize("use", REMOVALS)
-async def test_job_deletes_the_files_of_removed_content(
-    runtime, database, add_use, tmp_path, time_machine, use
-):
+async def test_job_deletes_the_files_of_removed_content(runtime, database, add_use, tmp_path, use):
     await add_use(use)
     await database.execute(REMOVALS[use]())
-    time_machine.move_to(get_current_time() + timedelta(hours=25))
 
     await run_named_job(runtime, "delete_unused_media")
 
