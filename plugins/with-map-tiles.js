@@ -5,7 +5,7 @@ const path = require('node:path');
 
 // src/adapters/mapTiles.ts reads these names from the native bundle.
 const DIRECTORY_NAME = 'map-tiles';
-const ARCHIVE_NAME = 'map-tiles.json';
+const COLOR_SCHEMES = ['light', 'dark'];
 const CHECKSUM_NAME = 'map-tiles.sha256';
 
 /** Returns `{ "z/x": { "y.png": base64 } }` for every tile under `tileDirectory`. */
@@ -26,8 +26,8 @@ function createArchive(tileDirectory) {
 
 /**
  * APK assets have no file:// URI, so the app extracts the tiles on first use. They ship as one
- * archive because expo-file-system calls AssetManager.list(), which scans the APK, for every asset
- * that it reads.
+ * archive per colour scheme because expo-file-system calls AssetManager.list(), which scans the APK,
+ * for every asset that it reads.
  */
 function withAndroidMapTiles(config) {
   return withDangerousMod(config, [
@@ -35,14 +35,16 @@ function withAndroidMapTiles(config) {
     (modConfig) => {
       const { projectRoot, platformProjectRoot } = modConfig.modRequest;
       const outputDirectory = path.join(platformProjectRoot, 'app/src/main/assets');
-      const archive = JSON.stringify(
-        createArchive(path.join(projectRoot, 'assets', DIRECTORY_NAME)),
-      );
-      const checksum = createHash('sha256').update(archive).digest('hex');
+      const hash = createHash('sha256');
 
       fs.mkdirSync(outputDirectory, { recursive: true });
-      fs.writeFileSync(path.join(outputDirectory, ARCHIVE_NAME), archive);
-      fs.writeFileSync(path.join(outputDirectory, CHECKSUM_NAME), checksum);
+      for (const scheme of COLOR_SCHEMES) {
+        const tileDirectory = path.join(projectRoot, 'assets', DIRECTORY_NAME, scheme);
+        const archive = JSON.stringify(createArchive(tileDirectory));
+        fs.writeFileSync(path.join(outputDirectory, `${DIRECTORY_NAME}-${scheme}.json`), archive);
+        hash.update(archive);
+      }
+      fs.writeFileSync(path.join(outputDirectory, CHECKSUM_NAME), hash.digest('hex'));
       return modConfig;
     },
   ]);

@@ -5,6 +5,7 @@ import type { Maps, MapViewProps } from '@/adapters/maps';
 import { MapPin } from '@/components/location/MapPin';
 import { MapTiles } from '@/components/location/MapTiles';
 import { MAP_MAX_ZOOM, MAP_MIN_ZOOM } from '@/constants/mapTiles';
+import type { ColorScheme } from '@/constants/theme';
 import { calculateOffset, panCamera, type MapCamera, type Point } from '@/utils/mapProjection';
 import { clampNumber } from '@/utils/numbers';
 
@@ -83,11 +84,11 @@ function BrowserMapView({
 }
 
 /** Rejects, as a phone with full storage does, while `kinloop.mapTiles` is `unavailable`. */
-async function prepareTiles(): Promise<string> {
+async function prepareTiles(scheme: ColorScheme): Promise<string> {
   if (localStorage.getItem('kinloop.mapTiles') === 'unavailable') {
     throw new Error('kinloop.mapTiles is "unavailable" in localStorage');
   }
-  return '/map-tiles';
+  return `/map-tiles/${scheme}`;
 }
 
 export const browserMaps: Maps = {

@@ -116,7 +116,9 @@ describe('the Android project', () => {
       (name) => name.endsWith('.png'),
     ).length;
 
-    const archivedNames = findValues('android/app/src/main/assets/map-tiles.json', /"(\d+\.png)"/g);
+    const archivedNames = ['light', 'dark'].flatMap((scheme) =>
+      findValues(`android/app/src/main/assets/map-tiles-${scheme}.json`, /"(\d+\.png)"/g),
+    );
 
     assert.equal(archivedNames.length, tileCount);
   });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { MAP_TILE_PIXELS } from '../../src/constants/mapTiles';
+import type { ColorScheme } from '../../src/constants/theme';
 
 /**
  * Every pixel becomes one of these colours, which keeps the files small and adjacent tiles
@@ -16,8 +17,28 @@ export const COLORS = {
   text: '#55555A',
 } as const;
 
+type ColorName = keyof typeof COLORS;
+
+/** Tiles are drawn in `COLORS`, and encoded in the colours of each scheme. */
+const COLORS_BY_SCHEME: Record<ColorScheme, Record<ColorName, string>> = {
+  light: COLORS,
+  dark: {
+    water: '#132B47',
+    shore: '#1F2D3E',
+    land: '#2B2E35',
+    stateBorder: '#41444D',
+    countryBorder: '#666A78',
+    textEdge: '#9A9DA7',
+    text: '#DADCE2',
+  },
+};
+
 const CHANNEL_COUNT = 3;
-const PALETTE = Object.values(COLORS).map((color) => parseInt(color.slice(1), 16));
+const COLOR_NAMES = Object.keys(COLORS) as ColorName[];
+
+function parseColor(hexColor: string): number {
+  return parseInt(hexColor.slice(1), 16);
+}
 
 /** Returns the squared distance between two 0xRRGGBB values. */
 function calculateDistance(first: number, second: number): number {
@@ -27,20 +48,21 @@ function calculateDistance(first: number, second: number): number {
   return red ** 2 + green ** 2 + blue ** 2;
 }
 
-function findNearestColor(color: number): number {
-  return PALETTE.reduce((nearest, candidate) =>
-    calculateDistance(color, candidate) < calculateDistance(color, nearest) ? candidate : nearest,
+function findNearestColorName(color: number): ColorName {
+  const getDistance = (name: ColorName) => calculateDistance(color, parseColor(COLORS[name]));
+  return COLOR_NAMES.reduce((nearest, candidate) =>
+    getDistance(candidate) < getDistance(nearest) ? candidate : nearest,
   );
 }
 
-/** Quantizes a tile's RGB pixels in place and encodes them as an indexed PNG. */
-export function encodeIndexedPng(pixels: Buffer): Promise<Buffer> {
+/** Quantizes RGB `pixels` in place to the colours of `scheme`, and encodes an indexed PNG. */
+export function encodeIndexedPng(pixels: Buffer, scheme: ColorScheme): Promise<Buffer> {
   const nearestByColor = new Map<number, number>();
   for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
     const color = pixels.readUIntBE(offset, CHANNEL_COUNT);
     let nearestColor = nearestByColor.get(color);
     if (nearestColor === undefined) {
-      nearestColor = findNearestColor(color);
+      nearestColor = parseColor(COLORS_BY_SCHEME[scheme][findNearestColorName(color)]);
       nearestByColor.set(color, nearestColor);
     }
     pixels.writeUIntBE(nearestColor, offset, CHANNEL_COUNT);

@@ -20,7 +20,7 @@ let projectRoot;
 async function buildAndroidApp(tiles) {
   const tileDirectory = path.join(projectRoot, 'assets/map-tiles');
   fs.rmSync(tileDirectory, { recursive: true, force: true });
-  for (const [tilePath, content] of Object.entries(tiles)) {
+  for (const [tilePath, content] of Object.entries({ 'dark/0/0/0.png': 'dark', ...tiles })) {
     fs.mkdirSync(path.dirname(path.join(tileDirectory, tilePath)), { recursive: true });
     fs.writeFileSync(path.join(tileDirectory, tilePath), content);
   }
@@ -49,50 +49,80 @@ afterEach(() => fs.rmSync(projectRoot, { recursive: true }));
 
 test('extracts the bytes of a bundled tile on Android', async () => {
   const tile = Buffer.from([0x89, 0x50, 0x00, 0xff]);
-  await buildAndroidApp({ '6/33/21.png': tile });
+  await buildAndroidApp({ 'light/6/33/21.png': tile });
 
-  const directoryUri = await launchApp().prepareMapTiles();
+  const directoryUri = await launchApp().prepareMapTiles('light');
 
   expect(readTile(directoryUri, '6/33/21.png')).toEqual(tile);
 });
 
-test('does not read the archive again after a restart', async () => {
-  await buildAndroidApp({ '0/0/0.png': 'world' });
-  await launchApp().prepareMapTiles();
-  fs.rmSync(path.join(mockPaths.bundle, 'map-tiles.json'));
+test('extracts the tiles of the requested colour scheme', async () => {
+  await buildAndroidApp({ 'light/0/0/0.png': 'light', 'dark/0/0/0.png': 'dark' });
 
-  const directoryUri = await launchApp().prepareMapTiles();
+  const directoryUri = await launchApp().prepareMapTiles('dark');
+
+  expect(readTile(directoryUri, '0/0/0.png').toString()).toBe('dark');
+});
+
+test('keeps the light tiles when it extracts the dark tiles', async () => {
+  await buildAndroidApp({ 'light/0/0/0.png': 'light', 'dark/0/0/0.png': 'dark' });
+  const lightDirectoryUri = await launchApp().prepareMapTiles('light');
+
+  await launchApp().prepareMapTiles('dark');
+
+  expect(readTile(lightDirectoryUri, '0/0/0.png').toString()).toBe('light');
+});
+
+test('deletes the tiles that an earlier app version extracted', async () => {
+  const outdatedDirectory = path.join(mockPaths.document, 'map-tiles/0/0');
+  fs.mkdirSync(outdatedDirectory, { recursive: true });
+  await buildAndroidApp({ 'light/0/0/0.png': 'world' });
+
+  await launchApp().prepareMapTiles('light');
+
+  expect(fs.existsSync(outdatedDirectory)).toBe(false);
+});
+
+test('does not read the archive again after a restart', async () => {
+  await buildAndroidApp({ 'light/0/0/0.png': 'world' });
+  await launchApp().prepareMapTiles('light');
+  fs.rmSync(path.join(mockPaths.bundle, 'map-tiles-light.json'));
+
+  const directoryUri = await launchApp().prepareMapTiles('light');
 
   expect(readTile(directoryUri, '0/0/0.png').toString()).toBe('world');
 });
 
 test('replaces the extracted tiles when an app update changes them', async () => {
-  await buildAndroidApp({ '0/0/0.png': 'old' });
-  await launchApp().prepareMapTiles();
-  await buildAndroidApp({ '0/0/0.png': 'new' });
+  await buildAndroidApp({ 'light/0/0/0.png': 'old' });
+  await launchApp().prepareMapTiles('light');
+  await buildAndroidApp({ 'light/0/0/0.png': 'new' });
 
-  const directoryUri = await launchApp().prepareMapTiles();
+  const directoryUri = await launchApp().prepareMapTiles('light');
 
   expect(readTile(directoryUri, '0/0/0.png').toString()).toBe('new');
 });
 
 test('resolves concurrent calls to the same directory', async () => {
-  await buildAndroidApp({ '0/0/0.png': 'world' });
+  await buildAndroidApp({ 'light/0/0/0.png': 'world' });
   const { prepareMapTiles } = launchApp();
 
-  const [firstUri, secondUri] = await Promise.all([prepareMapTiles(), prepareMapTiles()]);
+  const [firstUri, secondUri] = await Promise.all([
+    prepareMapTiles('light'),
+    prepareMapTiles('light'),
+  ]);
 
   expect(secondUri).toBe(firstUri);
 });
 
 test('retries an extraction that failed', async () => {
-  await buildAndroidApp({ '0/0/0.png': 'world' });
+  await buildAndroidApp({ 'light/0/0/0.png': 'world' });
   const { prepareMapTiles } = launchApp();
   fs.writeFileSync(mockPaths.document, 'a file in place of the directory');
-  await expect(prepareMapTiles()).rejects.toMatchObject({ code: 'ENOTDIR' });
+  await expect(prepareMapTiles('light')).rejects.toMatchObject({ code: 'ENOTDIR' });
   fs.rmSync(mockPaths.document);
 
-  const directoryUri = await prepareMapTiles();
+  const directoryUri = await prepareMapTiles('light');
 
   expect(readTile(directoryUri, '0/0/0.png').toString()).toBe('world');
 });
@@ -101,7 +131,7 @@ test('returns the directory in the app bundle on iOS', async () => {
   mockPlatform.OS = 'ios';
   mockPaths.bundle = '/Kinloop.app';
 
-  const directoryUri = await launchApp().prepareMapTiles();
+  const directoryUri = await launchApp().prepareMapTiles('light');
 
-  expect(directoryUri).toBe('file:///Kinloop.app/map-tiles');
+  expect(directoryUri).toBe('file:///Kinloop.app/map-tiles/light');
 });

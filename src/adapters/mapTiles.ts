@@ -1,22 +1,26 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import type { ColorScheme } from '@/constants/theme';
+
 // plugins/with-map-tiles.js writes these names into the native bundle.
 const DIRECTORY_NAME = 'map-tiles';
-const ARCHIVE_NAME = 'map-tiles.json';
 const CHECKSUM_NAME = 'map-tiles.sha256';
+
+const COMPLETION_MARKER_NAME = 'complete';
 
 /** Base64 PNG data by column path (`z/x`), then by file name (`y.png`). */
 type TileArchive = Record<string, Record<string, string>>;
 
-let pendingExtraction: Promise<Directory> | undefined;
+const pendingExtractions: Partial<Record<ColorScheme, Promise<Directory>>> = {};
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-async function extractArchive(outputDirectory: Directory): Promise<void> {
-  const archive: TileArchive = JSON.parse(await new File(Paths.bundle, ARCHIVE_NAME).text());
+async function extractArchive(scheme: ColorScheme, outputDirectory: Directory): Promise<void> {
+  const archiveFile = new File(Paths.bundle, `${DIRECTORY_NAME}-${scheme}.json`);
+  const archive: TileArchive = JSON.parse(await archiveFile.text());
 
   for (const [columnPath, tiles] of Object.entries(archive)) {
     const columnDirectory = new Directory(outputDirectory, columnPath);
@@ -29,35 +33,40 @@ async function extractArchive(outputDirectory: Directory): Promise<void> {
   }
 }
 
-async function extractTilesIfOutdated(): Promise<Directory> {
+async function extractTilesIfMissing(scheme: ColorScheme): Promise<Directory> {
+  const checksum = await new File(Paths.bundle, CHECKSUM_NAME).text();
   // Not the cache directory, from which Android evicts individual files.
-  const tileDirectory = new Directory(Paths.document, DIRECTORY_NAME);
-  const checksumFile = new File(tileDirectory, CHECKSUM_NAME);
-  const bundledChecksum = await new File(Paths.bundle, CHECKSUM_NAME).text();
-  if (checksumFile.exists && (await checksumFile.text()) === bundledChecksum) return tileDirectory;
+  const rootDirectory = new Directory(Paths.document, DIRECTORY_NAME);
+  const versionDirectory = new Directory(rootDirectory, checksum);
+  const isOutdated = rootDirectory.exists && !versionDirectory.exists;
+  if (isOutdated) rootDirectory.delete();
+
+  const tileDirectory = new Directory(versionDirectory, scheme);
+  const completionMarker = new File(tileDirectory, COMPLETION_MARKER_NAME);
+  if (completionMarker.exists) return tileDirectory;
 
   if (tileDirectory.exists) tileDirectory.delete();
-  await extractArchive(tileDirectory);
+  await extractArchive(scheme, tileDirectory);
   // Written last, so an interrupted extraction restarts on the next call.
-  checksumFile.write(bundledChecksum);
+  completionMarker.write(checksum);
   return tileDirectory;
 }
 
-async function getTileDirectory(): Promise<Directory> {
-  if (Platform.OS === 'ios') return new Directory(Paths.bundle, DIRECTORY_NAME);
+async function getTileDirectory(scheme: ColorScheme): Promise<Directory> {
+  if (Platform.OS === 'ios') return new Directory(Paths.bundle, `${DIRECTORY_NAME}/${scheme}`);
 
-  pendingExtraction ??= extractTilesIfOutdated().catch((error: unknown) => {
-    pendingExtraction = undefined;
+  pendingExtractions[scheme] ??= extractTilesIfMissing(scheme).catch((error: unknown) => {
+    delete pendingExtractions[scheme];
     throw error;
   });
-  return pendingExtraction;
+  return pendingExtractions[scheme];
 }
 
 /**
  * Returns the file:// URI, without a trailing slash, of the directory that holds `{z}/{x}/{y}.png`.
- * On Android the first call after installation extracts the tiles from the APK.
+ * On Android the first call for each `scheme` after installation extracts its tiles from the APK.
  */
-export async function prepareMapTiles(): Promise<string> {
-  const tileDirectory = await getTileDirectory();
+export async function prepareMapTiles(scheme: ColorScheme): Promise<string> {
+  const tileDirectory = await getTileDirectory(scheme);
   return tileDirectory.uri.replace(/\/$/, '');
 }

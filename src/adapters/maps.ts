@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { ColorScheme } from '@/constants/theme';
 import type { Size } from '@/utils/geometry';
 import type { Coordinates, MapCamera } from '@/utils/mapProjection';
 
@@ -21,7 +22,7 @@ export interface MapViewProps {
 }
 
 export interface Maps {
-  /** Returns the URI of the directory that holds `{z}/{x}/{y}.png`. */
-  prepareTiles(): Promise<string>;
+  /** Returns the URI of the directory that holds `{z}/{x}/{y}.png` in the colours of `scheme`. */
+  prepareTiles(scheme: ColorScheme): Promise<string>;
   MapView: ComponentType<MapViewProps>;
 }

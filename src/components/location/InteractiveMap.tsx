@@ -77,6 +77,8 @@ export function InteractiveMap({
       >
         {tileDirectory && size ? (
           <MapView
+            // A native tile overlay keeps the tiles that it has drawn.
+            key={tileDirectory}
             ref={mapRef}
             tileDirectory={tileDirectory}
             size={size}
