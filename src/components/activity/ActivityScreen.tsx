@@ -6,7 +6,7 @@ import { NotificationPrompt } from '@/components/notifications/NotificationPromp
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { ListHeading } from '@/components/ui/ListHeading';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { NextPageFooter } from '@/components/ui/NextPageFooter';
@@ -48,7 +48,7 @@ function ActivityList() {
     section.items.length > 0 ? [section.title, ...section.items] : [],
   );
   return (
-    <List
+    <PageList
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item }) =>
@@ -66,7 +66,7 @@ function ActivityList() {
 export function ActivityScreen() {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header
         title={t('notifications.activity.title')}
         right={

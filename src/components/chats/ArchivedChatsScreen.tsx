@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,6 +15,7 @@ import { CHAT_AVATAR_SIZE } from './ChatRow';
 
 function ArchivedChats() {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { loadStatus, loadError, reload, archivedIds } = useChatList();
 
   if (loadStatus === 'loading') return <UserListSkeleton avatarSize={CHAT_AVATAR_SIZE} />;
@@ -28,13 +30,13 @@ function ArchivedChats() {
       />
     );
   }
-  return <ChatList conversationIds={archivedIds} />;
+  return <ChatList conversationIds={archivedIds} bottomInset={insets.bottom} />;
 }
 
 export function ArchivedChatsScreen() {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header title={t('chats.archived')} />
       <ConnectionBanner />
       <ArchivedChats />

@@ -13,9 +13,11 @@ const renderRow = ({ item }: { item: string }) => <SwipeableChatRow id={item} />
 interface ChatListProps {
   conversationIds: string[];
   header?: ReactElement | null;
+  /** Space after the content, for a list that scrolls under the home indicator. */
+  bottomInset?: number;
 }
 
-export function ChatList({ conversationIds, header }: ChatListProps) {
+export function ChatList({ conversationIds, header, bottomInset = 0 }: ChatListProps) {
   const listRef = useRef<LegendListRef>(null);
   useScrollToTop(listRef);
   return (
@@ -25,6 +27,7 @@ export function ChatList({ conversationIds, header }: ChatListProps) {
       keyExtractor={getKey}
       renderItem={renderRow}
       estimatedItemSize={CHAT_ROW_HEIGHT}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={header}
     />
   );

@@ -7,7 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -77,7 +77,7 @@ function PeerList({ searchText }: { searchText: string }) {
     );
   }
   return (
-    <List
+    <PageList
       data={users}
       keyExtractor={(user) => user.id}
       renderItem={({ item }) => <PeerRow user={item} />}
@@ -90,7 +90,7 @@ export function NewChatScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header title={t('chats.newChat')} />
       <View className="px-4 pb-1">
         <SearchField

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { NextPageFooter } from '@/components/ui/NextPageFooter';
 import { SearchField } from '@/components/ui/SearchField';
@@ -46,7 +46,7 @@ function SearchResults({ searchText }: { searchText: string }) {
     );
   }
   return (
-    <List
+    <PageList
       data={results.items}
       keyExtractor={(user) => user.id}
       renderItem={({ item }) => (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
 import { useFriendships } from '@/hooks/friends/useFriendships';
@@ -25,7 +25,7 @@ export function FriendList({ onFindFriends }: { onFindFriends: () => void }) {
     );
   }
   return (
-    <List
+    <PageList
       data={friends}
       keyExtractor={(friendship) => friendship.id}
       renderItem={({ item }) => <FriendRow friendship={item} />}

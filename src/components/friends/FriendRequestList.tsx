@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { ListHeading } from '@/components/ui/ListHeading';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
@@ -62,7 +62,7 @@ export function FriendRequestList({ onFindFriends }: { onFindFriends: () => void
     );
   }
   return (
-    <List
+    <PageList
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item }) =>

@@ -30,7 +30,7 @@ export function FriendsScreen() {
   const handleFindFriends = () => selectTab('find');
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header title={t('friends.title')} />
       <UnderlineTabs tabs={tabs} selectedKey={selectedKey} onSelect={selectTab} />
       <ConnectionBanner />

@@ -31,7 +31,7 @@ function AddMembersForm({ group }: { group: Group }) {
   const { addMembers, isPending } = useGroupActions(group.id);
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header
         title={t('groups.picker.title')}
         right={

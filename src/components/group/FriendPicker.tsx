@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -93,7 +93,7 @@ export function FriendPicker({ selection, onSearchFocusChange }: FriendPickerPro
           {t('groups.picker.selectedCount', { count: selectedIds.length })}
         </Text>
       </View>
-      <List
+      <PageList
         data={addableFirst}
         extraData={selection}
         keyExtractor={(friend) => friend.id}

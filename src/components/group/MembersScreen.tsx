@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useMemberList } from '@/hooks/groups/useMemberList';
@@ -34,7 +34,7 @@ function MemberList({ group }: { group: Group }) {
   const { members, selectedMember, selectMember, clearSelection } = useMemberList(group);
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header
         title={t('groups.memberCount', { count: members.length })}
         right={
@@ -55,7 +55,7 @@ function MemberList({ group }: { group: Group }) {
         className="mx-4 mb-1"
       />
       <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-        <List
+        <PageList
           data={members.filter(({ user }) => matchesUser(user, query))}
           keyExtractor={({ user }) => user.id}
           renderItem={({ item }) => <MemberRow member={item} onSelect={selectMember} />}

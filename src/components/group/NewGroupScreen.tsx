@@ -31,7 +31,7 @@ export function NewGroupScreen() {
   }
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header
         title={t('groups.form.newTitle')}
         right={

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { NextPageFooter } from '@/components/ui/NextPageFooter';
 import { Screen } from '@/components/ui/Screen';
@@ -34,7 +34,7 @@ export function SharedMediaScreen() {
   useLoadedConversation(id);
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <Header title={t('groups.sharedMedia.title')} />
       <UnderlineTabs tabs={tabs} selectedKey={category} onSelect={setCategory} />
       <ConnectionBanner />
@@ -70,7 +70,7 @@ function SharedMediaList({ conversationId, category }: SharedMediaListProps) {
   }
   if (isGrid) return <SharedPhotoGrid query={query} />;
   return (
-    <List
+    <PageList
       data={query.items}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => <SharedAttachmentRow message={item} />}

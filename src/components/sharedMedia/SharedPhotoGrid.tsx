@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { NextPageFooter } from '@/components/ui/NextPageFooter';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
@@ -20,7 +20,7 @@ export function SharedPhotoGrid({ query }: { query: PagedQuery<SharedMessage> })
 
   return (
     <>
-      <List
+      <PageList
         data={query.items}
         numColumns={COLUMN_COUNT}
         estimatedItemSize={width / COLUMN_COUNT}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { HeaderAction } from '@/components/ui/HeaderAction';
-import { List } from '@/components/ui/List';
+import { PageList } from '@/components/ui/PageList';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useRestorePurchases } from '@/hooks/stickers/useRestorePurchases';
@@ -45,7 +44,6 @@ export function StickerStoreScreen() {
 
 function PackList() {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { loadStatus, loadError, reload, packs } = useStorePacks();
 
   if (loadStatus === 'loading') return <StoreSkeleton />;
@@ -60,11 +58,10 @@ function PackList() {
     );
   }
   return (
-    <List
+    <PageList
       data={packs}
       keyExtractor={(pack) => pack.id}
       estimatedItemSize={130}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
       renderItem={({ item }) =>
         item.isFeatured ? <FeaturedPack pack={item} /> : <PackRow pack={item} />
       }
