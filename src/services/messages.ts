@@ -14,7 +14,7 @@ export type SendRequest = Schemas['SendMessageRequest'] | Schemas['ForwardMessag
 export type HistoryPosition =
   { beforeSequence: number } | { afterSequence: number } | { aroundMessageId: string };
 
-/** An error acknowledgement with `retryable: false`. Sending the same request again cannot help. */
+/** A failure that a retry cannot correct, such as an acknowledgement with `retryable: false`. */
 export class RefusalError extends ApiError {}
 
 /** Fetches the page at `position`, or the newest page. */

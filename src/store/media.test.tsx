@@ -115,6 +115,20 @@ test('a corrupt photo fails with its reason and does not hold up later messages'
   expect(scope.chats.store.getState().outbox[conversationId][0].errorCode).toBe('invalid_media');
 });
 
+test('a photo whose file is gone fails and does not hold up later messages', async () => {
+  const offlineScope = await openScope({ isOnline: false });
+  await enqueuePhoto(offlineScope);
+  await enqueueText(offlineScope, 'after');
+  await offlineScope.close('unmount');
+  files.contents.clear();
+
+  const scope = await openScope();
+
+  await waitForMessages(1);
+  const [entry] = scope.chats.store.getState().outbox[conversationId];
+  expect(entry.errorCode).toBe('attachment_missing');
+});
+
 test('deleting a message deletes its cached file', async () => {
   const scope = await openScope();
   const messageId = await enqueuePhoto(scope);

@@ -1,6 +1,6 @@
 import type { FileDirectory, TransferOptions } from '@/adapters/files';
-import { ApiError } from '@/services/http';
 import type { Attachment, LocalMedia, Media } from '@/services/media';
+import { RefusalError } from '@/services/messages';
 
 interface AttachmentFilesOptions {
   directory: FileDirectory;
@@ -35,7 +35,7 @@ export class AttachmentFiles {
 
   async uploadAttachment(attachment: Attachment, options?: TransferOptions): Promise<Media> {
     const uri = this.getAttachmentUri(attachment);
-    if (!uri) throw new ApiError('attachment_missing');
+    if (!uri) throw new RefusalError('attachment_missing');
     return this.options.uploadMedia({ ...attachment, uri }, options);
   }
 
