@@ -95,6 +95,18 @@ test('a video over 3 minutes is refused with the limit', async () => {
   expect(await screen.findByText('Videos can be up to 3 minutes long')).toBeOnTheScreen();
 });
 
+test('the gallery may download an original that is only in iCloud', async () => {
+  await openConversation();
+
+  await attachFrom('Gallery', []);
+
+  await waitFor(() =>
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ shouldDownloadFromNetwork: true }),
+    ),
+  );
+});
+
 test('a refused camera is disabled, with a link to system settings', async () => {
   const refusal = { status: 'denied', granted: false, canAskAgain: false };
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce(refusal);

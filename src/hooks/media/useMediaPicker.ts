@@ -101,6 +101,8 @@ export function useMediaPicker() {
     launch: typeof ImagePicker.launchImageLibraryAsync,
     { kinds = ['image'], selectionLimit = 1, maxVideoSeconds = MAX_VIDEO_SECONDS }: PickOptions,
   ): Promise<LocalMedia[]> {
+    // The picker closes before it has copied or downloaded the selection.
+    setIsPreparing(true);
     const result = await launch({
       mediaTypes: kinds.map((kind) => PICKER_MEDIA_TYPES[kind]),
       allowsMultipleSelection: selectionLimit > 1,
@@ -108,6 +110,8 @@ export function useMediaPicker() {
       orderedSelection: true,
       videoMaxDuration: maxVideoSeconds,
       quality: 1,
+      // Without it, iOS fails for a video whose original is only in iCloud.
+      shouldDownloadFromNetwork: true,
     }).catch(reportPickerFailure);
     const assets = result?.assets ?? [];
     // Some Android galleries ignore `selectionLimit`.
