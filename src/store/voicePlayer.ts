@@ -73,19 +73,27 @@ export class VoicePlayer {
     this.player?.setPlaybackRate(rate, 'high');
   }
 
-  /** Releases the player. With `noteId`, only if that note is the active one. */
+  /** Lets other apps' audio resume. With `noteId`, acts only if that note is the active one. */
   stopPlayback(noteId?: string): void {
     if (noteId && noteId !== this.store.getState().activeNoteId) return;
+    this.player?.pause();
+    this.releasePlayer();
+  }
+
+  /**
+   * Ends playback before other audio of this app starts. On iOS, `pause` deactivates the audio
+   * session 100 ms later, which would stop that recording or playback.
+   */
+  releasePlayer(): void {
     const { player } = this;
     this.player = null;
-    player?.pause();
     player?.remove();
     player?.release();
     this.store.setState({ activeNoteId: null, isPlaying: false });
   }
 
   private loadNote(noteId: string, uri: string): AudioPlayer {
-    this.stopPlayback();
+    this.releasePlayer();
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
     player.addListener('playbackStatusUpdate', (status) => {
       if (this.player === player) this.handleStatus(noteId, status);

@@ -1,6 +1,8 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 
+import { useAccountScope } from '@/hooks/useAccountScope';
+
 interface VideoPlayerProps {
   uri: string;
   shouldAutoplay?: boolean;
@@ -8,7 +10,11 @@ interface VideoPlayerProps {
 
 /** Fills its parent with a local video and the system's playback controls. */
 export function VideoPlayer({ uri, shouldAutoplay = false }: VideoPlayerProps) {
+  const voicePlayer = useAccountScope().voice.player;
   const player = useVideoPlayer(uri);
+
+  // iOS would play a voice note and the video together.
+  useEffect(() => voicePlayer.releasePlayer(), [voicePlayer]);
 
   useEffect(() => {
     if (shouldAutoplay) player.play();

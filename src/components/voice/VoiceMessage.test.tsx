@@ -17,7 +17,7 @@ async function openChatWithNotes(noteCount: number, network = new FakeNetwork())
   }
   await renderApp({ user, path: `/chat/${conversationId}`, adapters: { network } });
   await waitForMessageList();
-  return { peer, messages };
+  return { peer, conversationId, messages };
 }
 
 /** Plays the first note that is not playing, and returns its player. */
@@ -37,8 +37,28 @@ test('playing a second note stops the first', async () => {
 
   await playNote();
 
-  expect(firstPlayer.pause).toHaveBeenCalled();
+  expect(firstPlayer.release).toHaveBeenCalled();
   expect(screen.getAllByRole('button', { name: 'Pause voice note' })).toHaveLength(1);
+});
+
+test('a recording ends playback without the pause that deactivates the iOS audio session', async () => {
+  await openChatWithNotes(1);
+  const player = await playNote();
+
+  fireEvent(await screen.findByTestId('record-button'), 'accessibilityAction');
+
+  expect(player.release).toHaveBeenCalled();
+  expect(player.pause).not.toHaveBeenCalled();
+});
+
+test('opening a video stops the playing note', async () => {
+  const { peer, conversationId } = await openChatWithNotes(1);
+  await sendDemoFile(peer, conversationId, 'mountain-pan.mp4');
+  const player = await playNote();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Play video, 0:06' }));
+
+  await waitFor(() => expect(player.release).toHaveBeenCalled());
 });
 
 test('the speed button changes the rate of the playing note', async () => {

@@ -73,7 +73,7 @@ export function useVoiceRecorder(conversationId: string, hasComposer: boolean): 
 
   function startRecording(): void {
     if (sessionRef.current) return;
-    voice.player.stopPlayback();
+    voice.player.releasePlayer();
     // iOS suppresses haptics while it records.
     triggerHaptic('medium');
     sessionRef.current = new RecordingSession(recorder, handleEnd);
