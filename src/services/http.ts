@@ -4,6 +4,7 @@ import type { Page, Schemas } from '@/types/api';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_PAGE_SIZE = 100;
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 export type HttpClient = AxiosInstance;
 
@@ -21,6 +22,12 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+/** Returns `id` for use in a path. Other text, which a link can supply, could name another route. */
+export function requireUuid(id: string): string {
+  if (!UUID_PATTERN.test(id)) throw new ApiError('invalid_input');
+  return id;
 }
 
 /** Returns whether the requested row is deleted or hidden, or its id, from a link, is malformed. */

@@ -1,6 +1,6 @@
 import type { Page, Schemas } from '@/types/api';
 
-import type { HttpClient } from './http';
+import { requireUuid, type HttpClient } from './http';
 import type { UserSummary } from './users';
 
 export type Post = Schemas['PostResponse'];
@@ -16,7 +16,8 @@ export async function fetchTimeline(
   userId: string,
   cursor: string | null,
 ): Promise<Page<Post>> {
-  return (await http.get<Page<Post>>(`/users/${userId}/posts`, { params: { cursor } })).data;
+  return (await http.get<Page<Post>>(`/users/${requireUuid(userId)}/posts`, { params: { cursor } }))
+    .data;
 }
 
 export async function fetchPost(
@@ -24,7 +25,7 @@ export async function fetchPost(
   postId: string,
   signal: AbortSignal,
 ): Promise<Post> {
-  return (await http.get<Post>(`/posts/${encodeURIComponent(postId)}`, { signal })).data;
+  return (await http.get<Post>(`/posts/${requireUuid(postId)}`, { signal })).data;
 }
 
 export async function createPost(http: HttpClient, request: Schemas['PostRequest']): Promise<Post> {

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/types/api';
 
 import type { Account } from './account';
-import type { HttpClient } from './http';
+import { requireUuid, type HttpClient } from './http';
 
 export type UserProfile = Schemas['UserProfile'];
 type ProfileUpdate = Schemas['ProfileUpdate'];
@@ -9,7 +9,7 @@ export type Privacy = Schemas['Privacy'];
 export type Visibility = Schemas['Visibility'];
 
 export async function fetchProfile(http: HttpClient, userId: string): Promise<UserProfile> {
-  return (await http.get<UserProfile>(`/users/${userId}`)).data;
+  return (await http.get<UserProfile>(`/users/${requireUuid(userId)}`)).data;
 }
 
 export async function updateProfile(http: HttpClient, update: ProfileUpdate): Promise<Account> {

@@ -1,6 +1,6 @@
 import type { Page, Schemas } from '@/types/api';
 
-import type { HttpClient } from './http';
+import { requireUuid, type HttpClient } from './http';
 import type { Message } from './messages';
 
 const PAGE_SIZE = 60;
@@ -15,5 +15,6 @@ export async function fetchSharedMedia(
   cursor: string | null,
 ): Promise<Page<Message>> {
   const params = { category, cursor, limit: PAGE_SIZE };
-  return (await http.get<Page<Message>>(`/conversations/${conversationId}/media`, { params })).data;
+  const path = `/conversations/${requireUuid(conversationId)}/media`;
+  return (await http.get<Page<Message>>(path, { params })).data;
 }

@@ -1,14 +1,14 @@
 import type { Schemas } from '@/types/api';
 
-import { fetchAllPages, type HttpClient } from './http';
+import { fetchAllPages, requireUuid, type HttpClient } from './http';
 
 export type Story = Schemas['StoryResponse'];
 export type StoryView = Schemas['StoryViewResponse'];
 export type StoryAudience = Schemas['StoryAudience'];
 
 /** Fetches the stories of `authorId`, or those of the account and its friends, oldest first. */
-export function fetchStories(http: HttpClient, authorId?: string): Promise<Story[]> {
-  return fetchAllPages(http, authorId ? `/users/${authorId}/stories` : '/stories');
+export async function fetchStories(http: HttpClient, authorId?: string): Promise<Story[]> {
+  return fetchAllPages(http, authorId ? `/users/${requireUuid(authorId)}/stories` : '/stories');
 }
 
 export async function fetchStory(http: HttpClient, storyId: string): Promise<Story> {

@@ -23,3 +23,9 @@ test('a link with a malformed id shows the profile as unavailable', async () => 
 
   expect(await screen.findByText("This profile isn't available")).toBeOnTheScreen();
 });
+
+test('a link whose id is the path of another route shows the profile as unavailable', async () => {
+  await renderApp({ user: await createUser(), path: '/user/..%2Faccount' });
+
+  expect(await screen.findByText("This profile isn't available")).toBeOnTheScreen();
+});
