@@ -64,7 +64,7 @@ function OtherProfile({ userId }: { userId: string }) {
   return (
     <Screen>
       <Header />
-      <ScrollView contentContainerClassName="grow pb-2">
+      <ScrollView contentContainerClassName="grow pb-2" keyboardShouldPersistTaps="handled">
         {loadStatus === 'loading' && <ProfileSkeleton />}
         {isHidden && <HiddenProfile userId={userId} />}
         {loadStatus === 'error' && !isHidden && (

@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function PageScrollView({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 16 }}>
+    <ScrollView
+      // Touches in a child's sheet pass through here, and the default spends one on the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 16 }}
+    >
       {children}
     </ScrollView>
   );
