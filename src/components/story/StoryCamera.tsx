@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -39,7 +40,8 @@ export function StoryCamera({ onSelect }: { onSelect: (media: LocalMedia) => voi
   const requestPermission = useEffectEvent(permission.requestPermission);
   useEffect(() => void requestPermission(), []);
 
-  const hasCamera = permission.isGranted && !hasCameraFailed;
+  // A mounted camera keeps running under a screen that a notification opens.
+  const hasCamera = useIsFocused() && permission.isGranted && !hasCameraFailed;
   const isIdle = hasCamera && !isRecording;
   return (
     <>

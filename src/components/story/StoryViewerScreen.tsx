@@ -82,19 +82,22 @@ function StoryViewer() {
 
   const [startStoryId, setStartStoryId] = useState<string>();
   const group = groups.find(({ author }) => author.id === params.userId);
-  if (group && !startStoryId) {
-    const requestedStory = group.stories.find(({ id }) => id === params.storyId);
-    setStartStoryId((requestedStory ?? group.startStory).id);
-  }
+  const requestedStory = params.storyId
+    ? group?.stories.find(({ id }) => id === params.storyId)
+    : group?.startStory;
+  // A notification can name a story that is newer than the cached list.
+  const startStory = requestedStory ?? (stories.isFetching ? undefined : group?.startStory);
+  const loadStatus = stories.isFetching ? 'loading' : stories.loadStatus;
+  if (startStory && !startStoryId) setStartStoryId(startStory.id);
 
   if (startStoryId) return <StoryPlaylist groups={groups} startStoryId={startStoryId} />;
   return (
     <ClosableState>
-      {stories.loadStatus === 'loading' && <Spinner tone="onMedia" />}
-      {stories.loadStatus === 'error' && (
+      {loadStatus === 'loading' && <Spinner tone="onMedia" />}
+      {loadStatus === 'error' && (
         <LoadErrorState error={stories.loadError} onRetry={stories.reload} />
       )}
-      {stories.loadStatus === 'ready' && (
+      {loadStatus === 'ready' && (
         <EmptyState
           artwork="hourglass"
           title={t('stories.unavailableTitle')}

@@ -32,6 +32,7 @@ export function useStories(authorId?: string) {
 
   return {
     ...getLoadState(query),
+    isFetching: query.isFetching,
     groups,
     ownGroup: groups.find((group) => group.author.id === userId),
     friendGroups: groups.filter((group) => group.author.id !== userId),
