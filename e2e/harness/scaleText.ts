@@ -2,19 +2,16 @@ import type { Page } from '@playwright/test';
 
 /**
  * Scales text as the phone's font size setting does, and returns a function that restores it.
- * react-native-web drops `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React.
+ * react-native-web drops `maxFontSizeMultiplier`, so the limit is read from the test id of `Text`.
  */
 export async function scaleText(page: Page, scale: number): Promise<() => Promise<void>> {
   const originalStyles = await page.evaluateHandle((requestedScale) => {
     function getScale(element: HTMLElement): number {
-      const [, elementFiber] =
-        Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-      for (let fiber = elementFiber; fiber; fiber = fiber.return) {
-        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-        if (allowFontScaling === false) return 1;
-        if (maxFontSizeMultiplier) return Math.min(requestedScale, maxFontSizeMultiplier);
-      }
-      return requestedScale;
+      // An icon is a glyph of a fixed size.
+      if (getComputedStyle(element).fontFamily.includes('ionicons')) return 1;
+      const limitedText = element.closest<HTMLElement>('[data-testid^="font-scale-limit-"]');
+      const limit = Number(limitedText?.dataset.testid?.split('-').at(-1) ?? Infinity);
+      return Math.min(requestedScale, limit);
     }
 
     const elements = [

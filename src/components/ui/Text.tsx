@@ -51,6 +51,12 @@ export interface TextProps extends NativeTextProps {
 
 const TextDefaultsContext = createContext<Pick<TextProps, 'variant' | 'weight' | 'tone'>>({});
 
+/** Marks text whose font scale is limited, so that a test can enlarge text as a phone does. */
+function getScaleLimitTestId({ allowFontScaling, maxFontSizeMultiplier }: NativeTextProps) {
+  const limit = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+  return limit ? `font-scale-limit-${limit}` : undefined;
+}
+
 /** Defaults to `body` in `primary`. A nested `Text` inherits the props that it omits. */
 export function Text({ variant, weight, tone, className, ...textProps }: TextProps) {
   const parent = useContext(TextDefaultsContext);
@@ -63,6 +69,7 @@ export function Text({ variant, weight, tone, className, ...textProps }: TextPro
       value={{ variant: resolvedVariant, weight: resolvedWeight, tone: resolvedTone }}
     >
       <NativeText
+        testID={getScaleLimitTestId(textProps)}
         className={clsx(
           VARIANTS[resolvedVariant].className,
           WEIGHT_CLASSES[resolvedWeight],
