@@ -1,15 +1,15 @@
 import { createPermissionRequestMock } from './permissions';
 
-export const RecordingPresets = { HIGH_QUALITY: {}, LOW_QUALITY: {} };
+export const RecordingPresets = { HIGH_QUALITY: {} };
 export const getRecordingPermissionsAsync = createPermissionRequestMock();
 export const requestRecordingPermissionsAsync = createPermissionRequestMock();
-export const AudioModule = { getRecordingPermissionsAsync, requestRecordingPermissionsAsync };
+
 export const setAudioModeAsync = jest.fn(async () => {});
 
 export const createAudioPlayer = jest.fn(() => ({
   play: jest.fn(),
   pause: jest.fn(),
-  replace: jest.fn(),
+
   remove: jest.fn(),
   release: jest.fn(),
   seekTo: jest.fn(async () => {}),

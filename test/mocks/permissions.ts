@@ -1,4 +1,4 @@
-export const GRANTED_PERMISSION = {
+const GRANTED_PERMISSION = {
   status: 'granted',
   granted: true,
   canAskAgain: true,
