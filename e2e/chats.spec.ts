@@ -229,7 +229,11 @@ test('a deleted message leaves the displayed search results', async ({ chat, ope
   await expect(page.getByText('No results')).toBeVisible();
 });
 
-test('a message from 23:30 UTC is listed at 8:30 in Tokyo', async ({ chat, database, openApp }) => {
+test('a message from 23:30 UTC is listed at 8:30 AM in Tokyo', async ({
+  chat,
+  database,
+  openApp,
+}) => {
   await database.query('UPDATE conversations SET last_message_at = $1 WHERE id = $2', [
     '2027-01-10T23:30:00Z',
     chat.conversationId,
@@ -240,5 +244,5 @@ test('a message from 23:30 UTC is listed at 8:30 in Tokyo', async ({ chat, datab
     beforeLoad: (newPage) => newPage.clock.install({ time: '2027-01-11T03:00:00Z' }),
   });
 
-  await expect(getChatRow(page, 'Maya')).toContainText('8:30');
+  await expect(getChatRow(page, 'Maya')).toContainText('8:30 AM');
 });

@@ -168,10 +168,14 @@ test('a message is listed under its local day and time', async ({ chat, database
     id,
   ]);
 
-  const page = await openApp(chat.alex, { path: chat.path, timezoneId: 'Asia/Tokyo' });
+  const page = await openApp(chat.alex, {
+    path: chat.path,
+    timezoneId: 'Asia/Tokyo',
+    locale: 'ja-JP',
+  });
 
   await expect(page.getByRole('heading', { name: '11 January 2025' })).toBeVisible();
-  await expect(getMessage(page, 'Good morning')).toContainText('8:30');
+  await expect(getMessage(page, 'Good morning')).toContainText('08:30');
 });
 
 test('a fast phone clock does not shorten the deletion window', async ({

@@ -5,7 +5,7 @@ import { i18n } from '@/locales';
 
 import { formatClockTime } from './messageTime';
 
-/** Formats a time for the chats list, in local time: "9:40", "Yesterday", "Fri", then "2 Jan". */
+/** Formats a time for the chats list, in local time: "09:40", "Yesterday", "Fri", then "2 Jan". */
 export function formatChatTime(isoTime: string, now = new Date()): string {
   const time = new Date(isoTime);
   const dayCount = differenceInCalendarDays(now, time);

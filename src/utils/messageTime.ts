@@ -4,8 +4,15 @@ import { daysInWeek } from 'date-fns/constants';
 
 import { i18n } from '@/locales';
 
+let uses24HourClock = true;
+
+export function setUses24HourClock(value: boolean): void {
+  uses24HourClock = value;
+}
+
+/** Returns "08:30" or "8:30 AM". A no-break space keeps the latter on one line. */
 export function formatClockTime(isoTime: string): string {
-  return format(isoTime, 'H:mm');
+  return format(isoTime, uses24HourClock ? 'HH:mm' : 'h:mm\u00A0a');
 }
 
 /** Returns "Today", "Yesterday", a weekday within the last week, or a date such as "11 January". */

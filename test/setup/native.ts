@@ -38,6 +38,9 @@ jest.mock('expo-document-picker', () => require('../mocks/pickers'));
 jest.mock('expo-image-picker', () => require('../mocks/pickers'));
 jest.mock('expo-image-manipulator', () => require('../mocks/imageManipulator'));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+}));
 jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-push-token' })),

@@ -7,6 +7,7 @@ import {
   type AppEnvironment,
   type AppLinks,
 } from '@/hooks/useAppEnvironment';
+import { useClockFormat } from '@/hooks/useClockFormat';
 import { createHttpClient } from '@/services/http';
 import { createAppearanceStore } from '@/store/appearance';
 import { createSessionStore } from '@/store/session';
@@ -33,6 +34,7 @@ export function AppProviders({ adapters, apiUrl, links = {}, children }: AppProv
   const { sessionStore, appearanceStore } = environment;
   const isSessionRestored = useStore(sessionStore, (session) => session.isRestored);
   const appearance = useStore(appearanceStore);
+  useClockFormat();
 
   useEffect(() => {
     void appearanceStore.getState().restorePreference();
