@@ -22,7 +22,9 @@ export interface ListAnchor {
 export interface ConversationViewState {
   sheet: { type: MessageSheetType; messageId: string } | null;
   /** The composer's text while a sent message is edited. The draft stays as it is. */
-  edit: { messageId: string; text: string } | null;
+  edit: { messageId: string; text: string; originalText: string } | null;
+  /** Runs once the user has agreed to discard a changed edit. */
+  actionAfterDiscard: (() => void) | null;
   anchor: ListAnchor;
   /** Each jump sets a new object, which restarts the highlight. */
   highlight: { messageId: string } | null;
@@ -49,6 +51,7 @@ export function createConversationViewStore(
   return createStore<ConversationViewState>(() => ({
     sheet: null,
     edit: null,
+    actionAfterDiscard: null,
     anchor: { key: anchorKey, generation: 0 },
     highlight: null,
     revealedMessageIds: [],
@@ -59,4 +62,14 @@ export function createConversationViewStore(
     hasNavigated: false,
     viewedSequence,
   }));
+}
+
+export function hasChangedEdit({ edit }: ConversationViewState): boolean {
+  return edit !== null && edit.text.trim() !== edit.originalText;
+}
+
+/** Runs `action`, which ends the current edit. If that edit has changes, the user is asked first. */
+export function confirmEndOfEdit(viewStore: ConversationViewStore, action: () => void): void {
+  if (hasChangedEdit(viewStore.getState())) viewStore.setState({ actionAfterDiscard: action });
+  else action();
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,14 +26,17 @@ const REASON_ICONS: Record<ReportReason, IconName> = {
 
 interface ReportFormProps {
   target: ReportTarget;
+  onHasDetailsChange: (hasDetails: boolean) => void;
   onSent: () => void;
 }
 
 /** Asks for a reason, then for optional details. */
-export function ReportForm({ target, onSent }: ReportFormProps) {
+export function ReportForm({ target, onHasDetailsChange, onSent }: ReportFormProps) {
   const { t } = useTranslation();
   const [reason, setReason] = useState<ReportReason | null>(null);
-  const { control, isSending, errorText, sendReport } = useReportForm(target, onSent);
+  const { control, hasDetails, isSending, errorText, sendReport } = useReportForm(target, onSent);
+
+  useEffect(() => onHasDetailsChange(hasDetails), [hasDetails, onHasDetailsChange]);
 
   if (reason === null) {
     return (

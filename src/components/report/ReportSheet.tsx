@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ReportTarget } from '@/services/reports';
 
@@ -13,13 +15,23 @@ interface ReportSheetProps {
 
 export function ReportSheet({ target, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
+  const [hasDetails, setHasDetails] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
   return (
     <Sheet
       isOpen={target !== null}
-      onClose={onClose}
+      onClose={hasDetails ? () => setIsConfirmingDiscard(true) : onClose}
+      isSwipeDisabled={hasDetails}
       title={target ? t(`reports.titles.${target.type}`) : undefined}
     >
-      {target && <ReportForm target={target} onSent={onClose} />}
+      {target && <ReportForm target={target} onHasDetailsChange={setHasDetails} onSent={onClose} />}
+      <DiscardSheet
+        isOpen={isConfirmingDiscard}
+        title={t('reports.discardTitle')}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+      />
     </Sheet>
   );
 }

@@ -33,6 +33,8 @@ export interface SheetProps {
   variant?: 'fit' | 'tall';
   /** Set it when the content has a plain scroll view, whose drags the sheet would take on Android. */
   isHandleOnlyDrag?: boolean;
+  /** Set it while `onClose` may keep the sheet open, because a swipe closes it first. */
+  isSwipeDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -45,6 +47,7 @@ export function SheetModal({
   accessibilityLabel = title,
   variant = 'fit',
   isHandleOnlyDrag = false,
+  isSwipeDisabled = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -100,7 +103,7 @@ export function SheetModal({
                 // Without `detached`, the container clips, and focusing a field scrolls it out of position.
                 detached
                 enableOverDrag={false}
-                enablePanDownToClose
+                enablePanDownToClose={!isSwipeDisabled}
                 enableContentPanningGesture={!isHandleOnlyDrag}
                 enableDynamicSizing={variant === 'fit'}
                 snapPoints={variant === 'tall' ? TALL_SNAP_POINTS : undefined}

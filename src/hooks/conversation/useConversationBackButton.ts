@@ -1,4 +1,5 @@
 import { useBackButton } from '@/hooks/useBackButton';
+import { confirmEndOfEdit } from '@/store/conversationView';
 
 import { useConversationView, useViewState } from './useConversationView';
 
@@ -12,6 +13,7 @@ export function useConversationBackButton(): void {
   useBackButton(hasOpenMode, () => {
     const { searchText, isTrayOpen } = viewStore.getState();
     if (searchText !== null) viewStore.setState({ searchText: null });
-    else viewStore.setState(isTrayOpen ? { isTrayOpen: false } : { edit: null });
+    else if (isTrayOpen) viewStore.setState({ isTrayOpen: false });
+    else confirmEndOfEdit(viewStore, () => viewStore.setState({ edit: null }));
   });
 }

@@ -1,7 +1,7 @@
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { DeletionScope, Message } from '@/services/messages';
 import { copyToClipboard } from '@/store/clipboard';
-import type { MessageSheetType } from '@/store/conversationView';
+import { confirmEndOfEdit, type MessageSheetType } from '@/store/conversationView';
 import { showErrorToast } from '@/store/toast';
 import { triggerHaptic } from '@/utils/haptics';
 
@@ -19,21 +19,26 @@ export function useMessageActions(message: Message) {
     requestAnimationFrame(() => inputRef.current?.focus());
   }
 
+  function showReplyComposer(): void {
+    const text = chats.store.getState().drafts[conversationId]?.text ?? '';
+    chats.actions.setDraft(conversationId, { text, replyToId: messageId });
+    viewStore.setState({ edit: null, searchText: null });
+    focusComposer();
+  }
+
+  function showEditComposer(): void {
+    const text = message.body ?? '';
+    viewStore.setState({ edit: { messageId, text, originalText: text }, searchText: null });
+    focusComposer();
+  }
+
   return {
     ownEmoji,
     openSheet(type: MessageSheetType): void {
       viewStore.setState({ sheet: { type, messageId } });
     },
-    startReply(): void {
-      const text = chats.store.getState().drafts[conversationId]?.text ?? '';
-      chats.actions.setDraft(conversationId, { text, replyToId: messageId });
-      viewStore.setState({ edit: null, searchText: null });
-      focusComposer();
-    },
-    startEdit(): void {
-      viewStore.setState({ edit: { messageId, text: message.body ?? '' }, searchText: null });
-      focusComposer();
-    },
+    startReply: () => confirmEndOfEdit(viewStore, showReplyComposer),
+    startEdit: () => confirmEndOfEdit(viewStore, showEditComposer),
     copyText(): void {
       void copyToClipboard(message.body ?? '');
     },

@@ -23,7 +23,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export function useReportForm(target: ReportTarget, onSent: () => void) {
   const { t } = useTranslation();
   const { http } = useAccountScope();
-  const { control, handleSubmit } = useForm({ defaultValues: { details: '' } });
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { details: '' } });
   const { mutate, isPending, error } = useMutation({
     mutationFn: (values: { reason: ReportReason; details: string }) =>
       createReport(http, { targetType: target.type, targetId: target.id, ...values }),
@@ -33,6 +33,7 @@ export function useReportForm(target: ReportTarget, onSent: () => void) {
 
   return {
     control,
+    hasDetails: formState.isDirty,
     isSending: isPending,
     errorText: error && getErrorText(error),
     sendReport: (reason: ReportReason) =>

@@ -90,6 +90,7 @@ export const conversation = {
     cancelReply: 'Cancel reply',
     editing: 'Edit message',
     cancelEdit: 'Cancel editing',
+    discardEditTitle: 'Discard your changes?',
     saveEdit: 'Save changes',
     mention: 'Mention {{name}}',
   },

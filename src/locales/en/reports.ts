@@ -21,6 +21,7 @@ export const reports = {
   detailsLabel: 'Details (optional)',
   detailsPlaceholder: 'Anything that helps our moderators',
   changeReason: 'Choose another reason',
+  discardTitle: 'Discard this report?',
   submit: 'Send report',
   sent: 'Thanks. Our moderators will take a look.',
 } as const;

@@ -12,6 +12,7 @@ import type { Message } from '@/services/messages';
 import type { MessageSheetType } from '@/store/conversationView';
 import { findMessage } from '@/sync/thread';
 
+import { EditGuard } from './EditGuard';
 import { ForwardSheet } from './ForwardSheet';
 import { MessageMenu } from './MessageMenu';
 import { ReactionsSheet } from './ReactionsSheet';
@@ -47,15 +48,21 @@ export function MessageSheets({ conversation }: { conversation: Conversation }) 
     if (isObsolete) viewStore.setState({ sheet: null });
   }, [isObsolete, viewStore]);
 
-  if (!message) return null;
+  // Every edit starts from a message's menu.
+  if (!messageId) return null;
   return (
-    <SheetsForMessage
-      conversation={conversation}
-      message={message}
-      hasFailed={Boolean(entry?.errorCode)}
-      openType={sheet?.type}
-      onClose={() => viewStore.setState({ sheet: null })}
-    />
+    <>
+      <EditGuard />
+      {message && (
+        <SheetsForMessage
+          conversation={conversation}
+          message={message}
+          hasFailed={Boolean(entry?.errorCode)}
+          openType={sheet?.type}
+          onClose={() => viewStore.setState({ sheet: null })}
+        />
+      )}
+    </>
   );
 }
 
