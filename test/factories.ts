@@ -2,7 +2,7 @@ import { buildCredentials, type Credentials, signUp, type TestUser } from '../e2
 
 export { createGroup, createInvitePath, removeMember } from '../e2e/harness/groups';
 export { sendDemoFile, uploadDemoFile } from '../e2e/harness/media';
-export { createPost } from '../e2e/harness/posts';
+export { createComment, createPost } from '../e2e/harness/posts';
 export { createStory } from '../e2e/harness/stories';
 export {
   createDirectConversation,

@@ -7,6 +7,7 @@ import type { AccountCore, CloseReason } from './accountCore';
 import { keepActivitiesCurrent } from './activities';
 import { type Chats, openChats } from './chats';
 import { createConnectionStore, startConnection } from './connection';
+import { keepCachedContentVisible } from './contentCleanup';
 import { type MediaDomain, openMediaDomain } from './media';
 import { deleteOrphanedAttachments, keepMediaCacheCurrent } from './mediaCleanup';
 import { type Notifications, openNotifications } from './notifications';
@@ -38,9 +39,7 @@ interface AccountScopeOptions {
 async function openDomains(core: AccountCore, close: AccountScope['close']): Promise<AccountScope> {
   core.addCleanup(() => core.queryClient.clear());
   core.addCleanup(await persistQueries(core.queryClient, core.cacheStorage));
-  core.addCleanup(
-    keepQueriesCurrent(core.queryClient, core.realtime, core.connection, core.userId),
-  );
+  core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection));
 
   const media = await openMediaDomain(core);
   const chats = await openChats(core, {
@@ -61,6 +60,7 @@ async function openDomains(core: AccountCore, close: AccountScope['close']): Pro
 
   await deleteOrphanedAttachments(scope);
   keepActivitiesCurrent(scope);
+  keepCachedContentVisible(scope);
   keepMediaCacheCurrent(scope);
   keepPostsCurrent(scope);
   keepStoriesCurrent(scope);

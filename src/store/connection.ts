@@ -25,6 +25,15 @@ export function isWaitingForNetwork(state: ConnectionState): boolean {
   return state.networkType === 'none' || state.realtimeStatus === 'disconnected';
 }
 
+/** Calls `listener` when events may have been missed: on a connection or a return to the app. */
+export function subscribeToReconnection(store: ConnectionStore, listener: () => void): () => void {
+  return store.subscribe((state, previous) => {
+    const hasConnected =
+      state.realtimeStatus === 'connected' && previous.realtimeStatus !== 'connected';
+    if (hasConnected || (state.isForeground && !previous.isForeground)) listener();
+  });
+}
+
 /** Opens the socket, and verifies it on each network change and return to the foreground. */
 export function startConnection(
   store: ConnectionStore,

@@ -33,15 +33,18 @@ function updatePages<Item>(
   }
 }
 
+export function listPagedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<PagedData<Item>>({ queryKey })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+}
+
 export function findPagedItem<Item extends Row>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   id: string,
 ): Item | undefined {
-  return queryClient
-    .getQueriesData<PagedData<Item>>({ queryKey })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((item) => item.id === id);
+  return listPagedItems<Item>(queryClient, queryKey).find((item) => item.id === id);
 }
 
 export function prependPagedItem(queryClient: QueryClient, queryKey: QueryKey, row: Row): void {
@@ -58,4 +61,20 @@ export function replacePagedItem(queryClient: QueryClient, queryKey: QueryKey, r
 
 export function removePagedItem(queryClient: QueryClient, queryKey: QueryKey, id: string): void {
   updatePages<Row>(queryClient, queryKey, (items) => items.filter((item) => item.id !== id));
+}
+
+/** Refetches a cached list. It needs `fetchPage`, because a restored query has no function. */
+export async function refetchPages<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | null) => Promise<Page<Item>>,
+): Promise<void> {
+  if (!queryClient.getQueryState(queryKey)) return;
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.prefetchInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (lastPage: Page<Item>) => lastPage.nextCursor,
+  });
 }

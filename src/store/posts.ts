@@ -1,12 +1,17 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/services/http';
-import { fetchComments, fetchPost, type Comment, type Post } from '@/services/posts';
+import { fetchComments, fetchPost, type Post } from '@/services/posts';
 import type { MediaCache } from '@/sync/mediaCache';
-import type { Page } from '@/types/api';
 
 import type { AccountCore } from './accountCore';
-import { findPagedItem, prependPagedItem, removePagedItem, replacePagedItem } from './pagedCache';
+import {
+  findPagedItem,
+  prependPagedItem,
+  refetchPages,
+  removePagedItem,
+  replacePagedItem,
+} from './pagedCache';
 
 type PostScope = Pick<AccountCore, 'http' | 'queryClient'> & { mediaCache: MediaCache };
 
@@ -14,6 +19,7 @@ export const postKeys = {
   lists: ['postLists'],
   feed: ['postLists', 'feed'],
   timeline: (userId: string) => ['postLists', 'timeline', userId],
+  details: ['post'],
   post: (postId: string) => ['post', postId],
   comments: (postId: string) => ['post', postId, 'comments'],
   likers: (postId: string) => ['post', postId, 'likers'],
@@ -79,13 +85,9 @@ export async function refreshPost(scope: PostScope, postId: string): Promise<voi
   await Promise.all([
     queryClient.prefetchQuery(getPostQueryOptions(scope, postId)),
     queryClient.invalidateQueries({ queryKey: postKeys.likers(postId) }),
-    queryClient.getQueryState(postKeys.comments(postId)) &&
-      queryClient.prefetchInfiniteQuery({
-        queryKey: postKeys.comments(postId),
-        queryFn: ({ pageParam }) => fetchComments(http, postId, pageParam),
-        initialPageParam: null as string | null,
-        getNextPageParam: (lastPage: Page<Comment>) => lastPage.nextCursor,
-      }),
+    refetchPages(queryClient, postKeys.comments(postId), (cursor) =>
+      fetchComments(http, postId, cursor),
+    ),
   ]);
 }
 

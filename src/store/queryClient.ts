@@ -3,7 +3,7 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { ApiError, hasErrorCode } from '@/services/http';
 import type { RealtimeClient } from '@/services/realtime';
 
-import type { ConnectionStore } from './connection';
+import { subscribeToReconnection, type ConnectionStore } from './connection';
 import { showErrorToast } from './toast';
 
 declare module '@tanstack/react-query' {
@@ -45,36 +45,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Refetches the displayed queries, and drops the others that hold anything of `userId`. */
-export function invalidateUserQueries(queryClient: QueryClient, userId: string): Promise<void> {
-  queryClient.removeQueries({
-    predicate: (query) =>
-      query.getObserversCount() === 0 &&
-      JSON.stringify([query.queryKey, query.state.data]).includes(userId),
-  });
-  return queryClient.invalidateQueries();
-}
-
 /** Refetches when events may have been missed, and when what the account may see changes. */
 export function keepQueriesCurrent(
   queryClient: QueryClient,
   realtime: RealtimeClient,
   connection: ConnectionStore,
-  ownUserId: string,
 ): () => void {
+  const invalidateQueries = () => void queryClient.invalidateQueries();
   const unsubscribeCallbacks = [
-    connection.subscribe((state, previous) => {
-      const hasConnected =
-        state.realtimeStatus === 'connected' && previous.realtimeStatus !== 'connected';
-      if (hasConnected || (state.isForeground && !previous.isForeground)) {
-        void queryClient.invalidateQueries();
-      }
-    }),
-    realtime.subscribe('friendship:updated', () => void queryClient.invalidateQueries()),
-    realtime.subscribe('user:updated', ({ id }) => {
-      if (id === ownUserId) void queryClient.invalidateQueries();
-      else void invalidateUserQueries(queryClient, id);
-    }),
+    subscribeToReconnection(connection, invalidateQueries),
+    realtime.subscribe('friendship:updated', invalidateQueries),
+    realtime.subscribe('user:updated', invalidateQueries),
   ];
   return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
 }

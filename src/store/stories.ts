@@ -19,7 +19,7 @@ export function updateCachedStory(queryClient: QueryClient, id: string, change: 
   );
 }
 
-function removeCachedStory(queryClient: QueryClient, id: string): void {
+export function removeCachedStory(queryClient: QueryClient, id: string): void {
   queryClient.setQueriesData<Story[]>({ queryKey: STORY_LISTS_QUERY_KEY }, (stories) =>
     stories?.filter((story) => story.id !== id),
   );

@@ -22,6 +22,7 @@ class Scenario:
     story: dict
     viewer_post: dict
     viewer_story: dict
+    comment: dict
     direct_conversation_id: str | None
     private_media_id: str
     forwarded_media_id: str
@@ -37,7 +38,7 @@ async def create_scenario(owner, viewer, bystander, connect_socket):
 
     viewer_post = await create_post(viewer)
     viewer_story = await create_story(viewer, "everyone")
-    await create_comment(owner, viewer_post)
+    comment = await create_comment(owner, viewer_post)
     await like_post(owner, viewer_post)
     await view_story(owner, viewer_story)
 
@@ -60,6 +61,7 @@ async def create_scenario(owner, viewer, bystander, connect_socket):
         story=await create_story(owner, "everyone"),
         viewer_post=viewer_post,
         viewer_story=viewer_story,
+        comment=comment,
         direct_conversation_id=None
         if is_same_user
         else await open_direct_conversation(viewer, owner),
@@ -79,6 +81,12 @@ async def is_listed(viewer, path, text, **parameters):
     response = await viewer.get(path, params=parameters)
     assert response.is_success or response.status_code == 404, response.text
     return response.is_success and text in str(response.json()["items"])
+
+
+async def is_available(viewer, kind, content_id):
+    items = [{"kind": kind, "id": content_id}]
+    response = await viewer.post("/content/availability", json={"items": items})
+    return read_json(response)["unavailableItems"] == []
 
 
 async def can_reply_to_story(scenario):
@@ -130,6 +138,11 @@ async def probe_surfaces(scenario):
         "story view by owner": await is_listed(
             viewer, f"/stories/{scenario.viewer_story['id']}/views", owner_id
         ),
+        "cached profile": await is_available(viewer, "profile", owner_id),
+        "cached post": await is_available(viewer, "post", post_id),
+        "cached story": await is_available(viewer, "story", story_id),
+        "cached comment": await is_available(viewer, "comment", scenario.comment["id"]),
+        "cached like": await is_available(viewer, "user", owner_id),
         "inbox": await is_listed(viewer, "/activities", owner_id),
         "search in shared chat": await is_listed(
             viewer, "/messages/search", "shared", query="marm"

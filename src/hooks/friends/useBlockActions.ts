@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { blockUser, unblockUser } from '@/services/blocks';
-import { invalidateUserQueries } from '@/store/queryClient';
 
 export function useBlockActions(userId: string) {
   const { http, queryClient } = useAccountScope();
-  const onSuccess = () => invalidateUserQueries(queryClient, userId);
+  const onSuccess = () => queryClient.invalidateQueries();
   const block = useMutation({ mutationFn: () => blockUser(http, userId), onSuccess });
   const unblock = useMutation({ mutationFn: () => unblockUser(http, userId), onSuccess });
   return {

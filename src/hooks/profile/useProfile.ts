@@ -6,12 +6,13 @@ import { getLoadState } from '@/hooks/loadState';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { fetchProfile } from '@/services/profiles';
 import type { Relation, UserSummary } from '@/services/users';
+import { PROFILE_QUERY_KEY } from '@/store/profiles';
 import type { ChatState } from '@/sync/chatState';
 
 export function useProfile(userId: string) {
   const { http } = useAccountScope();
   const query = useQuery({
-    queryKey: ['profile', userId],
+    queryKey: [...PROFILE_QUERY_KEY, userId],
     queryFn: () => fetchProfile(http, userId),
   });
   return { ...getLoadState(query), profile: query.data };
