@@ -81,6 +81,23 @@ test('playback resumes at 2 s after the viewer list closes', async () => {
   expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
 });
 
+test('a hold pauses the story until the release', async () => {
+  const { user, friend } = await createFriendWithStories(2);
+  await renderApp({ user, path: `/story/${friend.id}` });
+  const displayPhoto = await waitForPhoto();
+  stopClock();
+  displayPhoto();
+
+  fireEvent(screen.getByRole('button', { name: 'Next story' }), 'longPress');
+  advanceTime(9000);
+  fireEvent(screen.getByRole('button', { name: 'Next story' }), 'pressOut');
+  advanceTime(4900);
+
+  expect(screen.getByLabelText('Story 1 of 2')).toBeOnTheScreen();
+  advanceTime(100);
+  expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
+});
+
 test('a story stays until 23 h 59 min and disappears at 24 h', async () => {
   const { user, story } = await createFriendWithStories(1);
   await renderApp({ user, path: '/feed' });
