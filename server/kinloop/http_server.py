@@ -7,6 +7,7 @@ from starlette.types import ASGIApp
 
 from kinloop.config import Settings
 from kinloop.realtime.server import MAX_FRAME_BYTES
+from kinloop.realtime.websocket import WebSocketProtocol
 
 SOCKET_DRAIN_TIMEOUT_SECONDS = 10
 REQUEST_DRAIN_TIMEOUT_SECONDS = 15
@@ -30,7 +31,7 @@ def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
         host=settings.host,
         port=settings.port,
         # This implementation, without compression, needs half the memory per connection.
-        ws="websockets-sansio",
+        ws=WebSocketProtocol,
         ws_per_message_deflate=False,
         ws_max_size=MAX_FRAME_BYTES,
         # Engine.IO has its own heartbeat.

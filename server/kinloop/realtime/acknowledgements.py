@@ -2,7 +2,6 @@
 
 from collections.abc import Awaitable
 from http import HTTPStatus
-from typing import Any
 
 import structlog
 from pydantic import ValidationError
@@ -24,7 +23,7 @@ INTERNAL_ERROR = EventError(code="internal_error", message="The server failed", 
 logger = structlog.get_logger(__name__)
 
 
-async def acknowledge_event(handling: Awaitable[Schema | None]) -> dict[str, Any]:
+async def acknowledge_event(handling: Awaitable[Schema | None]) -> Schema:
     try:
         acknowledgement = await handling or EmptyAcknowledgement()
     except ValidationError as error:
@@ -36,7 +35,7 @@ async def acknowledge_event(handling: Awaitable[Schema | None]) -> dict[str, Any
         acknowledgement = ErrorAcknowledgement(error=INTERNAL_ERROR)
     if isinstance(acknowledgement, ErrorAcknowledgement):
         EVENT_ERRORS.labels(acknowledgement.error.code).inc()
-    return acknowledgement.model_dump(mode="json")
+    return acknowledgement
 
 
 def _acknowledge_refusal(error: ApiError) -> ErrorAcknowledgement:

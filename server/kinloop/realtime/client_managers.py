@@ -1,6 +1,7 @@
 """Delivers events and session revocations to the sockets of one process, or of several."""
 
 import asyncio
+from collections import defaultdict
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
@@ -16,17 +17,51 @@ from kinloop.adapters.shared_redis import (
     SharedRedis,
 )
 from kinloop.metrics import REDIS_FAILURES
-from kinloop.realtime.server import QueueingManager
+from kinloop.realtime.server import TextPacket
 
 MAX_UNPUBLISHED_EVENT_COUNT = 10_000
 
 logger = structlog.get_logger(__name__)
 
 
-class LocalManager(QueueingManager):
+class LocalManager(socketio.AsyncManager):  # type: ignore[misc]
+    def __init__(self) -> None:
+        super().__init__()
+        self._rooms_by_sid: defaultdict[str, list[str | None]] = defaultdict(list)
+
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
         yield
+
+    async def emit(
+        self,
+        event: str,
+        data: object,
+        namespace: str,
+        room: str | list[str] | None = None,
+        skip_sid: str | None = None,
+        **_options: Any,
+    ) -> None:
+        """Encode once, and start no task. Callbacks and a list in `skip_sid` are not supported."""
+        participants = self.get_participants(namespace, room)
+        self.server.write_packet(
+            TextPacket(socketio.packet.EVENT, [event, data], namespace),
+            [eio_sid for sid, eio_sid in participants if sid != skip_sid],
+        )
+
+    def basic_enter_room(
+        self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
+    ) -> None:
+        super().basic_enter_room(sid, namespace, room, eio_sid)
+        self._rooms_by_sid[sid].append(room)
+
+    def basic_disconnect(self, sid: str, namespace: str, **_options: Any) -> None:
+        """Leave the socket's rooms, for which the default searches the rooms of every socket."""
+        for room in self._rooms_by_sid.pop(sid, ()):
+            self.basic_leave_room(sid, namespace, room)
+        for pending_sids in (self.pending_connect, self.pending_disconnect):
+            if sid in pending_sids.get(namespace, ()):
+                pending_sids[namespace].remove(sid)
 
     async def close_room(self, room: str | None, namespace: str) -> None:
         """Disconnect the room's sockets, which the default only removes. None is every socket."""
@@ -40,7 +75,8 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
     def __init__(self, redis: SharedRedis) -> None:
         # A channel spans all databases of a Redis, so its name has the database number.
         database_number = redis.client.connection_pool.connection_kwargs.get("db", 0)
-        super().__init__(
+        socketio.AsyncRedisManager.__init__(
+            self,
             redis.url,
             channel=f"kinloop:events:{database_number}",
             redis_options={

@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Any
 
 import socketio
 import structlog
@@ -103,7 +102,7 @@ class Gateway:
 
     async def _handle_event(
         self, name: str, sid: str, payload: object = None, *_arguments: object
-    ) -> dict[str, Any]:
+    ) -> Schema:
         self._active_event_count += 1
         try:
             return await acknowledge_event(self._dispatch_event(name, sid, payload))

@@ -30,9 +30,7 @@ class SocketEventPublisher:
         if not user_ids:
             return  # python-socketio broadcasts to every client when `to` is empty.
         rooms = [get_user_room(user_id) for user_id in user_ids]
-        await self._server.emit(
-            name, body.model_dump(mode="json"), to=rooms, skip_sid=skipped_connection_id
-        )
+        await self._server.emit(name, body, to=rooms, skip_sid=skipped_connection_id)
 
     async def close_sessions(self, session_ids: Collection[UUID]) -> None:
         for session_id in session_ids:

@@ -1,14 +1,20 @@
-"""The Socket.IO server, with a serializer and a client manager that cost less per event."""
+"""The Socket.IO server, with a serializer and a send path that cost less per event."""
 
-from typing import Any
+from collections.abc import Iterable
 
 import engineio
 import orjson
 import socketio
 
 from kinloop.config import Settings
+from kinloop.realtime.websocket import encode_text_frame, get_transport, write_frame
+from kinloop.schemas.common import Schema
 
 MAX_FRAME_BYTES = 512 * 1024
+
+
+def _encode_schema(body: Schema) -> orjson.Fragment:
+    return orjson.Fragment(body.model_dump_json())
 
 
 class PacketJson:
@@ -19,40 +25,33 @@ class PacketJson:
 
     @staticmethod
     def dumps(data: object, **_options: object) -> str:
-        return orjson.dumps(data).decode()
+        return orjson.dumps(data, default=_encode_schema).decode()
 
 
 class TextPacket(socketio.packet.Packet):  # type: ignore[misc]
-    """No event has binary data, so no body needs to be searched for it."""
+    """No event has binary data, so no body needs to be searched for it. A body can be a Schema."""
 
     uses_binary_events = False
     json = PacketJson
 
 
-class QueueingManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Appends an event to each recipient's send queue, where the default starts a task for each.
+class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
+    """Writes Socket.IO packets straight to the sockets. Engine.IO sends only its own."""
 
-    It supports neither callbacks nor a list in `skip_sid`.
-    """
+    def write_packet(self, packet: TextPacket, eio_sids: Iterable[str]) -> None:
+        message = engineio.packet.Packet(engineio.packet.MESSAGE, packet.encode())
+        frame = encode_text_frame(message.encode())
+        for eio_sid in eio_sids:
+            if environ := self.environ.get(eio_sid):
+                write_frame(get_transport(environ), frame)
 
-    async def emit(
-        self,
-        event: str,
-        data: object,
-        namespace: str,
-        room: str | list[str] | None = None,
-        skip_sid: str | None = None,
-        **_options: Any,
-    ) -> None:
-        text = TextPacket(socketio.packet.EVENT, [event, data], namespace).encode()
-        packet = engineio.packet.Packet(engineio.packet.MESSAGE, text)
-        for sid, transport_id in self.get_participants(namespace, room):
-            if sid != skip_sid:
-                await self.server.eio.send_packet(transport_id, packet)
+    async def _send_packet(self, eio_sid: str, packet: TextPacket) -> None:
+        """Replies take the path of events, so that no event overtakes the handshake's reply."""
+        self.write_packet(packet, [eio_sid])
 
 
-def create_socket_server(settings: Settings, manager: QueueingManager) -> socketio.AsyncServer:
-    return socketio.AsyncServer(
+def create_socket_server(settings: Settings, manager: socketio.AsyncManager) -> SocketServer:
+    return SocketServer(
         async_mode="asgi",
         client_manager=manager,
         serializer=TextPacket,

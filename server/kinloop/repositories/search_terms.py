@@ -12,7 +12,8 @@ import regex
 MAX_TERM_LENGTH = 100
 
 UNSPACED = r"[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"
-WORD_CHARACTER = rf"[[\p{{L}}\p{{N}}\p{{M}}]--{UNSPACED}]"
+# `a-z` is first only for speed: the script properties are slow to test.
+WORD_CHARACTER = rf"[a-z[[\p{{L}}\p{{N}}\p{{M}}]--{UNSPACED}]]"
 # The lookahead captures the next character without consuming it, so that the pairs overlap.
 TERM_PATTERN = regex.compile(
     rf"({WORD_CHARACTER}{{1,{MAX_TERM_LENGTH}}}|{UNSPACED}(?=({UNSPACED})?)|\S)", regex.VERSION1
