@@ -1,5 +1,6 @@
 """Stores batches of sent messages, on a connection that runs nothing else."""
 
+import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -12,6 +13,14 @@ from pydantic import PostgresDsn
 
 from kinloop.repositories.message_batch_statement import STORE_ANY_DRAFTS, STORE_PLAIN_DRAFTS
 
+STORE_TIMEOUT_SECONDS = 30
+# Errors that one send, or a concurrent transaction, can cause on a healthy connection.
+ROW_ERRORS = (
+    asyncpg.DataError,
+    asyncpg.DeadlockDetectedError,
+    asyncpg.IntegrityConstraintViolationError,
+    asyncpg.ProgramLimitExceededError,
+)
 # Planning takes longer than running, so one plan is kept. It must use the indexes, however small
 # the tables were when it was made.
 CONNECTION_SETTINGS = {
@@ -66,21 +75,47 @@ class DraftResult(NamedTuple):
     sticker_json: str | None
 
 
-async def open_connection(database_url: PostgresDsn) -> asyncpg.Connection:
-    """Connect for `store_drafts`. SQLAlchemy's execution layer would double its CPU time."""
-    return await asyncpg.connect(str(database_url), server_settings=CONNECTION_SETTINGS)
+class BatchConnection:
+    """Connects on demand, with asyncpg: SQLAlchemy's execution layer would double the CPU time."""
 
+    def __init__(self, database_url: PostgresDsn, name: str, lock_timeout_ms: int) -> None:
+        """A `lock_timeout_ms` of 0 waits for locks until the batch itself times out."""
+        self._database_url = str(database_url)
+        self._settings = CONNECTION_SETTINGS | {
+            "application_name": name,
+            "lock_timeout": str(lock_timeout_ms),
+        }
+        self._connection: asyncpg.Connection | None = None
 
-async def store_drafts(
-    connection: asyncpg.Connection, drafts: Sequence[MessageDraft], current_time: datetime
-) -> list[DraftResult]:
-    """Insert the permitted drafts, whose ids differ, in order. Return one result per draft."""
-    for index, draft in enumerate(drafts):
-        draft.batch_index = index
-    has_references = any(draft.has_references() for draft in drafts)
-    rows = await connection.fetch(
-        STORE_ANY_DRAFTS if has_references else STORE_PLAIN_DRAFTS,
-        orjson.dumps(drafts, default=str).decode(),
-        current_time,
-    )
-    return [DraftResult(*row) for row in rows]
+    async def store_drafts(
+        self, drafts: Sequence[MessageDraft], current_time: datetime
+    ) -> list[DraftResult]:
+        """Insert the permitted drafts, whose ids differ, in order. Return one result per draft."""
+        for index, draft in enumerate(drafts):
+            draft.batch_index = index
+        has_references = any(draft.has_references() for draft in drafts)
+        try:
+            async with asyncio.timeout(STORE_TIMEOUT_SECONDS):
+                connection = await self._ensure_connection()
+                rows = await connection.fetch(
+                    STORE_ANY_DRAFTS if has_references else STORE_PLAIN_DRAFTS,
+                    orjson.dumps(drafts, default=str).decode(),
+                    current_time,
+                )
+        except (*ROW_ERRORS, asyncpg.LockNotAvailableError):
+            raise
+        except Exception:
+            self.close()
+            raise
+        return [DraftResult(*row) for row in rows]
+
+    def close(self) -> None:
+        if self._connection:
+            self._connection.terminate()
+
+    async def _ensure_connection(self) -> asyncpg.Connection:
+        if self._connection is None or self._connection.is_closed():
+            self._connection = await asyncpg.connect(
+                self._database_url, server_settings=self._settings
+            )
+        return self._connection

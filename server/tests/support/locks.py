@@ -4,10 +4,14 @@ import asyncio
 
 from sqlalchemy import text
 
+from kinloop.services.message_writer import WRITER_NAME
+
+# The first writer hands a send to the deferred writer when it has waited for a moment.
 WAITER_COUNT_QUERY = text(
     "SELECT count(*) FROM pg_stat_activity"
     " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+    " AND application_name != :writer_name"
+).bindparams(writer_name=WRITER_NAME)
 POLL_INTERVAL_SECONDS = 0.01
 
 
