@@ -36,6 +36,18 @@ test('unfriending removes the row', async () => {
   expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
 });
 
+test('a search hides the friends that do not match', async () => {
+  const user = await createUser();
+  await createFriendship(user, await createUser({ displayName: 'Maya' }));
+  await createFriendship(user, await createUser({ displayName: 'Dara' }));
+  await renderApp({ user, path: '/friends' });
+
+  await userEvent.paste(await screen.findByPlaceholderText('Search your friends'), 'may');
+
+  expect(await screen.findByText('Maya')).toBeOnTheScreen();
+  expect(screen.queryByText('Dara')).not.toBeOnTheScreen();
+});
+
 test('a first load without a network offers Retry', async () => {
   const user = await createUser();
 
