@@ -12,8 +12,9 @@ interface CodeRecipientProps {
 export function CodeRecipient({ email, onEdit }: CodeRecipientProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    // The button moves under an address that needs the full width.
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="max-w-full">
         <Text tone="secondary">{t('auth.codeSentTo')}</Text>
         <Text weight="semibold">{email}</Text>
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { usePackActions } from '@/hooks/stickers/usePackActions';
 import { usePackStatus } from '@/hooks/stickers/usePackStatus';
 import type { StickerPack } from '@/services/stickers';
@@ -40,7 +41,12 @@ export function PackButton({ pack, isOnBanner = false }: PackButtonProps) {
       aria-label={accessibilityLabel}
       className="my-[5px] min-h-[34px] justify-center rounded-full bg-input px-4 py-1"
     >
-      <Text variant="label" weight="semibold" tone="secondary">
+      <Text
+        variant="label"
+        weight="semibold"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

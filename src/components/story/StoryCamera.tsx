@@ -78,25 +78,27 @@ export function StoryCamera({ onSelect }: { onSelect: (media: LocalMedia) => voi
             onPress={() => setIsFlashOn(!isFlashOn)}
           />
         </View>
-        <View className="flex-1">
+        <ScrollView
+          className="flex-1"
+          contentContainerClassName="grow justify-end"
+          alwaysBounceVertical={false}
+        >
           {(permission.isDenied || hasCameraFailed) && (
-            <ScrollView contentContainerClassName="grow">
-              <EmptyState
-                artwork="camera"
-                title={t('stories.noCameraTitle')}
-                message={t('stories.noCameraMessage')}
-              />
-            </ScrollView>
+            <EmptyState
+              artwork="camera"
+              title={t('stories.noCameraTitle')}
+              message={t('stories.noCameraMessage')}
+            />
           )}
-        </View>
-        <PickerPermissionNote
-          isCameraDenied={permission.isDenied}
-          isGalleryDenied={picker.isGalleryDenied}
-          className="mx-4"
-        />
-        {mode === 'video' && microphone.isDenied && (
-          <PermissionNote text={t('stories.microphoneDenied')} className="mx-4 mt-2" />
-        )}
+          <PickerPermissionNote
+            isCameraDenied={permission.isDenied}
+            isGalleryDenied={picker.isGalleryDenied}
+            className="mx-4"
+          />
+          {mode === 'video' && microphone.isDenied && (
+            <PermissionNote text={t('stories.microphoneDenied')} className="mx-4 mt-2" />
+          )}
+        </ScrollView>
         <View className="flex-row items-center justify-evenly py-5">
           <IconButton
             icon="images-outline"

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -42,7 +44,13 @@ export function Chip({ label, onPress, variant = 'unselected', leading }: ChipPr
         )}
       >
         {leading}
-        <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </Text>
         {isRemovable && <Icon name="close" size={16} tone={tone} />}

@@ -1,12 +1,16 @@
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
 import { FONT_FAMILIES } from '@/constants/fonts';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useSheetAction } from '@/hooks/useSheetAction';
 import { useThemeColors } from '@/hooks/useTheme';
 
 import { Sheet } from './Sheet';
 
+const EMOJI_SIZE = 28;
 const PICKER_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
   // The library centres the bar, which cuts off both ends on a narrow screen instead of scrolling.
@@ -18,6 +22,51 @@ const PICKER_STYLES = {
   },
 } as const;
 
+interface EmojiGridProps {
+  fontScale: number;
+  onSelect: (emoji: string) => void;
+}
+
+function EmojiGrid({ fontScale, onSelect }: EmojiGridProps) {
+  const colors = useThemeColors();
+  const [emojiSize, setEmojiSize] = useState(EMOJI_SIZE);
+
+  // The library takes its column count from the first `emojiSize`, and has no font scale limit.
+  // Reducing the size after the first render keeps large emoji inside their columns.
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    setEmojiSize(EMOJI_SIZE * Math.min(1, MAX_COMPACT_FONT_SCALE / fontScale));
+  }, [fontScale]);
+
+  return (
+    <EmojiKeyboard
+      onEmojiSelected={({ emoji }) => onSelect(emoji)}
+      emojiSize={emojiSize}
+      enableSearchBar
+      disableSafeArea
+      categoryPosition="top"
+      styles={PICKER_STYLES}
+      theme={{
+        container: colors.surface,
+        header: colors.secondary,
+        skinTonesContainer: colors.chip,
+        category: {
+          icon: colors.secondary,
+          iconActive: colors.accent,
+          container: colors.surface,
+          containerActive: colors.accentTint,
+        },
+        search: {
+          background: colors.input,
+          text: colors.primary,
+          placeholder: colors.secondary,
+          icon: colors.secondary,
+        },
+      }}
+    />
+  );
+}
+
 interface EmojiPickerProps {
   isOpen: boolean;
   /** Also called on a selection. */
@@ -28,7 +77,7 @@ interface EmojiPickerProps {
 /** The library's own modal leaves its search field under Android's keyboard and navigation bar. */
 export function EmojiPicker({ isOpen, onClose, onSelect }: EmojiPickerProps) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
   const { closeThenRun, handleDismiss } = useSheetAction(onClose);
 
   return (
@@ -40,29 +89,10 @@ export function EmojiPicker({ isOpen, onClose, onSelect }: EmojiPickerProps) {
       onDismiss={handleDismiss}
       accessibilityLabel={t('common.emoji')}
     >
-      <EmojiKeyboard
-        onEmojiSelected={({ emoji }) => closeThenRun(() => onSelect(emoji))}
-        enableSearchBar
-        disableSafeArea
-        categoryPosition="top"
-        styles={PICKER_STYLES}
-        theme={{
-          container: colors.surface,
-          header: colors.secondary,
-          skinTonesContainer: colors.chip,
-          category: {
-            icon: colors.secondary,
-            iconActive: colors.accent,
-            container: colors.surface,
-            containerActive: colors.accentTint,
-          },
-          search: {
-            background: colors.input,
-            text: colors.primary,
-            placeholder: colors.secondary,
-            icon: colors.secondary,
-          },
-        }}
+      <EmojiGrid
+        key={fontScale}
+        fontScale={fontScale}
+        onSelect={(emoji) => closeThenRun(() => onSelect(emoji))}
       />
     </Sheet>
   );
