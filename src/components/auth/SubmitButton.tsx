@@ -20,13 +20,12 @@ export function SubmitButton({ label, variant, submission }: SubmitButtonProps) 
   return (
     <View className="gap-3 pt-2">
       {error !== null && (
-        <View className="overflow-hidden rounded-xl">
-          <Banner
-            text={getErrorText(error)}
-            variant={canRetry ? 'warning' : 'danger'}
-            icon={canRetry ? 'cloud-offline-outline' : 'alert-circle-outline'}
-          />
-        </View>
+        <Banner
+          isInset
+          text={getErrorText(error)}
+          variant={canRetry ? 'warning' : 'danger'}
+          icon={canRetry ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        />
       )}
       <Button
         label={canRetry ? t('common.retry') : label}

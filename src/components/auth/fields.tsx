@@ -35,6 +35,7 @@ export function EmailField<Values extends FieldValues>(props: AccountFieldProps<
   return (
     <FormField
       label={t('auth.email')}
+      placeholder={t('auth.emailPlaceholder')}
       rules={{ validate: validateEmail }}
       inputMode="email"
       autoComplete="email"
@@ -81,6 +82,7 @@ export function DisplayNameField<Values extends FieldValues>(props: AccountField
   return (
     <FormField
       label={t('auth.displayName')}
+      placeholder={t('auth.displayNamePlaceholder')}
       rules={{ validate: validateDisplayName }}
       characterLimit={MAX_DISPLAY_NAME_LENGTH}
       autoComplete="name"
@@ -96,6 +98,7 @@ export function HandleField<Values extends FieldValues>(props: AccountFieldProps
   return (
     <FormField
       label={t('auth.handle')}
+      placeholder={t('auth.handlePlaceholder')}
       hint={t('auth.handleHint')}
       rules={{ validate: validateHandle }}
       prefix="@"

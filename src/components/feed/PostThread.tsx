@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { List } from '@/components/ui/List';
@@ -30,7 +31,8 @@ export function PostThread({ post }: { post: Post }) {
     loading: <UserListSkeleton />,
     error: <LoadErrorState error={comments.loadError} onRetry={comments.reload} />,
     ready: (
-      <View className="p-8">
+      <View className="items-center gap-3 p-8">
+        <Artwork name="comment" size={56} />
         <Text variant="subhead" tone="secondary" className="text-center">
           {t('feed.noComments')}
         </Text>

@@ -22,6 +22,7 @@ export function GroupNameField({ control, className }: GroupNameFieldProps) {
       name="name"
       rules={{ validate: validateName }}
       label={t('groups.form.name')}
+      placeholder={t('groups.form.namePlaceholder')}
       characterLimit={MAX_GROUP_NAME_LENGTH}
       autoCapitalize="words"
       returnKeyType="done"

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Share, View } from 'react-native';
+import { Share, View } from 'react-native';
 
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { PageScrollView } from '@/components/ui/PageScrollView';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Text } from '@/components/ui/Text';
@@ -42,7 +43,7 @@ export function InviteLinkDetails({
   }
 
   return (
-    <ScrollView>
+    <PageScrollView>
       <GroupHeading
         avatar={<ConversationAvatar conversation={group} size={GROUP_AVATAR_SIZE} />}
         name={name}
@@ -101,6 +102,6 @@ export function InviteLinkDetails({
         confirmLabel={t('groups.invite.revokeConfirm')}
         isDestructive
       />
-    </ScrollView>
+    </PageScrollView>
   );
 }

@@ -18,7 +18,7 @@ export function InviteLinkScreen() {
   return (
     <GroupGate title={title} skeleton={<GroupSkeleton />} requiresAdmin>
       {(group) => (
-        <Screen background="page">
+        <Screen background="page" edges={['top']}>
           <Header title={title} />
           <ConnectionBanner />
           <InviteLinkContent group={group} />

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
@@ -63,6 +64,7 @@ function JoinGroupContent({ token }: { token: string }) {
         />
         {preview.rules !== null && <RulesCard rules={preview.rules} />}
       </ScrollView>
+      <Divider />
       <JoinFooter preview={preview} isJoining={isJoining} onJoin={join} />
     </>
   );

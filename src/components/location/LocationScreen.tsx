@@ -18,6 +18,7 @@ import {
   serializeCoordinates,
 } from '@/utils/coordinates';
 import type { Coordinates } from '@/utils/mapProjection';
+import { navigateBack } from '@/utils/navigation';
 
 import { InteractiveMap } from './InteractiveMap';
 import { LocationSummary } from './LocationSummary';
@@ -37,6 +38,7 @@ export function LocationScreen() {
           artwork="map"
           title={t('location.invalidTitle')}
           message={t('location.invalidMessage')}
+          action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}
         />
       )}
     </Screen>

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { SettingsPage } from '@/components/settings/SettingsPage';
+import { SettingsSkeleton } from '@/components/settings/SettingsSkeleton';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { PermissionNote } from '@/components/ui/PermissionNote';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { useNotificationPreferences } from '@/hooks/notifications/useNotificationPreferences';
 
@@ -50,11 +49,7 @@ function PreferenceSection() {
 
   if (loadStatus === 'error') return <LoadErrorState error={loadError} onRetry={reload} />;
   if (!preferences) {
-    return (
-      <SkeletonGroup className="px-4 pt-9">
-        <Skeleton height={256} radius={16} />
-      </SkeletonGroup>
-    );
+    return <SettingsSkeleton sectionCount={1} rowCount={PREFERENCE_ROWS.length} />;
   }
   return (
     <SettingsSection title={t('notifications.typesTitle')} footer={t('notifications.typesFooter')}>

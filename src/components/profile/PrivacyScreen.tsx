@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { SettingsPage } from '@/components/settings/SettingsPage';
+import { SettingsSkeleton } from '@/components/settings/SettingsSkeleton';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { usePrivacy } from '@/hooks/profile/usePrivacy';
 
@@ -18,13 +17,7 @@ function PrivacySections() {
 
   if (loadStatus === 'error') return <LoadErrorState error={loadError} onRetry={reload} />;
   if (!privacy) {
-    return (
-      <SkeletonGroup className="gap-12 px-4 pt-10">
-        {SETTING_NAMES.map((name) => (
-          <Skeleton key={name} height={156} radius={16} />
-        ))}
-      </SkeletonGroup>
-    );
+    return <SettingsSkeleton sectionCount={SETTING_NAMES.length} rowCount={VISIBILITIES.length} />;
   }
   return SETTING_NAMES.map((name) => (
     <SettingsSection

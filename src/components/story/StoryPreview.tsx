@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import { LocalImage } from '@/components/media/LocalImage';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
-import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Text } from '@/components/ui/Text';
 import { VISIBILITY_ICONS } from '@/components/ui/visibilityIcons';
 import { usePrivacy } from '@/hooks/profile/usePrivacy';
 import { usePublishStory } from '@/hooks/stories/usePublishStory';
@@ -30,9 +29,7 @@ function AudienceNote({ audience }: { audience: StoryAudience }) {
 
   if (!setting || setting === 'everyone' || setting === audience) return null;
   return (
-    <Text variant="footnote" tone="warning">
-      {t(`stories.stricterSetting.${setting}`)}
-    </Text>
+    <Banner isInset icon="lock-closed-outline" text={t(`stories.stricterSetting.${setting}`)} />
   );
 }
 
@@ -73,10 +70,12 @@ export function StoryPreview({ media, onRetake }: { media: LocalMedia; onRetake:
           />
         </View>
       </View>
-      <View className="gap-2 px-4 py-3">
+      <View className="gap-3 px-4 py-3">
         <AudienceNote audience={audience} />
-        {error && <FieldError message={getErrorText(error)} />}
-        <View className="flex-row gap-3">
+        {error && (
+          <Banner isInset variant="danger" icon="alert-circle-outline" text={getErrorText(error)} />
+        )}
+        <View className="flex-row flex-wrap gap-3">
           <Button
             label={t(`profile.visibility.${audience}`)}
             accessibilityLabel={t('common.labelWithValue', {
@@ -84,14 +83,14 @@ export function StoryPreview({ media, onRetake }: { media: LocalMedia; onRetake:
               value: t(`profile.visibility.${audience}`),
             })}
             icon={VISIBILITY_ICONS[audience]}
-            variant="neutral"
-            className="flex-1"
+            variant="tinted"
+            className="grow"
             isDisabled={isPending}
             onPress={() => setIsSheetOpen(true)}
           />
           <Button
             label={t(error ? 'common.retry' : 'common.share')}
-            className="flex-1"
+            className="min-w-40 grow"
             isLoading={isPending}
             onPress={() => publishStory(audience)}
           />

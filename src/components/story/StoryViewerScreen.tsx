@@ -102,6 +102,7 @@ function StoryViewer() {
           artwork="hourglass"
           title={t('stories.unavailableTitle')}
           message={t('stories.unavailableMessage')}
+          action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}
         />
       )}
     </ClosableState>

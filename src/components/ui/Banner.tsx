@@ -16,18 +16,24 @@ interface BannerProps {
   text: string;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
+  /** Rounds the corners, for a banner between the margins of a form. */
+  isInset?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** A full-width status strip under a header. */
-export function Banner({ text, icon, variant = 'warning', action }: BannerProps) {
+export function Banner({ text, icon, variant = 'warning', isInset = false, action }: BannerProps) {
   const { className, tone } = VARIANTS[variant];
   useAnnouncement(text);
 
   return (
     <View
       role="status"
-      className={clsx('flex-row items-center justify-center gap-1.5 px-4', className)}
+      className={clsx(
+        'flex-row items-center justify-center gap-1.5 px-4',
+        isInset && 'rounded-xl',
+        className,
+      )}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text

@@ -10,7 +10,6 @@ import { Text } from './Text';
 const VARIANTS = {
   filled: { className: 'bg-accent-fill', tone: 'onFill' },
   tinted: { className: 'bg-accent-tint', tone: 'accent' },
-  neutral: { className: 'bg-input', tone: 'secondary' },
   danger: { className: 'bg-danger-fill', tone: 'onFill' },
   inverse: { className: 'bg-on-fill', tone: 'accentFill' },
   text: { className: '', tone: 'accent' },

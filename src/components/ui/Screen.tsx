@@ -1,7 +1,10 @@
 import { clsx } from 'clsx';
+import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useThemeColors } from '@/hooks/useTheme';
 
 const BACKGROUND_CLASSES = { surface: 'bg-surface', page: 'bg-page', media: 'bg-media' } as const;
 
@@ -13,6 +16,16 @@ export interface ScreenProps {
   /** The safe-area edges to pad. A tab screen passes `['top']`: the tab bar pads the bottom. */
   edges?: readonly Edge[];
   testID?: string;
+}
+
+/** The light `accentTint` is as bright as `page`, so tinted controls take a deeper one there. */
+function PageContent({ children }: { children: ReactNode }) {
+  const { accentTintOnPage } = useThemeColors();
+  return (
+    <View className="flex-1" style={vars({ '--color-accentTint': accentTintOnPage })}>
+      {children}
+    </View>
+  );
 }
 
 export function Screen({
@@ -33,7 +46,7 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      {children}
+      {background === 'page' ? <PageContent>{children}</PageContent> : children}
     </View>
   );
 }

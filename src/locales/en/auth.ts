@@ -8,12 +8,15 @@ export const auth = {
   signIn: 'Sign in',
 
   email: 'Email',
+  emailPlaceholder: 'name@example.com',
   password: 'Password',
   currentPassword: 'Current password',
   newPassword: 'New password',
   passwordHint: 'At least {{count}} characters',
   displayName: 'Display name',
+  displayNamePlaceholder: 'Your name',
   handle: 'Handle',
+  handlePlaceholder: 'your_handle',
   handleHint: 'Friends use this to find you',
 
   emailRequired: 'Enter your email',

@@ -12,6 +12,7 @@ export const groups = {
     editTitle: 'Edit group',
     create: 'Create',
     name: 'Group name',
+    namePlaceholder: 'Family, book club…',
     nameRequired: 'Give the group a name',
     discardNewTitle: 'Discard this group?',
     discardEditTitle: 'Discard your changes?',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -60,12 +61,13 @@ function ForwardForm({ message, onClose }: Omit<MessageSheetProps, 'isOpen'>) {
           </Text>
         }
       />
+      <Divider />
       <Button
         label={t('conversation.forward.send', { count: selectedIds.length })}
         isDisabled={selectedIds.length === 0}
         isLoading={isPending}
         onPress={forwardMessage}
-        className="mx-4 mt-2"
+        className="mx-4 mt-3"
       />
     </>
   );
