@@ -8,6 +8,7 @@ import { createDevAdapters } from './adapters';
 import { DemoSignIn } from './DemoSignIn';
 import { getApiUrl } from './getApiUrl';
 import './preview.css';
+import { installPreviewFontScale } from './previewFontScale';
 import { TestPaymentSheet } from './TestPaymentSheet';
 
 const EXAMPLE_LINKS = {
@@ -15,6 +16,8 @@ const EXAMPLE_LINKS = {
   privacyUrl: 'https://kinloop.example/privacy',
   supportUrl: 'https://kinloop.example/support',
 };
+
+installPreviewFontScale();
 
 const adapters = createDevAdapters();
 // The end-to-end tests and screenshots show only what ships.

@@ -46,6 +46,8 @@ interface WorkerFixtures extends HarnessOptions {
   server: ApiServer;
   previewUrl: string;
   database: Client;
+  /** Makes the demo messages that an earlier test has read unread again. */
+  restoreReadPositions: () => Promise<unknown>;
 }
 
 interface TestFixtures {
@@ -106,11 +108,29 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  restoreReadPositions: [
+    async ({ database }, use) => {
+      await database.query('CREATE TEMPORARY TABLE initial_memberships AS TABLE memberships');
+      await use(() =>
+        database.query(`
+          UPDATE memberships
+          SET last_read_message_id = initial.last_read_message_id,
+              last_read_sequence = initial.last_read_sequence,
+              last_read_at = initial.last_read_at
+          FROM initial_memberships AS initial
+          WHERE memberships.conversation_id = initial.conversation_id
+            AND memberships.user_id = initial.user_id`),
+      );
+    },
+    { scope: 'worker' },
+  ],
+
   createUser: async ({ server }, use) => {
     await use((overrides) => signUp(server.url, buildCredentials(overrides)));
   },
 
-  getDemoUser: async ({ server }, use) => {
+  getDemoUser: async ({ server, restoreReadPositions }, use) => {
+    await restoreReadPositions();
     await use((handle) => {
       const account = demoAccounts.find((candidate) => candidate.handle === handle);
       if (!account) throw new Error(`dev/accounts.json has no account with handle "${handle}"`);

@@ -5,6 +5,10 @@ test('friends', async ({ openDemoApp }) => {
   await page.getByRole('button', { name: 'Unfriend Dara Okafor' }).waitFor();
   await captureScreen(page, 'friends-list', { allSizes: true });
 
+  await page.getByPlaceholder('Search your friends').fill('zzz');
+  await page.getByText('Nobody found').waitFor();
+  await captureScreen(page, 'friends-list-no-match');
+
   await page.getByRole('tab', { name: 'Requests' }).click();
   await page.getByRole('button', { name: 'Accept, Noor Haddad' }).waitFor();
   await captureScreen(page, 'friends-requests', { allSizes: true });
@@ -28,7 +32,7 @@ test('friends', async ({ openDemoApp }) => {
 test('friends of a new user', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), { path: '/friends' });
   await page.getByText('No friends yet').waitFor();
-  await captureScreen(page, 'friends-empty');
+  await captureScreen(page, 'friends-empty', { allSizes: true });
 
   await page.getByRole('tab', { name: 'Requests' }).click();
   await captureScreen(page, 'friends-requests-empty');

@@ -40,6 +40,10 @@ test('received location', async ({ getDemoUser, openApp }) => {
   await page.getByRole('link', { name: /^Map pin/ }).click();
   await page.getByRole('button', { name: 'Open in Maps' }).waitFor();
   await captureScreen(page, 'location-map', { allSizes: true });
+
+  await page.goto('/location');
+  await page.getByText('Location not found').waitFor();
+  await captureScreen(page, 'location-invalid');
 });
 
 test('location picker without map tiles', async ({ createUser, openApp }) => {

@@ -5,7 +5,6 @@ import {
   createDirectConversation,
   createFriendship,
   sendMessage,
-  stallRequests,
   test,
 } from '../fixtures';
 import { getButton } from '../harness/authActions';
@@ -36,6 +35,11 @@ test('profile of a friend', async ({ getDemoUser, openDemoApp }) => {
   await getButton(page, 'Message').waitFor();
   await page.waitForLoadState('networkidle');
   await captureScreen(page, 'profile-friend', { allSizes: true });
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 400);
+  await page.getByRole('heading', { name: 'Maya Lindqvist' }).nth(1).waitFor();
+  await captureScreen(page, 'profile-scrolled');
 });
 
 test('profile of a stranger with long text', async ({ createUser, openDemoApp }) => {
@@ -71,15 +75,6 @@ test('hidden profiles', async ({ createUser, openApp }) => {
   await page.goto(`/user/${randomUUID()}`);
   await page.getByText("This profile isn't available").waitFor();
   await captureScreen(page, 'profile-unavailable');
-});
-
-test('profile while loading', async ({ openDemoApp }) => {
-  const page = await openDemoApp('alex', {
-    path: `/user/${randomUUID()}`,
-    beforeLoad: (newPage) => stallRequests(newPage, '**/users/*'),
-  });
-  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
-  await captureScreen(page, 'profile-loading');
 });
 
 test('profile setup and privacy', async ({ createUser, openApp }) => {

@@ -1,6 +1,7 @@
-import { captureScreen, failRequests, stallRequests, test } from '../fixtures';
+import { captureScreen, createFriendship, failRequests, stallRequests, test } from '../fixtures';
 import { getButton } from '../harness/authActions';
 import { getDemoFilePath } from '../harness/media';
+import { createStory } from '../harness/stories';
 
 test('stories tab and viewer', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex', {
@@ -30,6 +31,30 @@ test('own story', async ({ openDemoApp }) => {
   await getButton(page, '3 views').click();
   await page.getByRole('dialog').getByText('Dara Okafor').waitFor();
   await captureScreen(page, 'story-viewers');
+});
+
+test('own story without views', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  await createStory(user);
+  const page = await openApp(user, { path: `/story/${user.id}` });
+  await getButton(page, 'No views yet').click();
+  await page.getByText('Nobody has seen it yet').waitFor();
+  await captureScreen(page, 'story-viewers-empty');
+});
+
+test('reply to a story', async ({ createUser, openApp }) => {
+  const [user, friend] = [await createUser(), await createUser({ displayName: 'Maya Lindqvist' })];
+  await createFriendship(user, friend);
+  await createStory(friend);
+  const page = await openApp(user, { path: `/story/${friend.id}` });
+  await page.getByPlaceholder('Reply to Maya…').fill('What a pair!');
+  await captureScreen(page, 'story-reply');
+
+  await getButton(page, 'Send').click();
+  const friendPage = await openApp(friend);
+  await friendPage.getByText('What a pair!').click();
+  await friendPage.getByText('Reply to a story').waitFor();
+  await captureScreen(friendPage, 'story-reply-in-chat');
 });
 
 test('stories of a new user', async ({ createUser, openApp }) => {
