@@ -37,10 +37,11 @@ class PackSource:
 
 def read_catalogue(directory: Path) -> list[PackSource]:
     """Read and check every pack of `directory`, or raise CatalogueError for the first fault."""
-    manifest_paths = sorted(directory.glob(f"*/{MANIFEST_NAME}"))
-    if not manifest_paths:
+    # Archivers and version control add directories such as __MACOSX and .git.
+    pack_directories = sorted(directory.glob("[!._]*/"))
+    if not pack_directories:
         raise CatalogueError(directory, f"must have a subdirectory that contains {MANIFEST_NAME}")
-    return [_read_pack(path) for path in manifest_paths]
+    return [_read_pack(pack_directory) for pack_directory in pack_directories]
 
 
 async def store_catalogue(
@@ -92,8 +93,10 @@ async def _store_pack(session: AsyncSession, source: PackSource) -> StickerPack:
     return pack
 
 
-def _read_pack(manifest_path: Path) -> PackSource:
-    directory = manifest_path.parent
+def _read_pack(directory: Path) -> PackSource:
+    manifest_path = directory / MANIFEST_NAME
+    if not manifest_path.is_file():
+        raise CatalogueError(directory, f"must contain {MANIFEST_NAME}")
     if not re.fullmatch(SLUG_PATTERN, directory.name):
         raise CatalogueError(directory, "the name must have 1 to 64 characters of a-z, 0-9, _, -")
     manifest = _read_manifest(manifest_path)

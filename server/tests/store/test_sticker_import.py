@@ -122,3 +122,21 @@ def test_malformed_json_names_line(tmp_path):
 def test_directory_without_packs_is_refused(tmp_path):
     with pytest.raises(CatalogueError, match="must have a subdirectory"):
         read_catalogue(tmp_path)
+
+
+def test_pack_with_misnamed_manifest_is_refused(tmp_path):
+    write_pack(tmp_path, "plain")
+    directory = write_pack(tmp_path, "gold")
+    (directory / "pack.json").rename(directory / "pack.json.txt")
+
+    with pytest.raises(CatalogueError, match=r"gold: must contain pack\.json"):
+        read_catalogue(tmp_path)
+
+
+@pytest.mark.parametrize("name", [".git", "__MACOSX"])
+def test_directory_of_another_tool_is_ignored(tmp_path, name):
+    write_pack(tmp_path, "gold")
+    (tmp_path / name).mkdir()
+    (tmp_path / "README.md").touch()
+
+    assert [source.slug for source in read_catalogue(tmp_path)] == ["gold"]
