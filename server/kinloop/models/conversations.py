@@ -55,6 +55,8 @@ class Membership(Base):
     # The member reads messages with joined_sequence < sequence_number <= left_sequence.
     joined_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     left_sequence: Mapped[int | None] = mapped_column(BigInteger)
+    # After leaving: the latest change_sequence of a message in that range. A trigger sets it.
+    last_update_sequence: Mapped[int | None] = mapped_column(BigInteger)
     left_at: Mapped[datetime | None]
     was_removed: Mapped[bool] = mapped_column(default=False)
     # The group's name when the membership ended. A former member sees no later name.

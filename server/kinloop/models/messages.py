@@ -50,6 +50,11 @@ class Message(Base):
             "change_sequence",
             postgresql_where=text("change_sequence > sequence_number"),
         ),
+        Index(
+            "ix_messages_edited_after_leaving",
+            "conversation_id",
+            postgresql_where=text("bodies_at_leaving IS NOT NULL"),
+        ),
         Index(None, "search_vector", postgresql_using="gin"),
     )
 

@@ -10,30 +10,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.conversations import Conversation, ConversationType, Membership
 from kinloop.models.messages import Message
-from kinloop.repositories.message_reads import IS_UPDATED
+from kinloop.repositories.parameters import CONVERSATION_ID, VIEWER_ID
 from kinloop.repositories.send_permissions import (
     IS_PEER_MEMBERSHIP,
     SEND_RESTRICTION,
     peer_membership,
 )
-from kinloop.repositories.visibility import is_blocked_between, is_in_membership_range
+from kinloop.repositories.visibility import IdExpression, is_blocked_between
 from kinloop.schemas.conversations import SendRestriction
 
-_latest_update = (
-    select(func.max(Message.change_sequence))
-    .where(
-        Message.conversation_id == Membership.conversation_id,
-        IS_UPDATED,
-        Message.change_sequence > Membership.left_sequence,
-        is_in_membership_range(Membership),
-    )
-    .correlate_except(Message)
-    .scalar_subquery()
-)
 # A former member's counter advances only when a message that they can read changes.
 MEMBER_COUNTER: ColumnElement[int] = case(
     (Membership.left_sequence.is_(None), Conversation.change_sequence),
-    else_=func.coalesce(_latest_update, Membership.left_sequence),
+    else_=func.greatest(Membership.left_sequence, Membership.last_update_sequence),
+)
+SELECT_ACCESS = (
+    select(Conversation, Membership, MEMBER_COUNTER, SEND_RESTRICTION)
+    .join_from(Conversation, Membership)
+    .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
+    .where(Conversation.id == CONVERSATION_ID, Membership.user_id == VIEWER_ID)
 )
 
 
@@ -50,13 +45,8 @@ class ConversationAccess:
 async def find_access(
     session: AsyncSession, conversation_id: UUID, user_id: UUID
 ) -> ConversationAccess | None:
-    result = await session.execute(
-        select(Conversation, Membership, MEMBER_COUNTER, SEND_RESTRICTION)
-        .join_from(Conversation, Membership)
-        .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
-        .where(Conversation.id == conversation_id, Membership.user_id == user_id)
-    )
-    row = result.one_or_none()
+    parameters = {"conversation_id": conversation_id, "viewer_id": user_id}
+    row = (await session.execute(SELECT_ACCESS, parameters)).one_or_none()
     if row is None:
         return None
     conversation, membership, counter, restriction = row
@@ -78,7 +68,7 @@ def select_for_update(*conditions: ColumnElement[bool]) -> Select[Conversation]:
     )
 
 
-def has_membership(user_id: UUID, *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+def has_membership(user_id: IdExpression, *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     """The user is or was a member of the enclosing statement's Conversation row."""
     return exists().where(
         Membership.conversation_id == Conversation.id, Membership.user_id == user_id, *conditions

@@ -11,7 +11,6 @@ from sqlalchemy import (
     ColumnElement,
     Integer,
     Select,
-    Uuid,
     any_,
     bindparam,
     func,
@@ -31,13 +30,12 @@ from kinloop.repositories.message_views import (
     parse_message,
     select_readable_messages,
 )
-from kinloop.repositories.parameters import ANY_ID, VIEWER_ID
+from kinloop.repositories.parameters import ANY_ID, CONVERSATION_ID, VIEWER_ID
 from kinloop.repositories.visibility import IdExpression, can_read_message, is_in_membership_range
 from kinloop.schemas.messages import MessageResponse
 
 IS_UPDATED = Message.change_sequence > Message.sequence_number
 
-_conversation_id = bindparam("conversation_id", type_=Uuid)
 _sequence_range = (
     bindparam("first_sequence", type_=BigInteger),
     bindparam("last_sequence", type_=BigInteger),
@@ -111,7 +109,7 @@ def _select_history(*, is_newest_first: bool) -> Select[*tuple[Any, ...]]:
     return (
         select_readable_messages(VIEWER_ID)
         .where(
-            Message.conversation_id == _conversation_id,
+            Message.conversation_id == CONVERSATION_ID,
             Message.sequence_number.between(*_sequence_range),
             ~is_hidden_from(VIEWER_ID),
         )
@@ -148,7 +146,7 @@ def _select_changes() -> Select[*tuple[Any, ...]]:
     candidate_ids = union_all(
         *(
             select(Message.id)
-            .where(Message.conversation_id == _conversation_id, filter_readable(VIEWER_ID))
+            .where(Message.conversation_id == CONVERSATION_ID, filter_readable(VIEWER_ID))
             .where(condition, sequence.between(*_sequence_range))
             .order_by(sequence)
             .limit(_limit)
@@ -168,13 +166,21 @@ async def list_message_variants(
     session: AsyncSession, message_id: UUID, actor_id: UUID
 ) -> list[MessageVariant]:
     """Group the message's readers, among the current members and the actor, by what they see."""
+    parameters = {"message_id": message_id, "actor_id": actor_id}
+    result = await session.execute(_select_variants(), parameters)
+    return [MessageVariant(parse_message(row), row.viewer_ids) for row in result]
+
+
+@cache
+def _select_variants() -> Select[*tuple[Any, ...]]:
+    is_message = Message.id == bindparam("message_id")
     readers = (
         select(Membership.user_id, *list_viewer_columns(Membership.user_id))
         .join_from(Message, Membership, Membership.conversation_id == Message.conversation_id)
         .where(
-            Message.id == message_id,
+            is_message,
             is_in_membership_range(Membership),
-            or_(Membership.left_sequence.is_(None), Membership.user_id == actor_id),
+            or_(Membership.left_sequence.is_(None), Membership.user_id == bindparam("actor_id")),
         )
         .subquery()
     )
@@ -184,12 +190,7 @@ async def list_message_variants(
         .group_by(*viewer_columns)
         .subquery()
     )
-    result = await session.execute(
-        select(*SHARED_COLUMNS, variants)
-        .join_from(Message, variants, true())
-        .where(Message.id == message_id)
-    )
-    return [MessageVariant(parse_message(row), row.viewer_ids) for row in result]
+    return select(*SHARED_COLUMNS, variants).join_from(Message, variants, true()).where(is_message)
 
 
 def filter_readable(viewer_id: IdExpression) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from pydantic import Field, TypeAdapter
 
 from kinloop.exceptions import InvalidInputError, NotFoundError
 from kinloop.models.messages import MAX_SEQUENCE, MessageKind
-from kinloop.repositories import message_lists, message_reads
+from kinloop.repositories import message_lists, message_reads, message_search
 from kinloop.schemas.messages import (
     ChangesPage,
     ChangesQuery,
@@ -106,7 +106,7 @@ class MessageHistoryService(Service):
         await self.adapters.rate_limiter.enforce_limit(SEARCH_LIMIT, viewer_id)
         if query.conversation_id:
             await ConversationService(self.work).get_access(query.conversation_id, viewer_id)
-        return await message_lists.search_messages(self.session, query, viewer_id)
+        return await message_search.search_messages(self.session, query, viewer_id)
 
     async def list_shared_media(
         self, conversation_id: UUID, query: SharedMediaQuery, viewer_id: UUID

@@ -39,6 +39,38 @@ async def test_search_does_not_match_later_edit(edited_message, bob):
     assert await search_bodies(bob, "9876") == []
 
 
+@pytest.mark.parametrize("query", ["1234", "door"])
+async def test_search_matches_the_text_at_leaving(edited_message, bob, query):
+    assert await search_bodies(bob, query) == ["The door code is 1234"]
+
+
+async def test_search_of_current_member_does_not_match_the_kept_text(edited_message, carol):
+    assert await search_bodies(carol, "1234") == []
+
+
+async def test_search_does_not_match_the_text_that_another_former_member_keeps(
+    edited_message, group, carol
+):
+    await group.leave(carol)
+
+    assert await search_bodies(carol, "1234") == []
+
+
+async def test_search_omits_the_kept_text_of_a_hidden_message(edited_message, bob):
+    await delete_message(bob, edited_message, "me")
+
+    assert await search_bodies(bob, "1234") == []
+
+
+async def test_counter_ignores_a_change_to_a_later_message(group, alice, bob):
+    await group.remove_member(alice, bob)
+    expected_state = await group.get_sync_state(bob)
+
+    await add_reaction(alice, await group.send(alice), "👍")
+
+    assert await group.get_sync_state(bob) == expected_state
+
+
 async def test_report_quotes_the_text_that_the_reporter_saw(edited_message, bob, database):
     request = {"targetType": "message", "targetId": edited_message["id"], "reason": "spam"}
 
