@@ -10,7 +10,10 @@ UPLOAD_PATH = re.compile(r"/media/[^/]+/content")
 
 
 class BodyLimitMiddleware:
-    """Refuse a large body by its Content-Length before reading it, or once it passes the limit."""
+    """Refuse a large body by its Content-Length before reading it, or once it passes the limit.
+
+    FastAPI's `max_body_size` answers in plain text, without the `{code, message}` of this API.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

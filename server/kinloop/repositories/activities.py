@@ -1,10 +1,25 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, delete, exists, func, or_, select, tuple_, update
+from sqlalchemy import (
+    ColumnElement,
+    Join,
+    Select,
+    and_,
+    case,
+    delete,
+    exists,
+    func,
+    or_,
+    outerjoin,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -124,37 +139,42 @@ async def delete_activities(session: AsyncSession, *, created_before: datetime) 
 
 def restrict_to_visible(statement: Select[*Columns]) -> Select[*Columns]:
     """Join each Activity to its subject, and keep it only while its recipient may see that."""
-    recipient_id, actor_id = Activity.recipient_id, Activity.actor_id
-    is_story_reaction = Activity.type == ActivityType.STORY_REACTION
+    return statement.select_from(_join_subjects()).where(_is_subject_visible())
+
+
+@cache
+def _join_subjects() -> Join:
     liked_post_id = case((Activity.type == ActivityType.LIKE, Activity.subject_id))
-    is_liked = exists().where(Like.post_id == Post.id, Like.user_id == actor_id)
+    is_comment = and_(Activity.type == ActivityType.COMMENT, Comment.id == Activity.subject_id)
+    is_story = and_(Activity.type == ActivityType.STORY_REACTION, Story.id == Activity.subject_id)
+    is_view = and_(StoryView.story_id == Story.id, StoryView.viewer_id == Activity.actor_id)
+    is_request = and_(
+        Activity.type == ActivityType.FRIEND_REQUEST,
+        Friendship.requester_id == Activity.actor_id,
+        Friendship.addressee_id == Activity.recipient_id,
+    )
     return (
-        statement.select_from(Activity)
-        .outerjoin(
-            Comment, and_(Activity.type == ActivityType.COMMENT, Comment.id == Activity.subject_id)
-        )
+        outerjoin(Activity, Comment, is_comment)
         .outerjoin(Post, Post.id == func.coalesce(Comment.post_id, liked_post_id))
-        .outerjoin(Story, and_(is_story_reaction, Story.id == Activity.subject_id))
-        .outerjoin(StoryView, and_(StoryView.story_id == Story.id, StoryView.viewer_id == actor_id))
-        .outerjoin(
-            Friendship,
-            and_(
-                Activity.type == ActivityType.FRIEND_REQUEST,
-                Friendship.requester_id == actor_id,
-                Friendship.addressee_id == recipient_id,
-            ),
-        )
-        .where(
-            can_interact(recipient_id, actor_id),
-            or_(
-                and_(
-                    Comment.id.is_not(None),
-                    can_view_comment(recipient_id),
-                    can_view_post(recipient_id),
-                ),
-                and_(Activity.type == ActivityType.LIKE, is_liked, can_view_post(recipient_id)),
-                and_(StoryView.reaction.is_not(None), can_view_story(recipient_id)),
-                Friendship.state != FriendshipState.DECLINED,
-            ),
-        )
+        .outerjoin(Story, is_story)
+        .outerjoin(StoryView, is_view)
+        .outerjoin(Friendship, is_request)
+    )
+
+
+@cache
+def _is_subject_visible() -> ColumnElement[bool]:
+    recipient_id = Activity.recipient_id
+    is_comment_visible = and_(Comment.id.is_not(None), can_view_comment(recipient_id))
+    is_liked = and_(
+        Activity.type == ActivityType.LIKE,
+        exists().where(Like.post_id == Post.id, Like.user_id == Activity.actor_id),
+    )
+    return and_(
+        can_interact(recipient_id, Activity.actor_id),
+        or_(
+            and_(or_(is_comment_visible, is_liked), can_view_post(recipient_id)),
+            and_(StoryView.reaction.is_not(None), can_view_story(recipient_id)),
+            Friendship.state != FriendshipState.DECLINED,
+        ),
     )

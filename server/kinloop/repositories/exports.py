@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select, tuple_
+from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,11 +18,12 @@ from kinloop.models.posts import Comment, Post, PostPhoto
 from kinloop.models.stories import Story
 from kinloop.models.users import User
 from kinloop.repositories.message_views import is_hidden_from
+from kinloop.repositories.parameters import CONVERSATION_ID
 from kinloop.repositories.visibility import can_interact, select_friend_ids
 
 BATCH_SIZE = 1000
 
-ExportRow: TypeAlias = Row[*tuple[Any, ...]]
+ExportRow: TypeAlias = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -31,13 +33,19 @@ class ExportQuery:
     statement: Select[*tuple[Any, ...]]
 
     async def fetch_batch(
-        self, session: AsyncSession, previous_row: ExportRow | None
-    ) -> Sequence[ExportRow]:
-        key_columns = list(self.statement.selected_columns)[:2]
-        statement = self.statement.order_by(*key_columns).limit(BATCH_SIZE)
+        self, session: AsyncSession, previous_row: ExportRow | None, **parameters: UUID
+    ) -> list[ExportRow]:
+        statement = self._first_batch
         if previous_row:
-            statement = statement.where(tuple_(*key_columns) > tuple(previous_row[:2]))
-        return (await session.execute(statement)).all()
+            last_key = tuple(previous_row.values())[:2]
+            statement = statement.where(tuple_(*statement.selected_columns[:2]) > last_key)
+        result = await session.execute(statement, parameters)
+        names = list(result.keys())
+        return [dict(zip(names, row, strict=True)) for row in result]
+
+    @cached_property
+    def _first_batch(self) -> Select[*tuple[Any, ...]]:
+        return self.statement.order_by(*self.statement.selected_columns[:2]).limit(BATCH_SIZE)
 
 
 def select_friends(user_id: UUID) -> ExportQuery:
@@ -80,8 +88,8 @@ async def list_conversation_ids(session: AsyncSession, user_id: UUID) -> Sequenc
     return (await session.scalars(statement.order_by(Membership.conversation_id))).all()
 
 
-def select_messages(user_id: UUID, conversation_id: UUID) -> ExportQuery:
-    """One conversation at a time: across several, each batch reads other users' messages too."""
+def select_messages(user_id: UUID) -> ExportQuery:
+    """Takes the parameter `conversation_id`, because no index orders a sender's messages."""
     return ExportQuery(
         select(
             Message.sequence_number,
@@ -97,7 +105,7 @@ def select_messages(user_id: UUID, conversation_id: UUID) -> ExportQuery:
             Message.sticker_id,
             Message.reply_to_id,
         ).where(
-            Message.conversation_id == conversation_id,
+            Message.conversation_id == CONVERSATION_ID,
             Message.sender_id == user_id,
             Message.kind != MessageKind.SYSTEM,
             ~Message.deleted_for_all,

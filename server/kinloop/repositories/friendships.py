@@ -4,7 +4,6 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     ScalarSelect,
     Select,
     SQLColumnExpression,
@@ -19,8 +18,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.friendships import Friendship, FriendshipState
 from kinloop.repositories.pagination import RecordPage, fetch_page
-from kinloop.repositories.parameters import ANY_ID, CURRENT_TIME, VIEWER_ID
-from kinloop.repositories.visibility import IdExpression, can_interact
+from kinloop.repositories.parameters import CURRENT_TIME, IDS, VIEWER_ID
+from kinloop.repositories.visibility import IdExpression, can_interact, is_friendship_between
 from kinloop.schemas.friendships import FriendshipFilter, FriendshipQuery
 
 DECLINE_COOLDOWN = timedelta(days=7)
@@ -39,13 +38,15 @@ async def find_friendship_between(
     session: AsyncSession, first_id: UUID, second_id: UUID
 ) -> Friendship | None:
     """Return the pair's row in any state, whether or not its users can see it."""
-    return await session.scalar(select(Friendship).where(_is_between(first_id, second_id)))
+    return await session.scalar(
+        select(Friendship).where(is_friendship_between(Friendship, first_id, second_id))
+    )
 
 
 async def delete_friendship_between(
     session: AsyncSession, first_id: UUID, second_id: UUID
 ) -> UUID | None:
-    statement = delete(Friendship).where(_is_between(first_id, second_id))
+    statement = delete(Friendship).where(is_friendship_between(Friendship, first_id, second_id))
     return await session.scalar(statement.returning(Friendship.id))
 
 
@@ -65,7 +66,10 @@ async def list_friendships_with(
 
 @cache
 def _select_friendships_with_ids() -> Select[Friendship]:
-    return _select_visible_friendships(VIEWER_ID).where(_is_between(VIEWER_ID, ANY_ID))
+    other_ids = func.unnest(IDS).table_valued("id").render_derived()
+    return _select_visible_friendships(VIEWER_ID).join(
+        other_ids, is_friendship_between(Friendship, VIEWER_ID, other_ids.c.id)
+    )
 
 
 async def list_friendships(
@@ -92,7 +96,7 @@ def select_relation_key(
     return (
         _select_visible_friendships(viewer_id)
         .with_only_columns(func.concat(Friendship.id, Friendship.state == FriendshipState.ACCEPTED))
-        .where(_is_between(viewer_id, other_id))
+        .where(is_friendship_between(Friendship, viewer_id, other_id))
         .correlate_except(Friendship)
         .scalar_subquery()
     )
@@ -113,11 +117,4 @@ def _select_visible_friendships(viewer_id: IdExpression) -> Select[Friendship]:
             ),
         ),
         can_interact(viewer_id, other_id),
-    )
-
-
-def _is_between(user_id: IdExpression, other_id: IdExpression) -> ColumnElement[bool]:
-    return or_(
-        and_(Friendship.requester_id == user_id, Friendship.addressee_id == other_id),
-        and_(Friendship.addressee_id == user_id, Friendship.requester_id == other_id),
     )

@@ -1,8 +1,9 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select, update
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, delete, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.conversations import Conversation, Membership
@@ -13,7 +14,9 @@ from kinloop.models.stories import Story
 from kinloop.models.users import User
 from kinloop.repositories.conversations import has_membership
 from kinloop.repositories.message_views import is_hidden_from
+from kinloop.repositories.parameters import VIEWER_ID
 from kinloop.repositories.visibility import (
+    IdExpression,
     can_read_message,
     can_view_post,
     can_view_profile,
@@ -56,14 +59,20 @@ async def lock_ready_media(
 async def find_visible_media(
     session: AsyncSession, media_id: UUID, viewer_id: UUID
 ) -> MediaObject | None:
-    is_visible = _is_visible(media_id, viewer_id)
-    return await session.scalar(select(MediaObject).where(MediaObject.id == media_id, is_visible))
+    parameters = {"media_id": media_id, "viewer_id": viewer_id}
+    return await session.scalar(_select_visible_media(), parameters)
+
+
+@cache
+def _select_visible_media() -> Select[MediaObject]:
+    media_id = bindparam("media_id", type_=Uuid)
+    return select(MediaObject).where(MediaObject.id == media_id, _is_visible(media_id, VIEWER_ID))
 
 
 async def list_visible_ids(
     session: AsyncSession, media_ids: Collection[UUID], viewer_id: UUID
 ) -> Sequence[UUID]:
-    is_visible = _is_visible(MediaObject.id.expression, viewer_id)
+    is_visible = _is_visible(MediaObject.id, viewer_id)
     statement = select(MediaObject.id).where(MediaObject.id.in_(media_ids), is_visible)
     return (await session.scalars(statement)).all()
 
@@ -111,7 +120,7 @@ async def delete_released_files(session: AsyncSession, media_ids: Collection[UUI
     return set(await session.scalars(select(deleted.c.storage_key).where(~is_shared)))
 
 
-def _is_visible(media_id: UUID | ColumnElement[UUID], viewer_id: UUID) -> ColumnElement[bool]:
+def _is_visible(media_id: IdExpression, viewer_id: IdExpression) -> ColumnElement[bool]:
     """The viewer owns the media, or may see a row that refers to it."""
     is_profile_visible = can_view_profile(viewer_id)
     is_post_visible = can_view_post(viewer_id)

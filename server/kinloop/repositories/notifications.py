@@ -1,12 +1,13 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, delete, literal, or_, select
+from sqlalchemy import ARRAY, Text, any_, delete, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.notifications import NotificationPreferences, PushPlatform, PushToken
 from kinloop.models.sessions import DeviceSession
+from kinloop.repositories.parameters import ANY_ID
 
 
 async def get_preferences(session: AsyncSession, user_id: UUID) -> NotificationPreferences:
@@ -63,5 +64,5 @@ async def delete_invalid_tokens(session: AsyncSession, tokens: Collection[str]) 
 async def list_push_tokens(
     session: AsyncSession, user_ids: Collection[UUID]
 ) -> Sequence[PushToken]:
-    is_listed = PushToken.user_id == any_(literal(list(user_ids), ARRAY(Uuid)))
-    return (await session.scalars(select(PushToken).where(is_listed))).all()
+    statement = select(PushToken).where(PushToken.user_id == ANY_ID)
+    return (await session.scalars(statement, {"ids": list(user_ids)})).all()

@@ -30,7 +30,6 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from kinloop.clock import get_current_time
 from kinloop.models.conversations import Conversation, Membership
 from kinloop.models.notifications import (
     Activity,
@@ -42,6 +41,7 @@ from kinloop.models.notifications import (
 from kinloop.models.stories import Story
 from kinloop.models.users import User, UserStatus
 from kinloop.repositories import activities
+from kinloop.repositories.parameters import CURRENT_TIME
 from kinloop.repositories.visibility import can_interact, can_view_story, select_friend_ids
 from kinloop.schemas.notifications import NotificationType
 
@@ -87,11 +87,7 @@ async def list_message_targets(
 ) -> list[MessageTarget]:
     """List the devices to notify for each (conversation id, sender id) of `senders`."""
     conversation_ids, sender_ids = zip(*senders, strict=True)
-    parameters = {
-        "conversation_ids": conversation_ids,
-        "sender_ids": sender_ids,
-        "current_time": get_current_time(),
-    }
+    parameters = {"conversation_ids": conversation_ids, "sender_ids": sender_ids}
     rows = await session.execute(_select_message_targets(), parameters)
     return [MessageTarget(**row) for row in rows.mappings()]
 
@@ -156,7 +152,7 @@ def _select_message_targets() -> AnySelect:
         recipient_id=Membership.user_id,
         actor_id=senders.c.sender_id,
         target_id=Membership.conversation_id,
-        is_muted=Membership.muted_until > bindparam("current_time"),
+        is_muted=Membership.muted_until > CURRENT_TIME,
     )
 
 

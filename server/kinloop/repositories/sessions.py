@@ -2,29 +2,19 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Uuid,
-    any_,
-    bindparam,
-    delete,
-    literal,
-    or_,
-    select,
-    update,
-)
+from sqlalchemy import ColumnElement, bindparam, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.clock import get_current_time
 from kinloop.models.sessions import DeviceSession
 from kinloop.models.users import User, UserStatus
 from kinloop.repositories.pagination import RecordPage, fetch_page
+from kinloop.repositories.parameters import ANY_ID
 from kinloop.schemas.pagination import PageQuery
 
 # Every request runs this statement, so it is built once.
-SELECT_ACTIVE_SESSION = (
-    select(DeviceSession)
+SELECT_ACTIVE_USER_ID = (
+    select(DeviceSession.user_id)
     .join(User)
     .where(DeviceSession.id == bindparam("session_id"), User.status == UserStatus.ACTIVE)
 )
@@ -41,9 +31,9 @@ async def insert_device_session(
     return device_session
 
 
-async def find_active_session(session: AsyncSession, session_id: UUID) -> DeviceSession | None:
-    """Return the session unless it is revoked or its account is not active."""
-    return await session.scalar(SELECT_ACTIVE_SESSION, {"session_id": session_id})
+async def find_active_user_id(session: AsyncSession, session_id: UUID) -> UUID | None:
+    """Return the session's user, unless the session is revoked or the account is not active."""
+    return await session.scalar(SELECT_ACTIVE_USER_ID, {"session_id": session_id})
 
 
 async def update_refresh_time(session: AsyncSession, session_id: UUID) -> bool:
@@ -76,13 +66,14 @@ async def delete_device_session(
 async def list_active_session_ids(
     session: AsyncSession, session_ids: Collection[UUID]
 ) -> Sequence[UUID]:
-    """Return those of `session_ids` that `find_active_session` finds."""
+    """Return those of `session_ids` for which `find_active_user_id` finds a user."""
     # One array parameter, because a process has more sockets than a statement has parameters.
-    is_listed = DeviceSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
     statement = (
-        select(DeviceSession.id).join(User).where(is_listed, User.status == UserStatus.ACTIVE)
+        select(DeviceSession.id)
+        .join(User)
+        .where(DeviceSession.id == ANY_ID, User.status == UserStatus.ACTIVE)
     )
-    return (await session.scalars(statement)).all()
+    return (await session.scalars(statement, {"ids": list(session_ids)})).all()
 
 
 async def delete_device_sessions(

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kinloop.clock import get_current_time
 from kinloop.models.stories import Story, StoryView
 from kinloop.repositories.pagination import RecordPage, fetch_page, sort_candidates
-from kinloop.repositories.parameters import CURRENT_TIME, VIEWER_ID
+from kinloop.repositories.parameters import VIEWER_ID
 from kinloop.repositories.visibility import can_interact, can_view_story, select_friend_ids
 from kinloop.schemas.pagination import PageQuery
 
-IS_VISIBLE = can_view_story(VIEWER_ID, CURRENT_TIME)
+IS_VISIBLE = can_view_story(VIEWER_ID)
 IS_BY_VIEWER_OR_FRIEND = Story.author_id.in_(
     union_all(select_friend_ids(VIEWER_ID), select(VIEWER_ID))
 )
@@ -114,6 +114,8 @@ async def load_own_views(
 async def count_views(
     session: AsyncSession, story_ids: Collection[UUID], author_id: UUID
 ) -> dict[UUID, int]:
+    if not story_ids:
+        return {}
     result = await session.execute(
         select(StoryView.story_id, func.count())
         .where(StoryView.story_id.in_(story_ids), can_interact(author_id, StoryView.viewer_id))

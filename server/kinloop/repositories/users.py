@@ -1,6 +1,6 @@
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from functools import cache
+from typing import NamedTuple, TypeAlias
 from uuid import UUID
 
 from sqlalchemy import (
@@ -33,10 +33,17 @@ from kinloop.repositories.visibility import (
 )
 
 
-@dataclass(frozen=True)
-class ViewedUser:
-    user: User
+class ViewedUser(NamedTuple):
+    """The columns of a UserSummary, before a hidden profile is masked."""
+
+    id: UUID
+    handle: str | None
+    display_name: str
+    avatar_media_id: UUID | None
     is_profile_visible: bool
+
+
+ViewedUserSelect: TypeAlias = Select[UUID, str | None, str, UUID | None, bool]
 
 
 async def insert_user(
@@ -104,15 +111,16 @@ async def lock_users(session: AsyncSession, user_ids: Collection[UUID]) -> Seque
     return (await session.scalars(statement.with_for_update(key_share=True))).all()
 
 
-async def list_viewed_users(
+async def load_viewed_users(
     session: AsyncSession, user_ids: Collection[UUID], viewer_id: UUID
-) -> list[ViewedUser]:
-    parameters = {"ids": list(user_ids), "viewer_id": viewer_id}
-    return [ViewedUser(*row) for row in await session.execute(_select_users_by_id(), parameters)]
+) -> dict[UUID, ViewedUser]:
+    parameters = {"ids": list(set(user_ids)), "viewer_id": viewer_id}
+    result = await session.execute(_select_users_by_id(), parameters)
+    return {row.id: ViewedUser(*row) for row in result}
 
 
 @cache
-def _select_users_by_id() -> Select[User, bool]:
+def _select_users_by_id() -> ViewedUserSelect:
     return _select_viewed_users().where(User.id == ANY_ID)
 
 
@@ -129,7 +137,7 @@ async def search_users(
 
 
 @cache
-def _select_matching_users() -> Select[User, bool]:
+def _select_matching_users() -> ViewedUserSelect:
     prefix = bindparam("prefix", type_=Text)
     return (
         _select_viewed_users()
@@ -174,8 +182,10 @@ async def list_contact_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUI
     return (await session.scalars(union(select_friend_ids(user_id), member_ids))).all()
 
 
-def _select_viewed_users() -> Select[User, bool]:
-    return select(User, can_view_profile(VIEWER_ID).label("is_profile_visible"))
+def _select_viewed_users() -> ViewedUserSelect:
+    return select(
+        User.id, User.handle, User.display_name, User.avatar_media_id, can_view_profile(VIEWER_ID)
+    )
 
 
 def _is_findable(viewer_id: IdExpression) -> ColumnElement[bool]:

@@ -12,23 +12,25 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     SQLColumnExpression,
+    Uuid,
     and_,
     exists,
     func,
     literal_column,
     or_,
     select,
+    type_coerce,
     union_all,
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from kinloop.clock import get_current_time
 from kinloop.models.conversations import Membership
 from kinloop.models.friendships import Block, Friendship, FriendshipState
 from kinloop.models.messages import MAX_SEQUENCE, Message
 from kinloop.models.posts import Comment, Post
 from kinloop.models.stories import Story, StoryAudience
 from kinloop.models.users import PrivacySettings, User, UserStatus, Visibility
+from kinloop.repositories.parameters import CURRENT_TIME
 
 IdExpression: TypeAlias = UUID | SQLColumnExpression[UUID]
 
@@ -48,15 +50,28 @@ def has_blocked(blocker_id: IdExpression, blocked_id: IdExpression) -> ColumnEle
     )
 
 
-def is_blocked_between(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
-    return or_(has_blocked(first_id, second_id), has_blocked(second_id, first_id))
+def is_blocked_between(user_id: IdExpression, other_id: IdExpression) -> ColumnElement[bool]:
+    """The blocks of `user_id` are read once for each of its values, so pass the constant first."""
+    return type_coerce(other_id, Uuid).in_(select_blocked_ids(user_id))
 
 
 def select_blocked_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
-    """The users for whom `is_blocked_between` holds."""
+    """The users whom `user_id` blocks, and those who block it."""
     return union_all(
         select(_block.blocked_id).where(_block.blocker_id == user_id).correlate_except(_block),
         select(_block.blocker_id).where(_block.blocked_id == user_id).correlate_except(_block),
+    )
+
+
+def is_friendship_between(
+    friendship: type[Friendship], first_id: IdExpression, second_id: IdExpression
+) -> ColumnElement[bool]:
+    """The row is the pair's, in either direction. This is one lookup in uq_friendships_pair."""
+    row_ids = (friendship.requester_id, friendship.addressee_id)
+    user_ids = (type_coerce(first_id, Uuid), type_coerce(second_id, Uuid))
+    return and_(
+        func.least(*row_ids) == func.least(*user_ids),
+        func.greatest(*row_ids) == func.greatest(*user_ids),
     )
 
 
@@ -65,10 +80,7 @@ def are_friends(first_id: IdExpression, second_id: IdExpression) -> ColumnElemen
         exists()
         .where(
             _friendship.state == FriendshipState.ACCEPTED,
-            or_(
-                and_(_friendship.requester_id == first_id, _friendship.addressee_id == second_id),
-                and_(_friendship.requester_id == second_id, _friendship.addressee_id == first_id),
-            ),
+            is_friendship_between(_friendship, first_id, second_id),
         )
         .correlate_except(_friendship)
     )
@@ -91,15 +103,20 @@ def can_interact(viewer_id: IdExpression, other_id: IdExpression) -> ColumnEleme
 
     This alone decides whether a viewer sees the other's comments, likes, reactions and views.
     """
+    return and_(_is_active(other_id), ~is_blocked_between(viewer_id, other_id))
+
+
+def _is_active(user_id: IdExpression) -> ColumnElement[bool]:
+    if user_id is User.id:
+        return User.status == UserStatus.ACTIVE
     # OFFSET 0 keeps PostgreSQL from hashing every active user in place of one index lookup a row.
-    is_active = (
+    return (
         select(_user.id)
-        .where(_user.id == other_id, _user.status == UserStatus.ACTIVE)
+        .where(_user.id == user_id, _user.status == UserStatus.ACTIVE)
         .correlate_except(_user)
         .offset(literal_column("0"))
         .exists()
     )
-    return and_(is_active, ~is_blocked_between(viewer_id, other_id))
 
 
 def can_view_owner_content(
@@ -142,11 +159,11 @@ def can_view_comment(viewer_id: IdExpression) -> ColumnElement[bool]:
 
 
 def can_view_story(
-    viewer_id: IdExpression, time: SQLColumnExpression[datetime] | None = None
+    viewer_id: IdExpression, time: SQLColumnExpression[datetime] = CURRENT_TIME
 ) -> ColumnElement[bool]:
-    """Applies to the Story row of the enclosing statement, at `time` or the current time."""
+    """Applies to the Story row of the enclosing statement, at `time`."""
     return and_(
-        Story.expires_at > (get_current_time() if time is None else time),
+        Story.expires_at > time,
         or_(
             Story.author_id == viewer_id,
             Story.audience == StoryAudience.EVERYONE,

@@ -15,9 +15,8 @@ class BlockService(Service):
     async def list_blocked_users(self, actor_id: UUID, query: PageQuery) -> Page[BlockedUser]:
         page = await blocks.list_blocks(self.session, actor_id, query)
         blocked_ids = [block.blocked_id for block in page.records]
-        viewed_users = await users.list_viewed_users(self.session, blocked_ids, actor_id)
-        viewed_by_id = {viewed.user.id: viewed for viewed in viewed_users}
-        items = [_create_response(block, viewed_by_id[block.blocked_id]) for block in page.records]
+        viewed_users = await users.load_viewed_users(self.session, blocked_ids, actor_id)
+        items = [_create_response(block, viewed_users[block.blocked_id]) for block in page.records]
         return Page(items=items, next_cursor=page.next_cursor)
 
     async def block_user(self, blocked_id: UUID, *, actor_id: UUID) -> None:

@@ -67,7 +67,7 @@ class AccountArchive:
         yield ZipEntry("media.json", encode_json_array(records))
         async for rows in self._read_batches(media_query):
             for row in rows:
-                path = self._runtime.adapters.media_storage.get_content_path(row.storage_key)
+                path = self._runtime.adapters.media_storage.get_content_path(row["storage_key"])
                 # The user can delete media during the download.
                 if await aiofiles.os.path.exists(path):
                     yield ZipEntry(build_media_path(row), read_file(path))
@@ -83,9 +83,9 @@ class AccountArchive:
     async def _read_messages(self) -> AsyncIterator[Records]:
         async with self._runtime.open_unit_of_work() as work:
             conversation_ids = await exports.list_conversation_ids(work.session, self._user_id)
+        query = exports.select_messages(self._user_id)
         for conversation_id in conversation_ids:
-            query = exports.select_messages(self._user_id, conversation_id)
-            async for rows in self._read_batches(query):
+            async for rows in self._read_batches(query, conversation_id=conversation_id):
                 yield [convert_row(row) for row in rows]
 
     async def _read_chats(self) -> AsyncIterator[Records]:
@@ -106,11 +106,13 @@ class AccountArchive:
                 return
             query.cursor = page.next_cursor
 
-    async def _read_batches(self, query: ExportQuery) -> AsyncIterator[Sequence[ExportRow]]:
+    async def _read_batches(
+        self, query: ExportQuery, **parameters: UUID
+    ) -> AsyncIterator[Sequence[ExportRow]]:
         previous_row = None
         while True:
             async with self._runtime.open_unit_of_work() as work:
-                rows = await query.fetch_batch(work.session, previous_row)
+                rows = await query.fetch_batch(work.session, previous_row, **parameters)
             yield rows
             if len(rows) < exports.BATCH_SIZE:
                 return
@@ -118,24 +120,23 @@ class AccountArchive:
 
 
 def convert_row(row: ExportRow) -> dict[str, Any]:
-    fields = row._asdict().items()
-    return {convert_name(name): value for name, value in fields if value is not None}
+    return {convert_name(name): value for name, value in row.items() if value is not None}
 
 
 def build_media_path(row: ExportRow) -> str:
     """Use only the extension of the uploaded name, so that it cannot leave the directory."""
-    match = EXTENSION_PATTERN.search(row.file_name or "")
-    extension = mimetypes.guess_extension(row.mime, strict=False) or ""
+    match = EXTENSION_PATTERN.search(row["file_name"] or "")
+    extension = mimetypes.guess_extension(row["mime"], strict=False) or ""
     if match and extension in ("", ".bin"):
         extension = match.group()
-    return f"media/{row.id}{extension}"
+    return f"media/{row['id']}{extension}"
 
 
 def describe_media(row: ExportRow) -> dict[str, Any]:
     return {
-        "id": row.id,
-        "createdAt": row.created_at,
-        "fileName": row.file_name,
+        "id": row["id"],
+        "createdAt": row["created_at"],
+        "fileName": row["file_name"],
         "path": build_media_path(row),
     }
 

@@ -138,10 +138,9 @@ class FriendshipService(Service):
         self, rows: Sequence[Friendship], viewer_id: UUID
     ) -> list[FriendshipResponse]:
         other_ids = [get_other_user_id(row, viewer_id) for row in rows]
-        viewed_users = await users.list_viewed_users(self.session, other_ids, viewer_id)
-        viewed_by_id = {viewed.user.id: viewed for viewed in viewed_users}
+        viewed_users = await users.load_viewed_users(self.session, other_ids, viewer_id)
         return [
-            _create_response(row, viewed_by_id[other_id], viewer_id)
+            _create_response(row, viewed_users[other_id], viewer_id)
             for row, other_id in zip(rows, other_ids, strict=True)
         ]
 

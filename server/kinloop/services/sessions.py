@@ -4,7 +4,6 @@ from uuid import UUID
 
 from kinloop.clock import get_current_time
 from kinloop.exceptions import NotFoundError, UnauthorizedError
-from kinloop.models.sessions import DeviceSession
 from kinloop.models.users import User
 from kinloop.repositories import sessions, users
 from kinloop.schemas.auth import Device
@@ -29,13 +28,12 @@ class SessionService(Service):
         subject = ACCESS_TOKEN.decode_subject(token, self.settings)
         if subject is None:
             raise UnauthorizedError
-        device_session = await self._get_active_session(UUID(subject))
-        return AuthenticatedUser(id=device_session.user_id, session_id=device_session.id)
+        return await self._authenticate_session(UUID(subject))
 
     async def lock_caller(self, caller: AuthenticatedUser) -> User:
         """Lock the caller's account, and refuse a session that was revoked during the request."""
         user = await users.lock_user(self.session, caller.id)
-        await self._get_active_session(caller.session_id)
+        await self._authenticate_session(caller.session_id)
         return user
 
     async def refresh_session(self, caller: AuthenticatedUser) -> str:
@@ -83,11 +81,11 @@ class SessionService(Service):
         active_ids = await sessions.list_active_session_ids(self.session, session_ids)
         self._close_sockets(session_ids.difference(active_ids))
 
-    async def _get_active_session(self, session_id: UUID) -> DeviceSession:
-        device_session = await sessions.find_active_session(self.session, session_id)
-        if device_session is None:
+    async def _authenticate_session(self, session_id: UUID) -> AuthenticatedUser:
+        user_id = await sessions.find_active_user_id(self.session, session_id)
+        if user_id is None:
             raise UnauthorizedError
-        return device_session
+        return AuthenticatedUser(id=user_id, session_id=session_id)
 
     def _close_sockets(self, session_ids: Collection[UUID]) -> None:
         if session_ids:

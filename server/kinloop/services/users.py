@@ -28,11 +28,10 @@ SEARCH_LIMIT = RateLimit("searches", parse("240/minute"))
 HANDLE_CURSOR: TypeAdapter[str] = TypeAdapter(Annotated[str, StringConstraints(pattern=r"^\w+$")])
 
 
-def create_user_summary(viewed: ViewedUser, *, is_name_known: bool = True) -> UserSummary:
+def create_user_summary(user: ViewedUser, *, is_name_known: bool = True) -> UserSummary:
     """Mask a hidden profile, down to its display name or, if that is not known, its handle."""
-    user = viewed.user
-    if viewed.is_profile_visible:
-        return UserSummary.model_validate(user)
+    if user.is_profile_visible:
+        return UserSummary.model_validate(user._asdict())
     if user.handle is None:
         return UserSummary(
             id=user.id,
@@ -67,8 +66,8 @@ class UserService(Service):
         self, user_ids: Collection[UUID], viewer_id: UUID
     ) -> dict[UUID, UserSummary]:
         """Load, in one query, users whose display name the viewer is entitled to see."""
-        viewed_users = await users.list_viewed_users(self.session, set(user_ids), viewer_id)
-        return {viewed.user.id: create_user_summary(viewed) for viewed in viewed_users}
+        viewed_users = await users.load_viewed_users(self.session, user_ids, viewer_id)
+        return {user.id: create_user_summary(user) for user in viewed_users.values()}
 
     async def load_relations(
         self, user_ids: Collection[UUID], viewer_id: UUID
