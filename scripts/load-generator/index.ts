@@ -5,13 +5,13 @@
 import { json } from 'node:stream/consumers';
 
 import { createKinloopProtocol, type KinloopAccounts } from './kinloopProtocol';
-import { exitWithError } from './protocol';
+import { exitWithError, getItem } from './protocol';
 import { type WorkloadOptions, Workloads } from './workloads';
 import { createXmppProtocol } from './xmppProtocol';
 
 interface Job extends WorkloadOptions {
   scenario: 'throughput' | 'latency' | 'group' | 'idle';
-  port: number;
+  ports: number[];
   /** Null for an XMPP server, on which the clients register themselves. */
   accounts: KinloopAccounts | null;
 }
@@ -19,8 +19,8 @@ interface Job extends WorkloadOptions {
 async function runJob(): Promise<void> {
   const job = (await json(process.stdin)) as Job;
   const protocol = job.accounts
-    ? createKinloopProtocol(job.port, job.accounts)
-    : createXmppProtocol(job.port);
+    ? createKinloopProtocol(job.ports, job.accounts)
+    : createXmppProtocol(getItem(job.ports, 0));
   const workloads = new Workloads(protocol, job);
   const scenarios = {
     throughput: () => workloads.measureThroughput(),

@@ -18,7 +18,7 @@ export interface KinloopAccounts {
   groupId: string;
 }
 
-export function createKinloopProtocol(port: number, accounts: KinloopAccounts): ChatProtocol {
+export function createKinloopProtocol(ports: number[], accounts: KinloopAccounts): ChatProtocol {
   const sockets: Socket[] = [];
 
   function createSender(senderIndex: number, conversationId: string): SendBody {
@@ -35,6 +35,10 @@ export function createKinloopProtocol(port: number, accounts: KinloopAccounts): 
 
   return {
     async connectClient(clientIndex, onMessage) {
+      // The two clients of a pair connect to different processes, which is the costlier case.
+      const pairCount = accounts.directConversationIds.length;
+      const processIndex = (clientIndex % pairCount) + Math.floor(clientIndex / pairCount);
+      const port = getItem(ports, processIndex % ports.length);
       const socket = io(`http://${HOST}:${port}`, {
         auth: { token: getItem(accounts.tokens, clientIndex) },
         transports: ['websocket'],

@@ -15,7 +15,7 @@ export interface WorkloadOptions {
   memberCount: number;
   idleConnectionCount: number;
   messagesPerSecond: number;
-  serverPid: number;
+  serverPids: number[];
   postgresPid: number;
 }
 
@@ -56,11 +56,11 @@ export class Workloads {
   }
 
   async measureIdle(): Promise<Statistics> {
-    const { serverPid, idleConnectionCount, durationSeconds } = this.options;
-    const initialRssKib = readRssKib(serverPid);
+    const { serverPids, idleConnectionCount, durationSeconds } = this.options;
+    const initialRssKib = sumValues(serverPids.map(readRssKib));
     await this.connectClients(idleConnectionCount);
     await sleep(durationSeconds * 1000);
-    const finalRssKib = readRssKib(serverPid);
+    const finalRssKib = sumValues(serverPids.map(readRssKib));
     return {
       initial_rss_kib: initialRssKib,
       final_rss_kib: finalRssKib,
@@ -115,7 +115,7 @@ export class Workloads {
   private readCpu() {
     const { user, system } = process.cpuUsage();
     return {
-      server: readCpuMs(this.options.serverPid),
+      server: sumValues(this.options.serverPids.map(readCpuMs)),
       postgres: readCpuMs(this.options.postgresPid),
       generator: (user + system) / 1000,
       machine: readMachineCpuMs(),
@@ -148,6 +148,10 @@ export class Workloads {
       other_process_cores: (getCpuMs('machine') - systemCpuMs - getCpuMs('generator')) / elapsedMs,
     };
   }
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function listIndexes(length: number): number[] {
