@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
 
+import orjson
 import socketio
 import structlog
 from redis.exceptions import RedisError
@@ -20,6 +21,7 @@ from kinloop.metrics import REDIS_FAILURES
 from kinloop.realtime.server import TextPacket
 
 MAX_UNPUBLISHED_EVENT_COUNT = 10_000
+MAX_EVENTS_PER_PUBLICATION = 100
 
 logger = structlog.get_logger(__name__)
 
@@ -78,7 +80,7 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
         socketio.AsyncRedisManager.__init__(
             self,
             redis.url,
-            channel=f"kinloop:events:{database_number}",
+            channel=f"kinloop:event-lists:{database_number}",
             redis_options={
                 "socket_timeout": TIMEOUT_SECONDS,
                 "socket_connect_timeout": TIMEOUT_SECONDS,
@@ -115,15 +117,19 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
         self._unpublished.put_nowait(data)
 
     async def _publish_queue(self) -> None:
+        """Publish the waiting events as one list: a Redis message costs more than an event."""
         while True:
-            data = await self._unpublished.get()
+            events = [await self._unpublished.get()]
+            while not self._unpublished.empty() and len(events) < MAX_EVENTS_PER_PUBLICATION:
+                events.append(self._unpublished.get_nowait())
             # The library logs a failure and returns None.
-            while await super()._publish(data) is None:
+            while await super()._publish(events) is None:
                 REDIS_FAILURES.inc()
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
-            self._unpublished.task_done()
+            for _ in events:
+                self._unpublished.task_done()
 
-    async def _listen(self) -> AsyncIterator[bytes]:
+    async def _listen(self) -> AsyncIterator[object]:
         """Replaces the library's loop, which does not report that it has subscribed again."""
         while True:
             try:
@@ -132,7 +138,8 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
                     while True:
                         message = await subscription.get_message(timeout=HEALTH_CHECK_SECONDS)
                         if message and message["type"] == "message":
-                            yield message["data"]
+                            for event in orjson.loads(message["data"]):
+                                yield event
                         elif message and message["type"] == "subscribe":
                             self._handle_subscription()
             except RedisError:

@@ -14,6 +14,7 @@ from kinloop.adapters.redis_presence import CONNECTION_LIFETIME_SECONDS
 from kinloop.clock import get_current_time
 from kinloop.jobs import Job, run_scheduled_job
 from kinloop.services.presence import PresenceService
+from tests.support.chats import Chat
 from tests.support.private_redis import PrivateRedis
 
 TWO_USES = RateLimit("test uses", parse("2/hour"))
@@ -78,6 +79,15 @@ async def test_message_reaches_other_process(alice, bob, conversation_id, connec
     message = await send_message(alice, conversation_id, "Hello 👋")
 
     assert await socket.wait_for_event("message:new") == message
+
+
+async def test_burst_reaches_other_process_in_order(alice, bob, conversation_id, connect_socket):
+    socket = await connect_socket(bob)
+
+    messages = await Chat(conversation_id).send_many(alice, 250)
+
+    await socket.wait_for_event("message:new", count=250)
+    assert socket.list_events("message:new") == messages
 
 
 async def test_sign_out_closes_socket_of_other_process(alice, second_server, connect_socket):
