@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createFriendship, expect, goOffline, test as base, type TestUser } from './fixtures';
+import {
+  createFriendship,
+  expect,
+  goOffline,
+  stallRequests,
+  test as base,
+  type TestUser,
+} from './fixtures';
 import { getButton } from './harness/authActions';
 import { getDemoFilePath } from './harness/media';
 import { createStory } from './harness/stories';
@@ -19,10 +26,11 @@ const getMayasCard = (page: Page) => page.getByRole('button', { name: /story fro
 /** Loads the app with a clock that the test can stop and advance. */
 const withClock = (path: string) => ({ path, beforeLoad: (page: Page) => page.clock.install() });
 
-async function openPausedStory(page: Page): Promise<void> {
-  await getMayasCard(page).click();
-  await getButton(page, 'Pause').click();
-}
+/** Loads the app without the photos of stories. A story's 5 s never start, so its viewer stays. */
+const withoutPhotos = (path: string) => ({
+  path,
+  beforeLoad: (page: Page) => stallRequests(page, '**/media/*/content'),
+});
 
 test('Acceptance check 5: a story is seen at 23 h 59 min and gone for both at 24 h', async ({
   friends: { maya, dara },
@@ -121,12 +129,13 @@ test('a failed upload keeps the story, and Retry shares it', async ({ friends, o
 
 test('the author sees who reacted', async ({ friends: { maya, dara }, openApp }) => {
   await createStory(maya);
-  const daraPage = await openApp(dara, { path: '/stories' });
-  await openPausedStory(daraPage);
+  const daraPage = await openApp(dara, withoutPhotos('/stories'));
+
+  await getMayasCard(daraPage).click();
 
   await getButton(daraPage, 'React with 🔥').click();
   await daraPage.getByText('You reacted 🔥').waitFor();
-  const mayaPage = await openApp(maya, { path: `/story/${maya.id}` });
+  const mayaPage = await openApp(maya, withoutPhotos(`/story/${maya.id}`));
   await getButton(mayaPage, '1 view').click();
 
   await expect(mayaPage.getByRole('dialog')).toContainText(/Dara.*🔥/);
@@ -151,8 +160,9 @@ test('playback continues with the next friend and then closes', async ({
 
 test('a downward swipe closes the viewer', async ({ friends, openApp }) => {
   await createStory(friends.maya);
-  const page = await openApp(friends.dara, { path: '/stories' });
-  await openPausedStory(page);
+  const page = await openApp(friends.dara, withoutPhotos('/stories'));
+  await getMayasCard(page).click();
+  await getButton(page, 'Pause').waitFor();
 
   await page.mouse.move(250, 250);
   await page.mouse.down();
@@ -166,7 +176,7 @@ test('a deleted story leaves the tab of a friend', async ({ friends: { maya, dar
   await createStory(maya);
   const daraPage = await openApp(dara, { path: '/stories' });
   await getMayasCard(daraPage).waitFor();
-  const mayaPage = await openApp(maya, { path: `/story/${maya.id}` });
+  const mayaPage = await openApp(maya, withoutPhotos(`/story/${maya.id}`));
 
   await getButton(mayaPage, 'More').click();
   await getButton(mayaPage, 'Delete story').click();
@@ -181,9 +191,10 @@ test('a reply arrives as a message whose quote expires with the story', async ({
   database,
 }) => {
   const story = await createStory(maya);
-  const daraPage = await openApp(dara, { path: '/stories' });
+  const daraPage = await openApp(dara, withoutPhotos('/stories'));
   const mayaPage = await openApp(maya);
-  await openPausedStory(daraPage);
+
+  await getMayasCard(daraPage).click();
 
   await daraPage.getByPlaceholder('Reply to Maya…').fill('What a pair!');
   await getButton(daraPage, 'Send').click();

@@ -1,15 +1,24 @@
 import type { Locator, Page } from '@playwright/test';
 
-const LONG_PRESS_MS = 700;
-
 /** A row of the chats list. Its label is the title, then its status and preview, with commas. */
 export function getChatRow(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title},`) });
 }
 
+/** Presses `target` until its menu opens. A busy page can miss a long press of a fixed duration. */
+export async function openLongPressMenu(target: Locator): Promise<Locator> {
+  const page = target.page();
+  const menu = page.getByRole('dialog');
+  await target.hover();
+  await page.mouse.down();
+  await menu.waitFor();
+  await page.mouse.up();
+  return menu;
+}
+
 export async function chooseChatAction(page: Page, title: string, action: string): Promise<void> {
-  await getChatRow(page, title).click({ delay: LONG_PRESS_MS });
-  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+  const menu = await openLongPressMenu(getChatRow(page, title));
+  await menu.getByRole('button', { name: action, exact: true }).click();
 }
 
 export async function swipeChatRow(page: Page, title: string): Promise<void> {

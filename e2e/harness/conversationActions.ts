@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { openLongPressMenu } from './chatActions';
+
 export function getComposer(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Message' });
 }
@@ -18,13 +20,8 @@ export async function sendText(page: Page, text: string): Promise<void> {
   await expect(getComposer(page)).toHaveValue('');
 }
 
-export async function openMessageMenu(page: Page, text: string): Promise<Locator> {
-  const menu = page.getByRole('dialog');
-  await getMessage(page, text).getByTestId('message-text').hover();
-  await page.mouse.down();
-  await expect(menu).toBeVisible();
-  await page.mouse.up();
-  return menu;
+export function openMessageMenu(page: Page, text: string): Promise<Locator> {
+  return openLongPressMenu(getMessage(page, text).getByTestId('message-text'));
 }
 
 export async function chooseMessageAction(page: Page, text: string, label: string): Promise<void> {

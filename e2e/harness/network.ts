@@ -17,7 +17,9 @@ export async function installNetworkControl(context: BrowserContext, apiUrl: str
   networkStates.set(context, state);
 
   await context.routeWebSocket(/\/socket\.io\//, (route) => {
-    state.socketRoutes.push(route, route.connectToServer());
+    // The page can create a socket before `goOffline`, and its handshake arrive here after it.
+    if (state.isOnline) state.socketRoutes.push(route, route.connectToServer());
+    else void route.close();
   });
   await context.addInitScript(() => {
     const get = () => sessionStorage.getItem('e2e.isOnline') !== 'false';
