@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { Platform } from 'react-native';
-import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
-import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { REPOSITORY_ROOT } from '../scripts/paths';
 
@@ -11,7 +10,9 @@ export function enableNativeStyles(): void {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, NATIVEWIND_OS: Platform.OS },
     stdio: 'pipe',
+    encoding: 'utf8',
   });
-  injectData(cssToReactNativeRuntime(css, { inlineRem: 16 }));
-  require('react-native-css-interop/dist/runtime/components');
+  setupAllComponents();
+  // The library removes the registered styles before each test.
+  beforeEach(() => registerCSS(css, { inlineRem: 16 }));
 }

@@ -124,8 +124,9 @@ function listUnwrappedStrings(): string[] {
     .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
 }
 
+enableNativeStyles();
+
 beforeAll(async () => {
-  enableNativeStyles();
   data = await createAccountData();
 });
 
