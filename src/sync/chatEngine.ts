@@ -55,7 +55,11 @@ export async function startChatEngine(options: ChatEngineOptions): Promise<ChatE
   const [stopPersistence] = await Promise.all([
     persistChats(store, options.storage, options.cacheStorage),
     outbox.restore(),
-  ]);
+  ]).catch((error: unknown) => {
+    // Its expiry timer would later store as failed a message that the next start has sent.
+    outbox.stop();
+    throw error;
+  });
 
   function catchUp(): void {
     outbox.flush();

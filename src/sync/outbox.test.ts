@@ -288,3 +288,18 @@ test('storage that fails while messages are delivered duplicates none after a re
   expect(await fetchAllBodies(user, conversationId)).toEqual(['first', 'second']);
   expect(device.listBodies(conversationId)).toEqual(['first', 'second']);
 });
+
+test('a start that cannot read the chat cache leaves no timer that changes the outbox', async () => {
+  const { user, conversationId } = await createChat();
+  const device = await startDevice(user);
+  device.goOffline();
+  await device.sendText(conversationId, 'unsent');
+  await device.stop();
+  jest.spyOn(device.cacheStorage, 'listKeys').mockRejectedValue(new Error('disk I/O error'));
+  jest.useFakeTimers();
+
+  await expect(device.start()).rejects.toThrow('disk I/O error');
+  await jest.advanceTimersByTimeAsync(25 * HOUR_MS);
+
+  expect(device.storage.getContents()).not.toContain('send_expired');
+});
