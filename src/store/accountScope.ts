@@ -13,7 +13,8 @@ import { deleteOrphanedAttachments, keepMediaCacheCurrent } from './mediaCleanup
 import { type Notifications, openNotifications } from './notifications';
 import { openPresence, type PresenceScope } from './presence';
 import { keepPostsCurrent } from './posts';
-import { createQueryClient, keepQueriesCurrent } from './queryClient';
+import { createQueryClient } from './queryClient';
+import { keepQueriesCurrent } from './queryInvalidation';
 import { persistQueries } from './queryPersistence';
 import { keepStoriesCurrent } from './stories';
 import { openVoice, type Voice } from './voice';
@@ -39,7 +40,7 @@ interface AccountScopeOptions {
 async function openDomains(core: AccountCore, close: AccountScope['close']): Promise<AccountScope> {
   core.addCleanup(() => core.queryClient.clear());
   core.addCleanup(await persistQueries(core.queryClient, core.cacheStorage));
-  core.addCleanup(keepQueriesCurrent(core.queryClient, core.realtime, core.connection));
+  keepQueriesCurrent(core);
 
   const media = await openMediaDomain(core);
   const chats = await openChats(core, {

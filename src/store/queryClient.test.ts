@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import { ApiError } from '@/services/http';
 
 import { createQueryClient } from './queryClient';
@@ -12,4 +14,15 @@ test.each([
   await createQueryClient().prefetchQuery({ queryKey: ['friendships'], queryFn, retryDelay: 0 });
 
   expect(queryFn).toHaveBeenCalledTimes(attemptCount);
+});
+
+test('an invalidation during the first fetch causes a second fetch', async () => {
+  const queryClient = createQueryClient();
+  const queryFn = jest.fn().mockResolvedValueOnce('before the event').mockResolvedValue('current');
+  new QueryObserver(queryClient, { queryKey: ['friendships'], queryFn }).subscribe(() => {});
+
+  await queryClient.invalidateQueries();
+  await new Promise(setImmediate);
+
+  expect(queryClient.getQueryData(['friendships'])).toBe('current');
 });

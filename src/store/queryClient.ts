@@ -1,9 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, hasErrorCode } from '@/services/http';
-import type { RealtimeClient } from '@/services/realtime';
 
-import { subscribeToReconnection, type ConnectionStore } from './connection';
 import { showErrorToast } from './toast';
 
 declare module '@tanstack/react-query' {
@@ -24,8 +22,24 @@ function shouldRetryQuery(retryCount: number, error: Error): boolean {
   return isUnavailable && retryCount < MAX_RETRY_COUNT;
 }
 
+/**
+ * An invalidation restarts a running fetch only if its query has data. Otherwise the library keeps
+ * the first response, which can predate the event, so this repeats the invalidation after it.
+ */
+function repeatEarlyInvalidations(queryClient: QueryClient): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'invalidate') return;
+    const { queryKey, state, promise } = event.query;
+    if (state.data !== undefined || state.fetchStatus !== 'fetching') return;
+    promise?.then(
+      () => queryClient.invalidateQueries({ queryKey, exact: true }),
+      () => undefined,
+    );
+  });
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // Offline, a request is tried and fails at once; `keepQueriesCurrent` repeats the reads.
       queries: { networkMode: 'always', retry: shouldRetryQuery, gcTime: Infinity },
@@ -43,19 +57,6 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
-}
-
-/** Refetches when events may have been missed, and when what the account may see changes. */
-export function keepQueriesCurrent(
-  queryClient: QueryClient,
-  realtime: RealtimeClient,
-  connection: ConnectionStore,
-): () => void {
-  const invalidateQueries = () => void queryClient.invalidateQueries();
-  const unsubscribeCallbacks = [
-    subscribeToReconnection(connection, invalidateQueries),
-    realtime.subscribe('friendship:updated', invalidateQueries),
-    realtime.subscribe('user:updated', invalidateQueries),
-  ];
-  return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  repeatEarlyInvalidations(queryClient);
+  return queryClient;
 }
