@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { router } from 'expo-router';
 
 import { createUser } from '@test/factories';
 import { renderApp } from '@test/renderApp';
@@ -14,4 +15,13 @@ test.each([
   await pressButton(buttonName);
 
   expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject(expectedProps);
+});
+
+test('the camera stops while another screen covers it', async () => {
+  await renderApp({ user: await createUser(), path: '/story/new' });
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+  act(() => router.navigate('/friends'));
+
+  expect(screen.UNSAFE_queryByType(CameraView)).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { router } from 'expo-router';
 import { Modal } from 'react-native';
 
 import { createFriendship, createStory, createUser, type TestUser } from '@test/factories';
@@ -120,4 +121,17 @@ test('closing the viewer asks before it discards a typed reply', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(await screen.findByText('Discard this reply?')).toBeOnTheScreen();
+});
+
+test('a notification opens a story that is newer than the cached list', async () => {
+  const { user, friend } = await createFriendWithStories(1);
+  await renderApp({ user, path: '/' });
+  act(() => router.navigate(`/story/${friend.id}`));
+  await screen.findByLabelText('Story 1 of 1');
+  act(() => router.back());
+  const newStory = await createStory(friend);
+
+  act(() => router.navigate(`/story/${friend.id}?storyId=${newStory.id}`));
+
+  expect(await screen.findByLabelText('Story 2 of 2')).toBeOnTheScreen();
 });
