@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { UserListSkeleton } from '@/components/ui/UserListSkeleton';
 import { useActivities } from '@/hooks/notifications/useActivities';
 import type { Activity } from '@/services/activities';
+import { createSection } from '@/utils/listSections';
 
 import { ActivityRow } from './ActivityRow';
 
@@ -40,13 +41,13 @@ function ActivityList() {
   }
 
   const isNew = (item: Activity) => !item.isRead || newIds.includes(item.id);
-  const sections = [
-    { title: t('notifications.activity.new'), items: items.filter(isNew) },
-    { title: t('notifications.activity.earlier'), items: items.filter((item) => !isNew(item)) },
+  const rows = [
+    ...createSection(t('notifications.activity.new'), items.filter(isNew)),
+    ...createSection(
+      t('notifications.activity.earlier'),
+      items.filter((item) => !isNew(item)),
+    ),
   ];
-  const rows = sections.flatMap((section) =>
-    section.items.length > 0 ? [section.title, ...section.items] : [],
-  );
   return (
     <PageList
       data={rows}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MuteSheet } from '@/components/chats/MuteSheet';
-import { useChatSettings } from '@/hooks/chats/useChatSettings';
-import { useIsMuted } from '@/hooks/chats/useChatState';
+import { useChatActions } from '@/hooks/chats/useChatActions';
 import type { Group } from '@/services/groups';
 import { canManageGroup } from '@/utils/groupRoles';
 
@@ -13,23 +12,13 @@ import { RoundAction } from './RoundAction';
 
 export function GroupActionBar({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const { updateChatSettings } = useChatSettings(group.id);
   const [isMuteSheetOpen, setIsMuteSheetOpen] = useState(false);
-  const isMuted = useIsMuted(group.id);
-  const isPinned = group.pinnedAt !== null;
+  const { muteAction, pinAction } = useChatActions(group.id, () => setIsMuteSheetOpen(true));
 
   return (
     <View className="flex-row flex-wrap justify-center gap-3 px-3 pb-4">
-      <RoundAction
-        icon={isMuted ? 'notifications-off' : 'notifications-outline'}
-        label={t(isMuted ? 'groups.info.unmute' : 'groups.info.mute')}
-        onPress={() => (isMuted ? updateChatSettings({ mute: 'off' }) : setIsMuteSheetOpen(true))}
-      />
-      <RoundAction
-        icon={isPinned ? 'pushpin' : 'pushpin-outline'}
-        label={t(isPinned ? 'groups.info.unpin' : 'groups.info.pin')}
-        onPress={() => updateChatSettings({ isPinned: !isPinned })}
-      />
+      <RoundAction {...muteAction} />
+      <RoundAction {...pinAction} />
       {canManageGroup(group) && (
         <>
           <RoundAction

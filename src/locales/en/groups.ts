@@ -38,10 +38,7 @@ export const groups = {
   info: {
     title: 'Group info',
     subtitle: 'Group · {{members}}',
-    mute: 'Mute',
-    unmute: 'Unmute',
-    pin: 'Pin',
-    unpin: 'Unpin',
+
     invite: 'Invite',
     addRules: 'Add group rules',
     onlyAdminsSend: 'Only admins can send',
