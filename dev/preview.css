@@ -7,3 +7,13 @@ textarea {
 :root :placeholder-shown {
   color: var(--placeholderTextColor);
 }
+
+/* A browser claims a horizontal touch inside a scroll view, which would cancel a swipe to reply. */
+[data-testid='message'] {
+  touch-action: pan-y;
+}
+
+/* Chromium on Linux otherwise takes some emoji from a text font, in black and white. */
+* {
+  font-variant-emoji: unicode !important;
+}

@@ -7,12 +7,15 @@ interface TextSegment {
 }
 
 const ALLOWED_URL_PATTERN = /^(https?|mailto):/i;
+// Every link matches this. linkifyjs builds its scanner at its first call, and most texts skip that.
+const LINK_CANDIDATE_PATTERN = /[.:@]\S/;
 
 /** Splits `text` into plain segments and web or email links. Other schemes stay plain text. */
 export function splitLinks(text: string): TextSegment[] {
-  const links = find(text, { defaultProtocol: 'https' }).filter((link) =>
-    ALLOWED_URL_PATTERN.test(link.href),
-  );
+  const candidates = LINK_CANDIDATE_PATTERN.test(text)
+    ? find(text, { defaultProtocol: 'https' })
+    : [];
+  const links = candidates.filter((link) => ALLOWED_URL_PATTERN.test(link.href));
   const segments: TextSegment[] = [];
   let offset = 0;
   for (const link of links) {

@@ -26,9 +26,12 @@ function isEmoji(grapheme: string): boolean {
 /** Returns the number of emoji if `text` is one to three of them and nothing else, or else 0. */
 export function countLargeEmoji(text: string): number {
   if (text.length > MAX_LARGE_EMOJI_TEXT_LENGTH) return 0;
-  const graphemes = [...splitGraphemes(text.replaceAll(' ', ''))];
-  const isEmojiOnly = graphemes.length <= MAX_LARGE_EMOJI_COUNT && graphemes.every(isEmoji);
-  return isEmojiOnly ? graphemes.length : 0;
+  let count = 0;
+  for (const grapheme of splitGraphemes(text.replaceAll(' ', ''))) {
+    count += 1;
+    if (count > MAX_LARGE_EMOJI_COUNT || !isEmoji(grapheme)) return 0;
+  }
+  return count;
 }
 
 /** True if the content is drawn directly on the page: a sticker, or large emoji. */

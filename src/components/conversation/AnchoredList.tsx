@@ -1,5 +1,5 @@
 import type { ViewToken } from '@legendapp/list/react-native';
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { List } from '@/components/ui/List';
@@ -10,13 +10,13 @@ import { CENTER_VIEW_POSITION } from '@/hooks/conversation/useMessageNavigation'
 import { useShouldFollowEnd } from '@/hooks/conversation/useShouldFollowEnd';
 import { type ConversationRow, UNREAD_MARKER_KEY } from '@/utils/conversationRows';
 
-import { HistoryEdge } from './HistoryEdge';
+import { HISTORY_EDGE_HEIGHT, HistoryEdge } from './HistoryEdge';
 import { DaySeparator, SystemLine, UnreadMarker } from './ListMarkers';
 import { MessageRow } from './message/MessageRow';
 import { TypingBubble } from './TypingBubble';
 
 // A one-line message. With a larger estimate, the list fills its first frame in several renders.
-const ESTIMATED_ROW_HEIGHT = 38;
+const ESTIMATED_ROW_HEIGHT = 39;
 // Points rendered beyond the viewport. The short distance keeps hidden rows out of the first frame.
 const INITIAL_DRAW_DISTANCE = 60;
 const DRAW_DISTANCE = 250;
@@ -67,13 +67,13 @@ export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) 
     currentRange.rows.length > 0 ? currentRange : null,
   );
   const { rows, hasOlder, hasNewer } = initialRange ?? currentRange;
-  const drawDistance = useDeferredValue(initialRange ? INITIAL_DRAW_DISTANCE : DRAW_DISTANCE);
   const shouldFollowEnd = useShouldFollowEnd(hasNewer);
   const olderPaging = useHistoryPaging('older');
   const newerPaging = useHistoryPaging('newer');
 
   function handleLoad() {
-    setInitialRange(null);
+    // This render can follow the frame that shows the rows.
+    startTransition(() => setInitialRange(null));
     const list = listRef.current?.getState();
     if (!list) return;
     viewStore.setState({ isAtEnd: list.isWithinMaintainScrollAtEndThreshold });
@@ -99,7 +99,8 @@ export function AnchoredList({ anchorKey, ...currentRange }: AnchoredListProps) 
       itemsAreEqual={shallow}
       renderItem={renderRow}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      drawDistance={drawDistance}
+      estimatedHeaderSize={HISTORY_EDGE_HEIGHT}
+      drawDistance={initialRange ? INITIAL_DRAW_DISTANCE : DRAW_DISTANCE}
       {...getInitialScrollProps(rows, anchorKey)}
       alignItemsAtEnd
       maintainScrollAtEnd={shouldFollowEnd}

@@ -12,17 +12,19 @@ import { useOnlineCount } from '@/hooks/chats/usePresence';
 import { useTypingText } from '@/hooks/chats/useTypingText';
 import { useConversationView } from '@/hooks/conversation/useConversationView';
 import { useOtherMembers } from '@/hooks/conversation/useMembers';
+import { useHasBeenOpened } from '@/hooks/useHasBeenOpened';
 import type { Conversation } from '@/services/conversations';
 import { getConversationTitle } from '@/utils/messageText';
 
 import { ConversationMenu } from './sheets/ConversationMenu';
 
-const AVATAR_SIZE = 40;
+export const HEADER_AVATAR_SIZE = 40;
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const { viewStore } = useConversationView();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasMenu = useHasBeenOpened(isMenuOpen);
   const { id, peer } = conversation;
   const openDetails = () => router.navigate(peer ? `/user/${peer.id}` : `/chat/${id}/info`);
 
@@ -36,7 +38,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         onPress={openDetails}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
       >
-        <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />
+        <ConversationAvatar conversation={conversation} size={HEADER_AVATAR_SIZE} />
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {getConversationTitle(conversation)}
@@ -56,12 +58,14 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         accessibilityLabel={t('chats.actions.menu')}
         onPress={() => setIsMenuOpen(true)}
       />
-      <ConversationMenu
-        conversation={conversation}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        onOpenDetails={openDetails}
-      />
+      {hasMenu && (
+        <ConversationMenu
+          conversation={conversation}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onOpenDetails={openDetails}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useOpenConversation } from '@/hooks/chats/useLoadedConversation';
 import { isUnavailableError } from '@/services/http';
 
-import { ConversationSkeleton } from './ConversationSkeleton';
+import { ConversationLoadingScreen } from './ConversationLoadingScreen';
 import { ConversationViewProvider } from './ConversationViewProvider';
 import { OpenConversation } from './OpenConversation';
 
@@ -29,22 +28,17 @@ function ConversationLoader({ conversationId, linkedMessageId }: ConversationLoa
     useOpenConversation(conversationId);
 
   if (!conversation || !initialReadPosition) {
+    if (loadStatus !== 'error') return <ConversationLoadingScreen />;
     return (
       <Screen>
         <Header />
         <ConnectionBanner />
-        {loadStatus === 'error' ? (
-          <ConversationError error={loadError} onRetry={reload} />
-        ) : (
-          <View className="flex-1 bg-page">
-            <ConversationSkeleton />
-          </View>
-        )}
+        <ConversationError error={loadError} onRetry={reload} />
       </Screen>
     );
   }
   return (
-    <ConversationViewProvider conversationId={conversationId} readPosition={initialReadPosition}>
+    <ConversationViewProvider conversation={conversation} readPosition={initialReadPosition}>
       <OpenConversation
         conversation={conversation}
         readPosition={initialReadPosition}

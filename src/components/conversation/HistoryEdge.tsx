@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import type { HistoryPaging } from '@/hooks/conversation/useHistoryPaging';
 
+export const HISTORY_EDGE_HEIGHT = 56;
+
 interface HistoryEdgeProps extends HistoryPaging {
   direction: 'older' | 'newer';
   hasMore: boolean;
@@ -17,7 +19,7 @@ interface HistoryEdgeProps extends HistoryPaging {
 export function HistoryEdge({ direction, hasMore, hasFailed, loadPage }: HistoryEdgeProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-14 items-center justify-center">
+    <View className="items-center justify-center" style={{ minHeight: HISTORY_EDGE_HEIGHT }}>
       {hasMore && !hasFailed && <Spinner />}
       {hasMore && hasFailed && (
         <Button

@@ -18,6 +18,7 @@ import { KeyboardArea } from './composer/KeyboardArea';
 import { RestrictionNotice } from './composer/RestrictionNotice';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationSkeleton } from './ConversationSkeleton';
+import { SwipeToReplyArea } from './message/SwipeToReply';
 import { MessageList } from './MessageList';
 import { NonFriendBar } from './NonFriendBar';
 import { PinnedBanner } from './PinnedBanner';
@@ -64,11 +65,13 @@ export const OpenConversation = memo(function OpenConversation({
       <NonFriendBar conversation={conversation} />
       <PinnedBanner conversation={conversation} />
       <View className="flex-1 bg-page">
-        {isLoading ? (
-          <ConversationSkeleton />
-        ) : (
-          <MessageList readPosition={readPosition} linkedMessageId={linkedMessageId} />
-        )}
+        <SwipeToReplyArea>
+          {isLoading ? (
+            <ConversationSkeleton />
+          ) : (
+            <MessageList readPosition={readPosition} linkedMessageId={linkedMessageId} />
+          )}
+        </SwipeToReplyArea>
       </View>
       <Divider />
       {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
@@ -76,7 +79,7 @@ export const OpenConversation = memo(function OpenConversation({
       <KeyboardArea>{hasComposer && <StickerTray conversationId={conversation.id} />}</KeyboardArea>
       <AttachmentViewer />
       <MessageSheets conversation={conversation} />
-      <RulesSheet conversation={conversation} />
+      {conversation.type === 'group' && <RulesSheet conversation={conversation} />}
     </Screen>
   );
 });

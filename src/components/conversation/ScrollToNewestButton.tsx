@@ -22,12 +22,14 @@ function useUnviewedCount(): number {
 }
 
 export function ScrollToNewestButton({ hasNewer }: { hasNewer: boolean }) {
+  const isAtEnd = useViewState((state) => state.isAtEnd);
+  return isAtEnd && !hasNewer ? null : <FloatingButton />;
+}
+
+function FloatingButton() {
   const { t } = useTranslation();
   const { scrollToNewest } = useMessageNavigation();
-  const isAtEnd = useViewState((state) => state.isAtEnd);
   const count = useUnviewedCount();
-
-  if (isAtEnd && !hasNewer) return null;
   const label = t('conversation.scrollToNewest');
   const value = t('conversation.unreadMarker', { count });
 
@@ -37,7 +39,7 @@ export function ScrollToNewestButton({ hasNewer }: { hasNewer: boolean }) {
         role="button"
         aria-label={count > 0 ? t('common.labelWithValue', { label, value }) : label}
         onPress={scrollToNewest}
-        className="size-11 items-center justify-center rounded-full border border-divider bg-surface active:bg-pressed"
+        className="size-11 items-center justify-center rounded-full border border-divider bg-bubble-incoming active:bg-pressed"
         style={{ boxShadow: SHADOWS.floating }}
       >
         <Icon name="chevron-down" tone="accent" />

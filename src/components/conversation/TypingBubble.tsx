@@ -10,10 +10,7 @@ import Animated, {
 
 import { SHADOWS } from '@/constants/theme';
 import { useTypingUsers } from '@/hooks/chats/usePresence';
-import {
-  useConversationField,
-  useConversationView,
-} from '@/hooks/conversation/useConversationView';
+import { useConversationView } from '@/hooks/conversation/useConversationView';
 
 import { SenderAvatar } from './message/Sender';
 
@@ -23,8 +20,8 @@ const PULSE_MIN_OPACITY = 0.3;
 
 /** Decorative: the header names who is typing. */
 export function TypingBubble() {
-  const [typingUser] = useTypingUsers(useConversationView().conversationId);
-  const isGroup = useConversationField(({ type }) => type === 'group');
+  const { conversationId, isGroup } = useConversationView();
+  const [typingUser] = useTypingUsers(conversationId);
   if (!typingUser) return null;
 
   return (

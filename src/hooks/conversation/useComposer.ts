@@ -7,17 +7,16 @@ import { useAccountScope } from '@/hooks/useAccountScope';
 import { findMentionedUserIds } from '@/utils/mentions';
 import { exceedsLengthLimit } from '@/utils/validation';
 
-import { useConversationField, useConversationView, useViewState } from './useConversationView';
+import { useConversationView, useViewState } from './useConversationView';
 import { useOtherMembers } from './useMembers';
 import { useSendMessage } from './useSendMessage';
 
 /** The composer's text, which is the draft or the message being edited, and its submission. */
 export function useComposer() {
   const { chats, presence } = useAccountScope();
-  const { conversationId, viewStore } = useConversationView();
+  const { conversationId, isGroup, viewStore } = useConversationView();
   const draft = useDraft(conversationId);
   const edit = useViewState((state) => state.edit);
-  const isGroup = useConversationField(({ type }) => type === 'group');
   const otherMembers = useOtherMembers();
   const sendMessage = useSendMessage(conversationId);
   const isSendingRef = useRef(false);

@@ -10,6 +10,7 @@ import type { ConversationViewState, ConversationViewStore } from '@/store/conve
 /** What the parts of one conversation screen share. Its identity never changes. */
 export interface ConversationView {
   conversationId: string;
+  isGroup: boolean;
   viewStore: ConversationViewStore;
   listRef: RefObject<LegendListRef | null>;
   inputRef: RefObject<TextInput | null>;

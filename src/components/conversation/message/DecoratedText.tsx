@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { Text } from '@/components/ui/Text';
-import { useViewState } from '@/hooks/conversation/useConversationView';
 import { useUsers } from '@/hooks/conversation/useMembers';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { splitMentions } from '@/utils/mentions';
@@ -11,15 +10,19 @@ import type { MessageContentProps } from './types';
 
 interface DecoratedTextProps extends MessageContentProps {
   text: string;
+  searchText: string | null;
 }
 
 /** Part of a message's text, with its mentions and, in a search result, the word that matched. */
-export function DecoratedText({ text, message, isOwn, onLongPress }: DecoratedTextProps) {
+export function DecoratedText({
+  text,
+  searchText,
+  message,
+  isOwn,
+  onLongPress,
+}: DecoratedTextProps) {
   const { userId: ownUserId } = useAccountScope();
   const mentionedUsers = useUsers(message.mentionedUserIds);
-  const searchText = useViewState((state) =>
-    state.highlight?.messageId === message.id ? state.searchText : null,
-  );
 
   return splitMentions(text, mentionedUsers).map(({ text: segmentText, userId }, index) => {
     if (!userId) {

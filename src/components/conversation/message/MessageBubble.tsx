@@ -7,6 +7,7 @@ import { StoryQuote } from '@/components/story/StoryQuote';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
+import type { Message } from '@/services/messages';
 import { calculateAttachmentWidth } from '@/utils/attachmentLayout';
 import type { MessageRowData } from '@/utils/conversationRows';
 import { isFrameless } from '@/utils/messageLayout';
@@ -18,6 +19,10 @@ const CORNER_RADIUS = 18;
 const GROUPED_CORNER_RADIUS = 6;
 const FRAME_WIDTH = 3;
 const LONG_PRESS_DELAY_MS = 350;
+
+function hasPicture({ kind, deletedForAll }: Message): boolean {
+  return !deletedForAll && (kind === 'image' || kind === 'video');
+}
 
 /** The corners on the sender's side are small where the bubble meets another of its group. */
 function getCornerStyle(row: MessageRowData, inset: number): ViewStyle {
@@ -44,12 +49,25 @@ export function MessageBubble({
 }: MessageBubbleProps) {
   const { message, isOwn } = row;
   const hasFrame = !isFrameless(message);
-  const pictureWidth = calculateAttachmentWidth(useWindowDimensions().width);
-  // A caption or quote wraps to the width of the picture.
-  const hasPicture = !message.deletedForAll && ['image', 'video'].includes(message.kind);
-  const maxWidth = hasPicture ? pictureWidth : undefined;
   const hasHeader = hasSenderName || message.isForwarded || message.replyToId !== null;
-  const isEdgeToEdge = hasPicture || message.kind === 'location';
+  const isEdgeToEdge = hasPicture(message) || message.kind === 'location';
+
+  const content = (
+    <>
+      {hasSenderName && <SenderName message={message} />}
+      {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
+      {message.replyToId && (
+        <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
+      )}
+      {message.storyId && (
+        <View className="mx-1.5 mt-1.5">
+          <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
+        </View>
+      )}
+      {hasHeader && isEdgeToEdge && <View className="h-1" />}
+      {children}
+    </>
+  );
 
   return (
     <Pressable
@@ -66,23 +84,20 @@ export function MessageBubble({
         hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
       }
     >
-      <View
-        style={hasFrame && [getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden', maxWidth }]}
-      >
-        {hasSenderName && <SenderName message={message} />}
-        {message.isForwarded && <ForwardedLabel isOnFill={isOwn && hasFrame} />}
-        {message.replyToId && (
-          <MessageQuote messageId={message.replyToId} isOwn={isOwn} onLongPress={onLongPress} />
-        )}
-        {message.storyId && (
-          <View className="mx-1.5 mt-1.5">
-            <StoryQuote storyId={message.storyId} isOutgoing={isOwn} />
-          </View>
-        )}
-        {hasHeader && isEdgeToEdge && <View className="h-1" />}
-        {children}
-      </View>
+      {isEdgeToEdge ? <ClippedContent row={row}>{content}</ClippedContent> : content}
     </Pressable>
+  );
+}
+
+/** Rounds the corners of a picture or a map, which reaches the frame. */
+function ClippedContent({ row, children }: { row: MessageRowData; children: ReactNode }) {
+  const pictureWidth = calculateAttachmentWidth(useWindowDimensions().width);
+  // A caption or quote wraps to the width of the picture.
+  const maxWidth = hasPicture(row.message) ? pictureWidth : undefined;
+  return (
+    <View style={[getCornerStyle(row, FRAME_WIDTH), { overflow: 'hidden', maxWidth }]}>
+      {children}
+    </View>
   );
 }
 

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { FileContent, VisualContent } from '@/components/attachments/AttachmentContent';
 import { LocationMessage } from '@/components/location/LocationMessage';
 import { StickerMessage } from '@/components/stickers/StickerMessage';
@@ -10,7 +12,7 @@ import { MessageText } from './MessageText';
 import type { MessageContentProps } from './types';
 
 /** Selects the content for a message's kind. Each content draws its own time and caption. */
-export function MessageContent(props: MessageContentProps) {
+export const MessageContent = memo(function MessageContent(props: MessageContentProps) {
   const { message } = props;
   if (message.deletedForAll) return <MessagePlaceholder {...props} />;
 
@@ -32,4 +34,4 @@ export function MessageContent(props: MessageContentProps) {
     default:
       return <MessagePlaceholder {...props} />;
   }
-}
+});

@@ -7,20 +7,17 @@ import { useConversationView, useViewState } from '@/hooks/conversation/useConve
 const HIGHLIGHT_DURATION_MS = 2500;
 
 /** Tints the row after a jump to it: briefly, or for as long as it is the search's result. */
-export function MessageHighlight({ messageId }: { messageId: string }) {
+export function MessageHighlight() {
   const { viewStore } = useConversationView();
-  const highlight = useViewState((state) =>
-    state.highlight?.messageId === messageId ? state.highlight : null,
-  );
-  const isSearchResult = useViewState((state) => highlight !== null && state.searchText !== null);
+  const highlight = useViewState((state) => state.highlight);
+  const isSearchResult = useViewState(({ searchText }) => searchText !== null);
 
   useEffect(() => {
-    if (!highlight || isSearchResult) return;
+    if (isSearchResult) return;
     const timer = setTimeout(() => viewStore.setState({ highlight: null }), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [highlight, isSearchResult, viewStore]);
 
-  if (!highlight) return null;
   return (
     <Animated.View entering={FadeIn} style={styles.highlight}>
       <View testID="message-highlight" className="flex-1 bg-accent opacity-20" />

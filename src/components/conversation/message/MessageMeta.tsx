@@ -22,10 +22,14 @@ function getTimeText({ createdAt, editedAt }: Message): string {
   return editedAt ? `${i18n.t('conversation.message.edited')} ${time}` : time;
 }
 
-/** The width of `MessageMeta` at the default text size, to within a few points. */
-export function estimateMetaWidth({ message, isOwn }: MessageContentProps): number {
+/** The width of `MessageMeta` at the system's `fontScale`, to within a few points. */
+export function estimateMetaWidth(
+  { message, isOwn }: MessageContentProps,
+  fontScale: number,
+): number {
+  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   const iconCount = Number(isOwn) + Number(message.pinnedAt !== null);
-  return getTimeText(message).length * CHARACTER_WIDTH + iconCount * (ICON_SIZE + ICON_GAP);
+  return getTimeText(message).length * characterWidth + iconCount * (ICON_SIZE + ICON_GAP);
 }
 
 function useDeliveryStatus({ message, entry, isOwn }: MessageContentProps) {
@@ -40,10 +44,12 @@ function useDeliveryStatus({ message, entry, isOwn }: MessageContentProps) {
 interface MessageMetaProps extends MessageContentProps {
   /** `overlay` positions itself in the corner of the picture that contains it. */
   variant?: 'inline' | 'overlay';
+  /** Layout only. */
+  className?: string;
 }
 
 /** The time, the "edited" and pinned marks, and the delivery status. */
-export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) {
+export function MessageMeta({ variant = 'inline', className, ...props }: MessageMetaProps) {
   const { message, isOwn, onLongPress } = props;
   const status = useDeliveryStatus(props);
   const timeText = getTimeText(message);
@@ -67,6 +73,7 @@ export function MessageMeta({ variant = 'inline', ...props }: MessageMetaProps) 
         'flex-row items-center gap-[3px]',
         variant === 'overlay' &&
           'absolute bottom-1.5 right-1.5 rounded-full bg-overlay px-2 py-0.5',
+        className,
       )}
     >
       {message.pinnedAt && <Icon name="pushpin" size={ICON_SIZE} tone={tone} />}

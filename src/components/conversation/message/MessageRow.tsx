@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCollapsedState } from '@/hooks/conversation/useCollapsedState';
-import { useConversationField } from '@/hooks/conversation/useConversationView';
+import { useConversationView, useViewState } from '@/hooks/conversation/useConversationView';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
 import type { MessageRowData } from '@/utils/conversationRows';
 import { triggerHaptic } from '@/utils/haptics';
@@ -16,61 +16,58 @@ import { MessageReactions } from './MessageReactions';
 import { SeenLabel } from './SeenLabel';
 import { SENDER_AVATAR_SIZE, SenderAvatar } from './Sender';
 import { SendFailure } from './SendFailure';
-import { SwipeToReply } from './SwipeToReply';
+import { SwipeableMessage } from './SwipeToReply';
 
 /** One message with everything around its bubble. It re-renders only when its own data changes. */
 export const MessageRow = memo(function MessageRow(row: MessageRowData) {
   const { message, entry, isOwn, isFirstInGroup, isLastInGroup, hasSeenLabel } = row;
-  const isGroup = useConversationField(({ type }) => type === 'group');
-  const canSend = useConversationField(({ sendRestriction }) => sendRestriction === null);
+  const { isGroup, viewStore } = useConversationView();
+  const isHighlighted = useViewState(({ highlight }) => highlight?.messageId === message.id);
   const { isCollapsed, revealMessage } = useCollapsedState(message);
   const { openSheet, startReply } = useMessageActions(message);
-  const hasSender = Boolean(isGroup) && !isOwn;
+  const hasSender = isGroup && !isOwn;
 
-  function openMenu() {
+  // Its identity is stable, so that a change of the row's group leaves the content as it is.
+  const openMenu = useCallback(() => {
     triggerHaptic('medium');
-    openSheet(entry ? 'unsentMenu' : 'menu');
-  }
+    viewStore.setState({ sheet: { type: entry ? 'unsentMenu' : 'menu', messageId: message.id } });
+  }, [viewStore, entry, message.id]);
 
   if (isCollapsed) return <CollapsedMessage onShow={revealMessage} />;
   return (
     <View testID="message" className={isLastInGroup ? 'pb-2.5' : 'pb-[3px]'}>
-      <View>
-        <MessageHighlight messageId={message.id} />
-        <SwipeToReply
-          isEnabled={Boolean(canSend) && !entry && !message.deletedForAll}
-          onReply={startReply}
-        >
-          <View className={clsx('flex-row items-end gap-2 px-3', isOwn && 'justify-end')}>
-            {hasSender && (
-              <View style={{ width: SENDER_AVATAR_SIZE }}>
-                {isLastInGroup && (
-                  <SenderAvatar userId={message.senderId} name={message.senderName} />
-                )}
-              </View>
-            )}
-            <View className={clsx('max-w-[82%] shrink', isOwn ? 'items-end' : 'items-start')}>
-              <MessageBubble
-                {...row}
-                hasSenderName={hasSender && isFirstInGroup}
-                onLongPress={openMenu}
-              >
-                <MessageContent
-                  message={message}
-                  entry={entry}
-                  isOwn={isOwn}
-                  onLongPress={openMenu}
-                />
-              </MessageBubble>
-              {message.reactions.length > 0 && (
-                <MessageReactions message={message} onPress={() => openSheet('reactions')} />
-              )}
-            </View>
+      <SwipeableMessage
+        messageId={message.id}
+        isEnabled={!entry && !message.deletedForAll}
+        onReply={startReply}
+        background={isHighlighted && <MessageHighlight />}
+        style={isOwn ? styles.outgoing : styles.incoming}
+      >
+        {hasSender && (
+          <View style={{ width: SENDER_AVATAR_SIZE }}>
+            {isLastInGroup && <SenderAvatar userId={message.senderId} name={message.senderName} />}
           </View>
-        </SwipeToReply>
-      </View>
+        )}
+        <View className={clsx('max-w-[82%] shrink', isOwn ? 'items-end' : 'items-start')}>
+          <MessageBubble
+            {...row}
+            hasSenderName={hasSender && isFirstInGroup}
+            onLongPress={openMenu}
+          >
+            <MessageContent message={message} entry={entry} isOwn={isOwn} onLongPress={openMenu} />
+          </MessageBubble>
+          {message.reactions.length > 0 && (
+            <MessageReactions message={message} onPress={() => openSheet('reactions')} />
+          )}
+        </View>
+      </SwipeableMessage>
       {entry?.errorCode && <SendFailure message={message} errorCode={entry.errorCode} />}
       {hasSeenLabel && <SeenLabel message={message} />}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  incoming: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: 12 },
+  outgoing: { flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: 12 },
 });
