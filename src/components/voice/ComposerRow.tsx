@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useConversationView } from '@/hooks/conversation/useConversationView';
+import { usePermission } from '@/hooks/media/usePermission';
 import {
   CANCEL_DISTANCE,
   useRecordGesture,
@@ -35,6 +36,8 @@ export function ComposerRow({ recorder, sendButton, children }: ComposerRowProps
   const { conversationId } = useConversationView();
   const { session, isLocked, finishRecording } = recorder;
   const gesture = useRecordGesture(recorder);
+  // The microphone mounts again after each sent text, and must not wait for another read.
+  const permission = usePermission('microphone');
   const { draft, sendDraft, discardDraft } = useVoiceDraft(conversationId);
   const isHeld = session !== null && !isLocked;
   const isCovered = session !== null || draft !== undefined;
@@ -51,7 +54,9 @@ export function ComposerRow({ recorder, sendButton, children }: ComposerRowProps
           <CancelHint {...gesture} />
         </View>
       )}
-      {hasMicrophone && <RecordButton recorder={recorder} gesture={gesture} />}
+      {hasMicrophone && (
+        <RecordButton recorder={recorder} gesture={gesture} permission={permission} />
+      )}
       {!isCovered && sendButton}
       {session && isLocked && !draft && (
         <VoiceBar

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PermissionNote } from '@/components/ui/PermissionNote';
 import { Sheet } from '@/components/ui/Sheet';
 import { SHADOWS } from '@/constants/theme';
-import { usePermission } from '@/hooks/media/usePermission';
+import type { Permission } from '@/hooks/media/usePermission';
 import type { RecordGesture } from '@/hooks/voice/useRecordGesture';
 import type { VoiceRecorder } from '@/hooks/voice/useVoiceRecorder';
 import { showToast } from '@/store/toast';
@@ -18,11 +18,11 @@ const ICON_SIZE = 27;
 interface RecordButtonProps {
   recorder: VoiceRecorder;
   gesture: RecordGesture;
+  permission: Permission;
 }
 
-export function RecordButton({ recorder, gesture }: RecordButtonProps) {
+export function RecordButton({ recorder, gesture, permission }: RecordButtonProps) {
   const { t } = useTranslation();
-  const permission = usePermission('microphone');
   const [isNoteOpen, setIsNoteOpen] = useState(false);
 
   async function handlePermissionRequest(): Promise<void> {

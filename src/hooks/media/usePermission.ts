@@ -28,7 +28,7 @@ const PERMISSIONS = {
 
 type PermissionName = keyof typeof PERMISSIONS;
 
-interface Permission {
+export interface Permission {
   isGranted: boolean;
   /** Disable the action and show a `PermissionNote`. */
   isDenied: boolean;
