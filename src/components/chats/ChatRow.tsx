@@ -23,7 +23,7 @@ export const CHAT_AVATAR_SIZE = 52;
 export const CHAT_ROW_HEIGHT = 75;
 export const CHAT_DIVIDER_INSET = 80;
 
-interface ChatRowProps {
+export interface ChatRowProps {
   conversation: Conversation;
   isDisabled?: boolean;
   onLongPress?: () => void;

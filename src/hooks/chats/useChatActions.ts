@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChatSettings } from './useChatSettings';
-import { useConversation, useIsMuted } from './useChatState';
+import { useChatState, useIsMuted } from './useChatState';
 
 /** The actions of a chat's row. Muting needs a period, which `onChooseMutePeriod` asks for. */
 export function useChatActions(conversationId: string, onChooseMutePeriod: () => void) {
   const { t } = useTranslation();
   const { updateChatSettings } = useChatSettings(conversationId);
-  const conversation = useConversation(conversationId);
   const isMuted = useIsMuted(conversationId);
-  const isPinned = Boolean(conversation?.pinnedAt);
-  const isArchived = conversation?.isArchived ?? false;
+  const isPinned = useChatState((state) => Boolean(state.conversations[conversationId]?.pinnedAt));
+  const isArchived = useChatState((state) =>
+    Boolean(state.conversations[conversationId]?.isArchived),
+  );
 
   return {
+    isArchived,
     pinAction: {
       label: t(isPinned ? 'chats.actions.unpin' : 'chats.actions.pin'),
       icon: isPinned ? 'pushpin' : 'pushpin-outline',

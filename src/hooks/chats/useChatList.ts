@@ -9,8 +9,11 @@ import type { ChatState } from '@/sync/chatState';
 import { useChatState } from './useChatState';
 
 /** Pinned chats come first, then the others by last activity. An unsent message is activity. */
-function sortConversations({ conversations, outbox }: ChatState): Conversation[] {
-  return Object.values(conversations)
+function sortConversations(
+  conversations: Conversation[],
+  outbox: ChatState['outbox'],
+): Conversation[] {
+  return conversations
     .map((conversation) => {
       const queuedAt = outbox[conversation.id]?.at(-1)?.message.createdAt;
       return {
@@ -28,23 +31,39 @@ function sortConversations({ conversations, outbox }: ChatState): Conversation[]
     .map(({ conversation }) => conversation);
 }
 
-/** The store changes on each keystroke of a draft, which must not sort the chats again. */
-function createSortingSelector(): (state: ChatState) => Conversation[] {
-  let sortedState: ChatState | undefined;
-  let sortedConversations: Conversation[] = [];
-  return (state) => {
-    if (state.conversations !== sortedState?.conversations || state.outbox !== sortedState.outbox) {
-      sortedState = state;
-      sortedConversations = sortConversations(state);
+/** The store changes on each keystroke of a draft, which must not run `selector` again. */
+function memoizeOrderSelector<Selection>(selector: (state: ChatState) => Selection) {
+  let cached: { state: ChatState; selection: Selection } | undefined;
+  return (state: ChatState): Selection => {
+    if (
+      state.conversations !== cached?.state.conversations ||
+      state.outbox !== cached.state.outbox
+    ) {
+      cached = { state, selection: selector(state) };
     }
-    return sortedConversations;
+    return cached.selection;
   };
 }
 
 /** Every conversation, archived ones too, in the order of the chats list. */
 export function useSortedConversations(): Conversation[] {
-  const [selectSorted] = useState(createSortingSelector);
+  const [selectSorted] = useState(() =>
+    memoizeOrderSelector(({ conversations, outbox }) =>
+      sortConversations(Object.values(conversations), outbox),
+    ),
+  );
   return useChatState(selectSorted);
+}
+
+/** Re-renders only when the order changes. Each row subscribes to its own chat. */
+function useSortedIds(isArchived: boolean): string[] {
+  const [selectIds] = useState(() =>
+    memoizeOrderSelector(({ conversations, outbox }) => {
+      const listed = Object.values(conversations).filter((chat) => chat.isArchived === isArchived);
+      return sortConversations(listed, outbox).map(({ id }) => id);
+    }),
+  );
+  return useChatState(useShallow(selectIds));
 }
 
 interface ChatList extends LoadState {
@@ -56,14 +75,8 @@ export function useChatList(): ChatList {
   const { store, synchronizer } = useAccountScope().chats;
   const isListLoaded = useChatState((state) => state.isListLoaded);
   const loadError = useChatState((state) => state.listError);
-  const [selectSorted] = useState(createSortingSelector);
-  const selectIds = (isArchived: boolean) => (state: ChatState) =>
-    selectSorted(state)
-      .filter((conversation) => conversation.isArchived === isArchived)
-      .map(({ id }) => id);
-  // The list re-renders only when the order changes. Each row subscribes to its own chat.
-  const activeIds = useChatState(useShallow(selectIds(false)));
-  const archivedIds = useChatState(useShallow(selectIds(true)));
+  const activeIds = useSortedIds(false);
+  const archivedIds = useSortedIds(true);
 
   function reload() {
     store.setState({ listError: null });
