@@ -9,6 +9,17 @@ export interface KeyValueStorage {
   listKeys(): Promise<string[]>;
 }
 
+/** `multiGet` combines the reads of one tick, such as every cached chat, into one native call. */
+async function readItem(key: string): Promise<string | null> {
+  try {
+    const [entry] = await AsyncStorage.multiGet([key]);
+    return entry?.[1] ?? null;
+  } catch {
+    // One unreadable value fails every read that was combined with it.
+    return AsyncStorage.getItem(key);
+  }
+}
+
 /** The keys that start with `prefix`. */
 export class PrefixedStorage implements KeyValueStorage {
   private isErased = false;
@@ -16,7 +27,7 @@ export class PrefixedStorage implements KeyValueStorage {
   constructor(private readonly prefix: string) {}
 
   async readValue<Value>(key: string): Promise<Value | null> {
-    const json = await AsyncStorage.getItem(this.prefix + key);
+    const json = await readItem(this.prefix + key);
     try {
       return JSON.parse(json ?? 'null');
     } catch {
