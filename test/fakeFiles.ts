@@ -44,6 +44,7 @@ export class FakeFiles implements FileSystem {
     };
     return {
       listFiles: async () => this.listUris(prefix).map(describeFile),
+      hasFile: async (name) => this.contents.has(prefix + name),
       copyFile: async (sourceUri, name) => writeFile(name, this.readFile(sourceUri)),
       downloadFile: async (request, name) => writeFile(name, await this.fetchContent(request)),
       deleteFile: async (name) => void this.contents.delete(prefix + name),

@@ -30,6 +30,7 @@ function openDirectory(area: string, directoryName: string): FileDirectory {
         }),
       );
     },
+    hasFile: async (name) => (await caches.match(`/${name}`, { cacheName })) !== undefined,
     copyFile: async (sourceUri, name) => writeBlob(name, await readBlob(sourceUri)),
     async downloadFile({ url, headers, signal, onProgress }, name) {
       try {

@@ -19,6 +19,7 @@ export interface TransferRequest extends TransferOptions {
 /** A flat directory. A file appears under its name only when it is complete. */
 export interface FileDirectory {
   listFiles(): Promise<StoredFile[]>;
+  hasFile(name: string): Promise<boolean>;
   copyFile(sourceUri: string, name: string): Promise<StoredFile>;
   /** Rejects with an ApiError if the server refuses the request. */
   downloadFile(request: TransferRequest, name: string): Promise<StoredFile>;

@@ -64,6 +64,7 @@ function openDirectory(area: 'cache' | 'document', directoryName: string): FileD
       const entries = directory.exists ? directory.list() : [];
       return entries.filter((entry) => entry instanceof File).map(describeFile);
     },
+    hasFile: async (name) => new File(directory, name).exists,
     copyFile: (sourceUri, name) =>
       writeFile(directory, name, (file) => new File(sourceUri).copy(file)),
     downloadFile: ({ url, headers, signal, onProgress }, name) =>

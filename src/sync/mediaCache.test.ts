@@ -76,6 +76,17 @@ test('a file on screen is not evicted', async () => {
   expect(getStatus('a')).toBe('ready');
 });
 
+test('a file that the system has deleted is absent when it is next displayed', async () => {
+  const { cache, files, downloadFile, getStatus } = createCache();
+  await downloadFile('a');
+  files.contents.clear();
+
+  cache.subscribe(createFile('a').name, () => {});
+  await new Promise(setImmediate);
+
+  expect(getStatus('a')).toBe('absent');
+});
+
 test('a cancelled download stays cancelled when the connection returns', () => {
   const { cache, requests, getStatus } = createCache();
   cache.startDownload(createFile('a'));

@@ -87,7 +87,11 @@ export class MediaCache {
     const listeners = this.listeners.get(name) ?? new Set();
     this.listeners.set(name, listeners.add(listener));
     const storedFile = this.storedFiles.get(name);
-    if (storedFile && this.storedFiles.delete(name)) this.storedFiles.set(name, storedFile);
+    if (storedFile) {
+      this.storedFiles.delete(name);
+      this.storedFiles.set(name, storedFile);
+      void this.forgetIfMissing(storedFile);
+    }
 
     return () => {
       listeners.delete(listener);
@@ -179,6 +183,14 @@ export class MediaCache {
   private async deleteAbortedFile(name: string): Promise<void> {
     if (this.downloads.has(name) || this.storedFiles.has(name)) return;
     await this.options.directory.deleteFile(name);
+  }
+
+  /** Android empties a cache directory while the app runs, as does "Clear cache" in its settings. */
+  private async forgetIfMissing(file: StoredFile): Promise<void> {
+    const exists = await this.options.directory.hasFile(file.name).catch(() => true);
+    if (exists || this.storedFiles.get(file.name) !== file) return;
+    this.storedFiles.delete(file.name);
+    this.setState(file.name, ABSENT_STATE);
   }
 
   private abortDownload(name: string): boolean {
