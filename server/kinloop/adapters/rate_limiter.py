@@ -1,13 +1,15 @@
-from collections.abc import Sequence
+import itertools
+import math
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import partial
 
+from cachetools import TTLCache
 from limits import RateLimitItem
-from limits.aio.storage import MemoryStorage
-from limits.aio.strategies import FixedWindowRateLimiter
 from redis.asyncio import Redis
 
 from kinloop.adapters.shared_redis import SharedRedis
+from kinloop.clock import get_current_time
 from kinloop.config import Settings
 from kinloop.exceptions import RateLimitedError
 
@@ -28,7 +30,8 @@ class RateLimiter:
     def __init__(self, settings: Settings, redis: SharedRedis | None) -> None:
         self._is_enabled = settings.rate_limits_enabled
         self._redis = redis
-        self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
+        # By window length. The memory storage of `limits` would scan every key on each use.
+        self._counters: dict[int, TTLCache[tuple[str, str], Iterator[int]]] = {}
 
     async def enforce_limit(self, limit: RateLimit, key: object) -> None:
         """Count one use of `limit` by `key`, and raise RateLimitedError when it is exceeded."""
@@ -44,7 +47,18 @@ class RateLimiter:
             results = await self._redis.try_operation(partial(_count_shared_uses, limit, keys))
             if results is not None:
                 return results
-        return [await self._local_limiter.hit(limit.rate, limit.name, str(key)) for key in keys]
+        return [self._count_local_use(limit, key) <= limit.rate.amount for key in keys]
+
+    def _count_local_use(self, limit: RateLimit, key: object) -> int:
+        window_seconds = limit.rate.get_expiry()
+        if window_seconds not in self._counters:
+            self._counters[window_seconds] = TTLCache(math.inf, window_seconds, _get_timestamp)
+        counters = self._counters[window_seconds]
+        return next(counters.setdefault((limit.name, str(key)), itertools.count(1)))
+
+
+def _get_timestamp() -> float:
+    return get_current_time().timestamp()
 
 
 async def _count_shared_uses(limit: RateLimit, keys: Sequence[object], client: Redis) -> list[bool]:

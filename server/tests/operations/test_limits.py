@@ -1,5 +1,6 @@
 import asyncio
 from dataclasses import replace
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -14,6 +15,7 @@ from kinloop.services.friendships import FRIEND_REQUEST_LIMIT
 from kinloop.services.reports import REPORT_LIMIT
 from kinloop.services.uploads import UPLOAD_LIMIT
 from kinloop.services.users import SEARCH_LIMIT
+from tests.support.accounts import advance_clock
 
 ABSENT_ID = str(uuid4())
 
@@ -80,6 +82,14 @@ class TestRateLimits:
         responses = [await user.request(method, url, json=body) for user in (alice, alice, bob)]
 
         assert [response.status_code == 429 for response in responses] == [False, True, False]
+
+    async def test_limit_resets_after_its_window(self, alice, allow_one_use, time_machine):
+        allow_one_use(SEARCH_LIMIT)
+        await alice.get("/users?handle=carol")
+
+        advance_clock(time_machine, timedelta(days=1, seconds=1))
+
+        assert (await alice.get("/users?handle=carol")).status_code == 200
 
     async def test_socket_events_are_limited(self, alice, connect_socket, allow_one_use):
         allow_one_use(EVENT_LIMIT)
