@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from PIL import Image, ImageOps, ImageSequence
@@ -13,22 +14,26 @@ INPUT_FORMATS = ["JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF", "BMP"]
 # The further frames of a JPEG or HEIF file are depth maps and previews, not an animation.
 ANIMATION_FORMATS = {"GIF", "PNG", "WEBP"}
 JPEG_QUALITY = 85
+# Decoding takes up to 16 bytes a pixel. The app sends photos with a quarter of this count.
+LARGE_IMAGE_PIXEL_COUNT = 4 * limits.MAX_IMAGE_SIDE_PIXELS**2
 
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = limits.MAX_IMAGE_PIXEL_COUNT
 
 
+def is_large_image(path: Path) -> bool:
+    """Read only the header."""
+    with open_image(path) as image:
+        return image.width * image.height > LARGE_IMAGE_PIXEL_COUNT
+
+
 def process_image(staging: StagingArea) -> MediaProperties:
     """Encode the pixels again, upright and within the size limit. No metadata is copied."""
-    try:
-        with Image.open(staging.source_path, formats=INPUT_FORMATS) as source:
-            check_pixel_count(source.width * source.height)
-            if source.format in ANIMATION_FORMATS and getattr(source, "is_animated", False):
-                image, mime = write_animation(source, staging.content_path)
-            else:
-                image, mime = write_still_image(source, staging.content_path)
-    except Image.DecompressionBombError as error:
-        raise TooManyPixelsError from error
+    with open_image(staging.source_path) as source:
+        if source.format in ANIMATION_FORMATS and getattr(source, "is_animated", False):
+            image, mime = write_animation(source, staging.content_path)
+        else:
+            image, mime = write_still_image(source, staging.content_path)
     write_thumbnail(image, staging.thumbnail_path)
     return MediaProperties(
         mime=mime,
@@ -39,12 +44,23 @@ def process_image(staging: StagingArea) -> MediaProperties:
     )
 
 
+@contextmanager
+def open_image(path: Path) -> Iterator[Image.Image]:
+    try:
+        with Image.open(path, formats=INPUT_FORMATS) as image:
+            check_pixel_count(image.width * image.height)
+            yield image
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError from error
+
+
 def write_still_image(source: Image.Image, path: Path) -> tuple[Image.Image, str]:
     """Return the written image and its MIME type."""
     # A JPEG decoder can scale while decoding, which saves most of the time and memory.
     source.draft(None, (limits.MAX_IMAGE_SIDE_PIXELS, limits.MAX_IMAGE_SIDE_PIXELS))
-    ImageOps.exif_transpose(source, in_place=True)
+    # Rotating makes a copy, so it follows the shrinking.
     image = shrink_image(convert_to_rgb(source), limits.MAX_IMAGE_SIDE_PIXELS)
+    ImageOps.exif_transpose(image, in_place=True)
     # A profile for CMYK or greyscale pixels does not describe the converted ones.
     icc_profile = source.info.get("icc_profile") if source.mode.startswith("RGB") else None
     image.info = {"icc_profile": icc_profile}

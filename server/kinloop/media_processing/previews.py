@@ -12,9 +12,9 @@ PLACEHOLDER_QUALITY = 40
 
 def shrink_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
     """Return a copy that fits the square. A smaller image keeps its size."""
-    copy = image.copy()
-    copy.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.LANCZOS)
-    return copy
+    scale = min(1, max_side_pixels / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def write_thumbnail(image: Image.Image, path: Path) -> None:

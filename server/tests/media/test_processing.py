@@ -1,3 +1,5 @@
+import asyncio
+import threading
 from io import BytesIO
 
 import av
@@ -5,6 +7,9 @@ import pytest
 from PIL import ExifTags, Image
 
 from dev.uploads import DEMO_MEDIA_DIRECTORY, create_upload, put_content, upload_media
+from kinloop.media_processing import PROCESSORS
+from kinloop.media_processing.images import process_image
+from kinloop.models.media import MediaKind
 from tests.support.media_files import (
     ISO_6709_LOCATION,
     create_gps_exif,
@@ -45,13 +50,14 @@ async def test_photo_loses_its_coordinates(alice, image_format):
         assert ISO_6709_LOCATION.encode() not in stored
 
 
-async def test_rotated_photo_is_stored_upright_within_2048_pixels(alice):
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_rotated_photo_is_stored_upright_within_2048_pixels(alice, image_format):
     photo = Image.new("RGB", (4032, 3024), "blue")
     photo.paste("red", (0, 0, 2016, 3024))
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
-    media = await upload_media(alice, "image", encode_image(photo, "JPEG", exif=exif))
+    media = await upload_media(alice, "image", encode_image(photo, image_format, exif=exif))
 
     stored = await download_image(alice, media)
     assert stored.size == (media["width"], media["height"]) == (1536, 2048)
@@ -113,6 +119,27 @@ async def test_image_over_100_megapixels_is_refused(alice, size):
     response = await attempt_upload(alice, "image", encode_image(Image.new("1", size), "PNG"))
 
     assert (response.status_code, response.json()["code"]) == (422, "image_too_large")
+
+
+async def test_large_images_are_decoded_one_at_a_time(alice, monkeypatch):
+    thread_ids = set()
+
+    def record_thread(staging):
+        thread_ids.add(threading.get_ident())
+        return process_image(staging)
+
+    monkeypatch.setitem(PROCESSORS, MediaKind.IMAGE, record_thread)
+    content = encode_image(Image.new("1", (5000, 4000)), "PNG")
+
+    await asyncio.gather(*(upload_media(alice, "image", content) for _ in range(3)))
+
+    assert len(thread_ids) == 1
+
+
+async def test_image_with_one_row_keeps_that_row(alice):
+    media = await upload_media(alice, "image", encode_image(Image.new("RGB", (9000, 1)), "PNG"))
+
+    assert (media["width"], media["height"]) == (2048, 1)
 
 
 @pytest.mark.parametrize("container", ["mp4", "mov"])
