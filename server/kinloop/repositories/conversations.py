@@ -9,14 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.conversations import Conversation, ConversationType, Membership
-from kinloop.models.messages import Message
 from kinloop.repositories.parameters import CONVERSATION_ID, VIEWER_ID
 from kinloop.repositories.send_permissions import (
     IS_PEER_MEMBERSHIP,
     SEND_RESTRICTION,
     peer_membership,
 )
-from kinloop.repositories.visibility import IdExpression, is_blocked_between
+from kinloop.repositories.visibility import IdExpression
 from kinloop.schemas.conversations import SendRestriction
 
 # A former member's counter advances only when a message that they can read changes.
@@ -120,25 +119,6 @@ async def insert_direct_conversation(
 async def list_member_ids(session: AsyncSession, conversation_id: UUID) -> Sequence[UUID]:
     statement = select(Membership.user_id).where(
         Membership.conversation_id == conversation_id, Membership.left_sequence.is_(None)
-    )
-    return (await session.scalars(statement)).all()
-
-
-async def list_newly_read_sender_ids(
-    session: AsyncSession, reader: Membership, last_sequence: int
-) -> Sequence[UUID]:
-    """Return the unblocked members who sent what `reader` reads by moving to `last_sequence`."""
-    has_sent = exists().where(
-        Message.conversation_id == reader.conversation_id,
-        Message.sender_id == Membership.user_id,
-        Message.sequence_number > max(reader.last_read_sequence, reader.joined_sequence),
-        Message.sequence_number <= last_sequence,
-    )
-    statement = select(Membership.user_id).where(
-        Membership.conversation_id == reader.conversation_id,
-        Membership.left_sequence.is_(None),
-        has_sent,
-        ~is_blocked_between(reader.user_id, Membership.user_id),
     )
     return (await session.scalars(statement)).all()
 

@@ -7,6 +7,7 @@ from kinloop.exceptions import InvalidInputError, NotFoundError
 from kinloop.models.conversations import Membership
 from kinloop.repositories import conversation_views, conversations, message_reads, users
 from kinloop.repositories.conversations import ConversationAccess
+from kinloop.repositories.read_positions import advance_read_position
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.conversations import (
     ChatSettingsUpdate,
@@ -108,26 +109,19 @@ class ConversationService(Service):
 
     async def mark_seen(self, request: SeenRequest, *, actor_id: UUID) -> None:
         """Move the actor's read position forwards to the message."""
-        message = await message_reads.find_message(self.session, request.message_id, actor_id)
-        if message is None or message.conversation_id != request.conversation_id:
+        seen_at = get_current_time()
+        result = await advance_read_position(self.session, request, actor_id, seen_at)
+        if result is None:
             raise NotFoundError("Message")
-        membership = await self._lock_membership(request.conversation_id, actor_id)
-        if message.sequence_number <= membership.last_read_sequence:
-            return
-        sender_ids = await conversations.list_newly_read_sender_ids(
-            self.session, membership, message.sequence_number
-        )
-        membership.last_read_sequence = message.sequence_number
-        membership.last_read_message_id = message.id
-        membership.last_read_at = get_current_time()
-        event = SeenEvent(
-            conversation_id=request.conversation_id,
-            user_id=actor_id,
-            message_id=message.id,
-            sequence_number=message.sequence_number,
-            seen_at=membership.last_read_at,
-        )
-        self.work.publish_event("message:seen", event, {actor_id, *sender_ids})
+        if result.has_advanced:
+            event = SeenEvent(
+                conversation_id=request.conversation_id,
+                user_id=actor_id,
+                message_id=request.message_id,
+                sequence_number=result.sequence_number,
+                seen_at=seen_at,
+            )
+            self.work.publish_event("message:seen", event, {actor_id, *result.sender_ids})
 
     async def _lock_membership(self, conversation_id: UUID, user_id: UUID) -> Membership:
         membership = await conversations.lock_membership(self.session, conversation_id, user_id)

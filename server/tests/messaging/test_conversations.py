@@ -2,9 +2,11 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import update
 
 from dev.api_client import create_friendship
 from dev.chat_client import add_reaction, mark_seen, open_direct_conversation
+from kinloop.models.conversations import Membership
 from tests.support.accounts import advance_clock
 from tests.support.chats import Chat, delete_message
 from tests.support.users import block_user, sign_in_second_device, update_privacy
@@ -144,6 +146,39 @@ async def test_read_position_only_increases(chat, alice, bob):
     await mark_seen(bob, first)
 
     assert (await chat.get_detail(bob))["lastReadMessageId"] == second["id"]
+
+
+async def test_read_position_that_waits_for_a_later_one_changes_nothing(
+    chat, alice, bob, run_behind_statement
+):
+    first, second = await chat.send_many(alice, 2)
+    read_second = update(Membership).values(last_read_sequence=second["sequenceNumber"])
+
+    await run_behind_statement(read_second, mark_seen(bob, first))
+
+    assert (await chat.get_detail(bob))["lastReadSequence"] == second["sequenceNumber"]
+
+
+async def test_seen_skips_member_whose_messages_were_read_before(
+    group, alice, bob, carol, alice_socket
+):
+    await mark_seen(bob, await group.send(alice))
+
+    await mark_seen(bob, await group.send(carol))
+
+    await alice_socket.flush_events()
+    assert len(alice_socket.list_events("message:seen")) == 1
+
+
+async def test_message_after_removal_cannot_be_marked_seen(group, alice, bob, bob_socket):
+    await group.remove_member(alice, bob)
+    message = await group.send(alice)
+
+    result = await bob_socket.call(
+        "message:seen", {"conversationId": group.id, "messageId": message["id"]}
+    )
+
+    assert result["error"]["code"] == "not_found"
 
 
 async def test_block_hides_read_position(chat, alice, bob, alice_socket):
