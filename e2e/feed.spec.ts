@@ -180,7 +180,7 @@ test('a report survives a failed attempt and reaches the moderators', async ({
   await page.getByLabel('Details (optional)').fill('Third time today');
   await goOffline(page);
   await getButton(page, 'Send report').click();
-  await page.getByRole('alert').getByText('Waiting for network').waitFor();
+  await page.getByRole('alert').getByText("You're offline").waitFor();
   await goOnline(page);
 
   await getButton(page, 'Send report').click();

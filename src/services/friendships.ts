@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { fetchAllPages, type HttpClient } from './http';
+import { ApiError, fetchAllPages, hasErrorCode, type HttpClient } from './http';
 
 export type Friendship = Schemas['FriendshipResponse'];
 
@@ -10,7 +10,12 @@ export function fetchFriendships(http: HttpClient): Promise<Friendship[]> {
 }
 
 export async function requestFriendship(http: HttpClient, addresseeId: string): Promise<void> {
-  await http.post('/friendships', { addresseeId });
+  try {
+    await http.post('/friendships', { addresseeId });
+  } catch (error) {
+    // A chat can show a user whose privacy setting or block hides them from requests.
+    throw hasErrorCode(error, 'not_found') ? new ApiError('cannot_add_friend') : error;
+  }
 }
 
 export async function acceptRequest(http: HttpClient, friendshipId: string): Promise<void> {

@@ -23,7 +23,7 @@ export function FriendRequestActions({ friendshipId, name }: FriendRequestAction
         size="pill"
         isLoading={isAccepting}
         isDisabled={isDeclining}
-        onPress={() => acceptRequest(friendshipId)}
+        onPress={() => acceptRequest(friendshipId, name)}
       />
       <Button
         label={t('notifications.activity.decline')}

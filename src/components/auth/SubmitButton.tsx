@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { FormSubmission } from '@/hooks/useSubmittedForm';
-import { isUnanswered } from '@/services/http';
+import { hasErrorCode, isUnanswered } from '@/services/http';
 import { getErrorText } from '@/utils/errors';
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
@@ -22,7 +22,9 @@ export function SubmitButton({ label, variant, submission }: SubmitButtonProps) 
       {error !== null && (
         <Banner
           isInset
-          text={getErrorText(error)}
+          text={
+            hasErrorCode(error, 'network') ? t('common.waitingForNetwork') : getErrorText(error)
+          }
           variant={canRetry ? 'warning' : 'danger'}
           icon={canRetry ? 'cloud-offline-outline' : 'alert-circle-outline'}
         />

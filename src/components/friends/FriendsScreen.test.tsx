@@ -25,6 +25,16 @@ test('a request arrives while the inbox is open', async () => {
   expect(await screen.findByRole('button', { name: 'Accept, Maya' })).toBeOnTheScreen();
 });
 
+test('Accept confirms the new friendship', async () => {
+  const [user, other] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
+  await other.api.post('/friendships', { addresseeId: user.id });
+  await renderApp({ user, path: '/friends?tab=requests' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Accept, Maya' }));
+
+  expect(await screen.findByText('You and Maya are now friends')).toBeOnTheScreen();
+});
+
 test('unfriending removes the row', async () => {
   const [user, other] = await Promise.all([createUser(), createUser({ displayName: 'Maya' })]);
   await createFriendship(user, other);

@@ -30,7 +30,7 @@ export function RelationButton({ user, relation, size = 'pill', className }: Rel
 
   function handlePress() {
     if (!friendshipId) requestFriendship(user.id);
-    else if (state === 'requestReceived') acceptRequest(friendshipId);
+    else if (state === 'requestReceived') acceptRequest(friendshipId, user.displayName);
     else setIsSheetOpen(true);
   }
 

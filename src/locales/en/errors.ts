@@ -1,7 +1,7 @@
 /** Keyed by the `code` of an API error. */
 export const errors = {
   unknown: 'Something went wrong. Please try again.',
-  network: 'Waiting for network',
+  network: "You're offline. Try again when you're connected.",
   timeout: 'This is taking too long. Please try again.',
   not_found: 'This is no longer available',
   rate_limited: 'Too many attempts. Please wait a moment.',
@@ -54,5 +54,6 @@ export const errors = {
   removed_from_group: "You were removed from this group, so you can't join with a link",
   user_unavailable: "This person's account isn't active",
 
+  cannot_add_friend: "You can't send this person a friend request",
   already_friends: "You're already friends",
 } as const;

@@ -10,6 +10,7 @@ export const friends = {
   count_one: '{{count}} friend',
   count_other: '{{count}} friends',
   countWithOnline: '{{total}}, {{onlineCount}} online',
+  accepted: 'You and {{name}} are now friends',
   received: 'Received',
   sent: 'Sent',
   declineUser: 'Decline, {{name}}',
@@ -20,7 +21,8 @@ export const friends = {
   searchTitle: 'Find people by handle',
   searchMessage: 'Ask a friend for theirs. Yours is @{{handle}}.',
   noResultsTitle: 'Nobody found',
-  noResultsMessage: 'Check the spelling. Some people can be found only by their full handle.',
+  noResultsMessage:
+    'Search by handle, not by name. Some people can be found only by their full handle.',
   unfriend: {
     title: 'Unfriend {{name}}?',
     message: "You'll stop seeing what they share with friends. Your chat stays.",
