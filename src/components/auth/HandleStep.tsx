@@ -7,13 +7,18 @@ import { AuthFormScreen } from './AuthFormScreen';
 import { DisplayNameField, HandleField } from './fields';
 import { SubmitButton } from './SubmitButton';
 
+interface HandleStepProps {
+  signupToken: string;
+  /** What the user typed in the sign-up form before choosing a code. */
+  defaultValues: Identity;
+}
+
 /** Creates the account of a new address that a code has confirmed. */
-export function HandleStep({ signupToken }: { signupToken: string }) {
+export function HandleStep({ signupToken, defaultValues }: HandleStepProps) {
   const { t } = useTranslation();
   const { signUpWithToken } = useAuthActions();
-  const { form, submission } = useSubmittedForm<Identity>(
-    { displayName: '', handle: '' },
-    (identity) => signUpWithToken(signupToken, identity),
+  const { form, submission } = useSubmittedForm<Identity>(defaultValues, (identity) =>
+    signUpWithToken(signupToken, identity),
   );
 
   return (

@@ -5,13 +5,15 @@ import { EmailStep } from './EmailStep';
 
 export function RequestCodeScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ email?: string }>();
+  const params = useLocalSearchParams<{ email?: string; displayName?: string; handle?: string }>();
   return (
     <EmailStep
       title={t('auth.requestCodeTitle')}
       message={t('auth.requestCodeMessage')}
       defaultEmail={params.email}
-      onCodeSent={(email) => router.navigate({ pathname: '/enter-code', params: { email } })}
+      onCodeSent={(email) =>
+        router.navigate({ pathname: '/enter-code', params: { ...params, email } })
+      }
     />
   );
 }

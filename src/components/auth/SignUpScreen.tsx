@@ -17,6 +17,11 @@ export function SignUpScreen() {
   );
   const { control, setFocus, getValues } = form;
 
+  function handleUseCode() {
+    const { email, displayName, handle } = getValues();
+    router.navigate({ pathname: '/request-code', params: { email, displayName, handle } });
+  }
+
   return (
     <AuthFormScreen title={t('auth.signUpTitle')} message={t('auth.signUpMessage')}>
       <DisplayNameField
@@ -33,13 +38,7 @@ export function SignUpScreen() {
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t('auth.createAccount')} submission={submission} />
-      <Button
-        label={t('auth.useCode')}
-        variant="text"
-        onPress={() =>
-          router.navigate({ pathname: '/request-code', params: { email: getValues('email') } })
-        }
-      />
+      <Button label={t('auth.useCode')} variant="text" onPress={handleUseCode} />
     </AuthFormScreen>
   );
 }

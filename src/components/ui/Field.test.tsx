@@ -44,3 +44,9 @@ test('reveals a password on request', () => {
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
+
+test('hides the prefix when the value repeats it', () => {
+  render(<Field label="Handle" prefix="@" value="@maya" />);
+
+  expect(screen.queryByText('@')).toBeNull();
+});

@@ -22,7 +22,7 @@ export interface FieldProps extends Omit<
   /** Shows a counter. Input is never cut off, because `maxLength` breaks IME composition. */
   characterLimit?: number;
   isPassword?: boolean;
-  /** Static text before the value, such as "@". */
+  /** Static text before the value, such as "@". It is hidden when the value repeats it. */
   prefix?: string;
 }
 
@@ -64,7 +64,7 @@ export function Field({
           getBorderClass(Boolean(error), isFocused),
         )}
       >
-        {prefix ? (
+        {prefix && !inputProps.value?.trimStart().startsWith(prefix) ? (
           <Text tone="secondary" className="me-0.5">
             {prefix}
           </Text>
