@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
+import { MediaDownloadButton } from '@/components/media/MediaDownloadButton';
 import { MediaShade } from '@/components/media/MediaShade';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { UserAvatar } from '@/components/user/UserAvatar';
 import { useIsOnline } from '@/hooks/chats/usePresence';
+import { useDataSaving } from '@/hooks/media/useDataSaving';
 import { useStories } from '@/hooks/stories/useStories';
 import type { UserProfile } from '@/services/profiles';
 import { describeStoryGroup, getStoryRing } from '@/utils/storyGroups';
@@ -42,11 +44,15 @@ function ProfileAvatar({ profile }: { profile: Profile }) {
 export function ProfileHeader({ profile, children }: { profile: Profile; children: ReactNode }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline(profile.id);
+  const { canLoadThumbnails } = useDataSaving();
 
   return (
     <View className="bg-surface">
       <ProfileCover mediaId={profile.backgroundMediaId}>
         <MediaShade edge="top" height={90} />
+        {profile.backgroundMediaId && !canLoadThumbnails && (
+          <MediaDownloadButton media={{ id: profile.backgroundMediaId }} />
+        )}
       </ProfileCover>
       <View className="px-3">
         <ProfileAvatar profile={profile} />
