@@ -14,7 +14,9 @@ test.each([
   ['Dara Okafor', 'DO'],
   ['  inès  de la tour ', 'IT'],
   ['Nana', 'N'],
-  ['👨‍👩‍👧‍👦 Family', '👨‍👩‍👧‍👦F'],
+  ['Sunday Bakers 🥖', 'SB'],
+  ['Maya (work)', 'MW'],
+  ['👨‍👩‍👧‍👦', '👨‍👩‍👧‍👦'],
   ['', ''],
 ])('getInitials(%j) is %j', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);

@@ -1,6 +1,7 @@
 import { countGraphemes as countSegments, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const LETTER_PATTERN = /\p{L}/u;
+const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 // Hebrew through Arabic Extended, their presentation forms, and the supplementary RTL blocks.
 const RTL_PATTERN =
   /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
@@ -10,9 +11,9 @@ export function countGraphemes(text: string): number {
   return countSegments(text);
 }
 
-/** Returns the first grapheme of the first and the last word of `name`, in upper case. */
+/** Returns the initials of the first and the last word. Emoji count only in a name without words. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
+  const words = name.match(WORD_PATTERN) ?? [name.trim()];
   return words
     .filter((_, index) => index === 0 || index === words.length - 1)
     .map((word) => splitGraphemes(word).next().value ?? '')
