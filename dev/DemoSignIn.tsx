@@ -11,11 +11,14 @@ import { getErrorText } from '@/utils/errors';
 
 import accounts from './accounts.json';
 
+// The Welcome screen's two-line banner that explains a sign-out.
+const NOTICE_HEIGHT = 48;
+
 /** A button above the signed-out screens that signs in to a demo account. */
 export function DemoSignIn() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { publicHttp } = useAppEnvironment();
-  const { scope, signIn } = useSession((session) => session);
+  const { scope, signOutReason, signIn } = useSession((session) => session);
   const insets = useSafeAreaInsets();
 
   async function handleSelect(email: string, password: string): Promise<void> {
@@ -27,8 +30,10 @@ export function DemoSignIn() {
   }
 
   if (scope) return null;
+  const hasNotice = signOutReason !== null && signOutReason !== 'signOut';
+  const top = insets.top + (hasNotice ? NOTICE_HEIGHT : 0) + 4;
   return (
-    <View style={{ position: 'absolute', top: insets.top + 4, right: 12 }}>
+    <View style={{ position: 'absolute', top, right: 12 }}>
       <Button
         label="Demo accounts"
         icon="flash"
