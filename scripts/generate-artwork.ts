@@ -20,7 +20,7 @@ const ARTWORK_CODE_POINTS = {
   feed: '1f3de-fe0f',
   folder: '1f4c2',
   friends: '1f917',
-  ghost: '1fae5',
+  ghost: '1f47b',
   heart: '2764-fe0f',
   hourglass: '23f3',
   inbox: '1f4ed',
@@ -38,6 +38,7 @@ const ARTWORK_CODE_POINTS = {
   smilingHearts: '1f970',
   store: '1f6cd-fe0f',
   stories: '2728',
+  unavailable: '1f343',
   wave: '1f44b',
 };
 

@@ -37,7 +37,7 @@ export function WelcomeScreen() {
       )}
       <ScrollView contentContainerClassName="grow" alwaysBounceVertical={false}>
         <WelcomeCollage />
-        <View className="items-center gap-3.5 px-6 pb-8 pt-2">
+        <View className="items-center gap-3.5 px-3 pb-8 pt-2">
           <Logo hasWordmark />
           <Text
             variant="headline"

@@ -19,7 +19,7 @@ function PostScreenContent({ postId }: { postId: string }) {
   if (isUnavailable) {
     return (
       <EmptyState
-        artwork="ghost"
+        artwork="unavailable"
         title={t('feed.unavailableTitle')}
         message={t('feed.unavailableMessage')}
         action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}

@@ -44,7 +44,7 @@ export function GroupGate({
   if (isUnavailableError(loadError) || group?.type === 'direct') {
     return renderState(
       <EmptyState
-        artwork="ghost"
+        artwork="unavailable"
         title={t('groups.unavailableTitle')}
         message={t('groups.unavailableMessage')}
         action={{

@@ -42,12 +42,12 @@ export function LocationMessage(props: MessageContentProps) {
         )}
         <MapPin />
       </Pressable>
-      <View className="flex-row items-end justify-between gap-2 px-[9px] pb-1 pt-1.5">
+      <View className="flex-row flex-wrap items-end justify-end gap-x-2 px-[9px] pb-1 pt-1.5">
         <Text
           variant="caption"
           weight="medium"
           tone={isOwn ? 'onFill' : 'primary'}
-          className="shrink"
+          className="shrink grow"
         >
           {coordinates}
         </Text>

@@ -14,7 +14,7 @@ export function MapPin() {
         >
           <View className="size-2 rounded-full bg-on-fill" />
         </View>
-        <View className="-mt-0.5 h-3.5 w-[3px] rounded-b-full bg-danger-fill" />
+        <View className="-mt-0.5 h-3.5 w-[3px] rounded-b-full bg-danger" />
       </View>
     </View>
   );

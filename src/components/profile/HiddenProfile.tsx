@@ -42,7 +42,7 @@ export function HiddenProfile({ userId }: { userId: string }) {
     const state = user ? 'deleted' : 'unavailable';
     return (
       <EmptyState
-        artwork="ghost"
+        artwork="unavailable"
         title={t(`profile.${state}Title`)}
         message={t(`profile.${state}Message`)}
         action={{ label: t('common.goBack'), variant: 'tinted', onPress: navigateBack }}

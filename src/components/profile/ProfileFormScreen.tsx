@@ -9,6 +9,8 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { Header } from '@/components/ui/Header';
 import { HeaderAction } from '@/components/ui/HeaderAction';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '@/constants/limits.generated';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
@@ -20,7 +22,16 @@ import { navigateBack } from '@/utils/navigation';
 import { validateLength } from '@/utils/validation';
 
 import { ProfileImageFields } from './ProfileImageFields';
-import { ProfileSkeleton } from './ProfileSkeleton';
+
+function ProfileFormSkeleton() {
+  return (
+    <SkeletonGroup className="gap-10">
+      <Skeleton height={170} radius={16} />
+      <Skeleton height={50} radius={12} />
+      <Skeleton height={112} radius={12} />
+    </SkeletonGroup>
+  );
+}
 
 function ProfileForm({ account, isSetup }: { account: Account; isSetup: boolean }) {
   const { t } = useTranslation();
@@ -83,7 +94,7 @@ function ProfileFormScreen({ isSetup }: { isSetup: boolean }) {
 
   return (
     <FormScreen header={header}>
-      {loadStatus === 'loading' && <ProfileSkeleton />}
+      {loadStatus === 'loading' && <ProfileFormSkeleton />}
       {loadStatus === 'error' && <LoadErrorState error={loadError} onRetry={reload} />}
       {account && <ProfileForm account={account} isSetup={isSetup} />}
     </FormScreen>

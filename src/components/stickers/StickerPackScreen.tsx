@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useStorePacks } from '@/hooks/stickers/useStorePacks';
 import type { StickerPack } from '@/services/stickers';
@@ -26,6 +27,17 @@ export function StickerPackScreen() {
   );
 }
 
+function PackHeadingSkeleton() {
+  return (
+    <View className="w-full items-center gap-3 pb-4">
+      <Skeleton width={96} height={96} radius={24} />
+      <Skeleton width={150} height={22} />
+      <Skeleton width={110} />
+      <Skeleton width="70%" />
+    </View>
+  );
+}
+
 function PackContent() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -34,7 +46,7 @@ function PackContent() {
 
   if (pack) return <PackDetail pack={pack} />;
   // The pack can be newer than the cached catalogue.
-  if (isFetching) return <StickerGridSkeleton />;
+  if (isFetching) return <StickerGridSkeleton header={<PackHeadingSkeleton />} />;
   if (loadError) return <LoadErrorState error={loadError} onRetry={reload} />;
   return (
     <EmptyState

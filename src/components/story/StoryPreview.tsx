@@ -90,7 +90,7 @@ export function StoryPreview({ media, onRetake }: { media: LocalMedia; onRetake:
           />
           <Button
             label={t(error ? 'common.retry' : 'common.share')}
-            className="min-w-40 grow"
+            className="min-w-32 grow"
             isLoading={isPending}
             onPress={() => publishStory(audience)}
           />

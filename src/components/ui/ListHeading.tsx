@@ -1,15 +1,13 @@
+import { View } from 'react-native';
+
 import { Text } from './Text';
 
 export function ListHeading({ title }: { title: string }) {
   return (
-    <Text
-      role="heading"
-      variant="label"
-      weight="semibold"
-      tone="secondary"
-      className="px-4 pb-1 pt-4"
-    >
-      {title}
-    </Text>
+    <View className="px-4 pb-1 pt-4">
+      <Text role="heading" variant="label" weight="semibold" tone="secondary">
+        {title}
+      </Text>
+    </View>
   );
 }
