@@ -103,6 +103,6 @@ test('new story', async ({ createUser, openApp }) => {
 
 test('new story without camera access', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), { path: '/story/new', permissions: [] });
-  await page.getByText('Camera unavailable').waitFor();
+  await page.getByRole('link', { name: 'Open Settings' }).waitFor();
   await captureScreen(page, 'story-camera-denied', { allSizes: true });
 });
