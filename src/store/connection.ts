@@ -13,10 +13,14 @@ export interface ConnectionState {
 
 export type ConnectionStore = StoreApi<ConnectionState>;
 
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
 export function createConnectionStore(): ConnectionStore {
   return createStore<ConnectionState>(() => ({
     networkType: null,
-    isForeground: AppState.currentState !== 'background',
+    isForeground: isAppInForeground(),
     realtimeStatus: 'closed',
   }));
 }
@@ -40,6 +44,8 @@ export function startConnection(
   realtime: RealtimeClient,
   network: NetworkMonitor,
 ): () => void {
+  // The app state can have changed while the account's data was being read.
+  store.setState({ isForeground: isAppInForeground() });
   const unsubscribeFromStatus = realtime.subscribeToStatus((realtimeStatus) =>
     store.setState({ realtimeStatus }),
   );

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationObserver } from '@tanstack/react-query';
 import { fetchAllBodies } from '@test/chat/conversations';
 import { waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { deviceStorage, PrefixedStorage } from '@/sync/storage';
 import { createTestAdapters, FakeSessionStorage } from '@test/adapters';
@@ -96,6 +97,19 @@ test('the first connection stores a renewed token', async () => {
 
   await waitFor(() => expect(writeSession).toHaveBeenCalled());
   expect(adapters.sessionStorage.session.accessToken).toBe(store.getState().scope.getAccessToken());
+});
+
+test('an app that comes to the foreground during its start knows so', async () => {
+  const adapters = await createSignedInDevice(await createUser());
+  AppState.currentState = 'background';
+  jest.mocked(AsyncStorage.getAllKeys).mockImplementationOnce(async () => {
+    AppState.currentState = 'active';
+    return [];
+  });
+
+  const store = await startApp(adapters);
+
+  expect(store.getState().scope.connection.getState().isForeground).toBe(true);
 });
 
 test('a refused deletion keeps the user signed in', async () => {
