@@ -38,8 +38,9 @@ export function AppProviders({ adapters, apiUrl, links = {}, children }: AppProv
 
   useEffect(() => {
     void appearanceStore.getState().restorePreference();
-    void sessionStore.getState().restoreSession();
-    return () => void sessionStore.getState().scope?.close('unmount');
+    const restoration = sessionStore.getState().restoreSession();
+    // Android can destroy the activity, and keep the process, before the scope has opened.
+    return () => void restoration.then(() => sessionStore.getState().scope?.close('unmount'));
   }, [appearanceStore, sessionStore]);
 
   useEffect(
