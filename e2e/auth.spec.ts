@@ -50,15 +50,22 @@ test('Retry completes a sign-up whose response was lost', async ({ openApp }) =>
   await expect(getButton(page, 'Skip')).toBeVisible();
 });
 
-test('a wrong password shows a form error, and the right one signs in', async ({
+test('a wrong password shows a form error', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const page = await openApp(undefined, { path: '/sign-in' });
+
+  await submitSignIn(page, user.email, 'not the password');
+
+  await expect(page.getByText('Wrong email or password')).toBeVisible();
+});
+
+test('an email signs in whatever its case and surrounding spaces', async ({
   createUser,
   openApp,
 }) => {
   const user = await createUser();
   const page = await openApp();
   await getButton(page, 'Sign in').click();
-  await submitSignIn(page, user.email, 'not the password');
-  await expect(page.getByText('Wrong email or password')).toBeVisible();
 
   await submitSignIn(page, ` ${user.email.toUpperCase()} `, user.password);
 

@@ -172,21 +172,25 @@ test("pinning a chat moves it to the top on the user's other device", async ({
   await expect.poll(async () => (await getRowTop('Maya')) < (await getRowTop('Dara'))).toBe(true);
 });
 
-test("an archived chat leaves the list on the user's other device, which can restore it", async ({
-  chat,
-  openApp,
-}) => {
+test("an archived chat leaves the list on the user's other device", async ({ chat, openApp }) => {
   const [phone, tablet] = [await openApp(chat.alex), await openApp(chat.alex)];
   await getChatRow(tablet, 'Maya').waitFor();
 
   await swipeChatRow(phone, 'Maya');
   await getButton(phone, 'Archive').click();
-  await expect(getChatRow(tablet, 'Maya')).toBeHidden();
-  await tablet.getByRole('button', { name: /^Archived/ }).click();
-  await chooseChatAction(tablet, 'Maya', 'Unarchive');
 
-  await expect(tablet.getByText('No archived chats')).toBeVisible();
-  await expect(getChatRow(phone, 'Maya')).toBeVisible();
+  await expect(getChatRow(tablet, 'Maya')).toBeHidden();
+});
+
+test('Unarchive returns a chat to the list', async ({ chat, openApp }) => {
+  await chat.alex.api.patch(`/conversations/${chat.conversationId}/settings`, { isArchived: true });
+  const page = await openApp(chat.alex);
+  await page.getByRole('button', { name: /^Archived/ }).click();
+
+  await chooseChatAction(page, 'Maya', 'Unarchive');
+  await getButton(page, 'Back to chats').click();
+
+  await expect(getChatRow(page, 'Maya')).toBeVisible();
 });
 
 test("a muted chat keeps its count and leaves the tab badge on the user's other device", async ({

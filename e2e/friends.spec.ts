@@ -1,4 +1,5 @@
 import { createFriendship, expect, goOffline, test } from './fixtures';
+import { waitForStoredText } from './harness/chatActions';
 
 test('a request arrives live, and accepting it updates the requester', async ({
   createUser,
@@ -37,7 +38,7 @@ test('the friends list opens from the cache after an offline start', async ({
   const maya = await createUser();
   await createFriendship(maya, await createUser({ displayName: 'Dara' }));
   const page = await openApp(maya, { path: '/friends' });
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('Dara'));
+  await waitForStoredText(page, 'Dara');
 
   await goOffline(page);
   await page.reload();

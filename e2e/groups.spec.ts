@@ -9,6 +9,7 @@ import {
   type TestUser,
 } from './fixtures';
 import { getButton, getField, submitSignIn } from './harness/authActions';
+import { waitForStoredText } from './harness/chatActions';
 import { createGroup, createInvitePath, insertMembers } from './harness/groups';
 import { getDemoFilePath, sendDemoFile } from './harness/media';
 
@@ -122,23 +123,27 @@ test('an invite that is opened while signed out appears after sign-in', async ({
   await expect(getButton(page, 'Join group')).toBeVisible();
 });
 
-test('the admins-only setting takes away and restores the composer of a member', async ({
-  ana,
-  ben,
-  openApp,
-}) => {
+test('the admins-only setting removes the composer of a member', async ({ ana, ben, openApp }) => {
   const groupId = await createGroup(ana, [ben]);
   const benPage = await openApp(ben, { path: `/chat/${groupId}` });
   await getField(benPage, 'Message').waitFor();
   const anaPage = await openApp(ana, { path: `/chat/${groupId}/info` });
-  const settingSwitch = anaPage.getByRole('switch', { name: 'Only admins can send' });
 
-  await settingSwitch.click();
+  await anaPage.getByRole('switch', { name: 'Only admins can send' }).click();
+
   await expect(getText(benPage, 'Only admins can send messages here')).toBeVisible();
   await expect(getField(benPage, 'Message')).toBeHidden();
+});
 
-  await settingSwitch.click();
-  await expect(getField(benPage, 'Message')).toBeVisible();
+test('the composer returns when the admins-only setting ends', async ({ ana, ben, openApp }) => {
+  const groupId = await createGroup(ana, [ben]);
+  await ana.api.patch(`/conversations/${groupId}`, { onlyAdminsSend: true });
+  const page = await openApp(ben, { path: `/chat/${groupId}` });
+  await getText(page, 'Only admins can send messages here').waitFor();
+
+  await ana.api.patch(`/conversations/${groupId}`, { onlyAdminsSend: false });
+
+  await expect(getField(page, 'Message')).toBeVisible();
 });
 
 test('a new member sees the rules once', async ({ ana, ben, openApp }) => {
@@ -191,8 +196,8 @@ test('group info is readable after an offline restart', async ({ ana, ben, openA
   const groupId = await createGroup(ana, [ben]);
   await sendDemoFile(ana, groupId, 'fig-bowl.jpg');
   const page = await openApp(ben, { path: `/chat/${groupId}/info` });
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('image/jpeg'));
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('joinedAt'));
+  await waitForStoredText(page, 'image/jpeg');
+  await waitForStoredText(page, 'joinedAt');
 
   await goOffline(page);
   await page.reload();

@@ -9,6 +9,7 @@ import {
   presetDeviceSettings,
   simulateCellularNetwork,
 } from './harness/attachmentActions';
+import { waitForStoredText } from './harness/chatActions';
 import { sendText } from './harness/conversationActions';
 import { getDemoFilePath, sendDemoFile } from './harness/media';
 
@@ -141,7 +142,7 @@ test('a downloaded photo stays viewable after an offline restart', async ({ chat
   const page = await openApp(chat.maya, chat);
   const photo = page.getByRole('button', { name: 'Open photo' }).locator('img').last();
   await expect(photo).toHaveJSProperty('naturalWidth', media.width);
-  await page.waitForFunction((id) => JSON.stringify(localStorage).includes(id), media.id);
+  await waitForStoredText(page, media.id);
 
   await goOffline(page);
   await page.reload();

@@ -9,7 +9,12 @@ import {
   test,
 } from '../fixtures';
 import { getButton, getField } from '../harness/authActions';
-import { chooseChatAction, getChatRow, swipeChatRow } from '../harness/chatActions';
+import {
+  chooseChatAction,
+  getChatRow,
+  openLongPressMenu,
+  swipeChatRow,
+} from '../harness/chatActions';
 import { sendText } from '../harness/conversationActions';
 
 test('chats list', async ({ openDemoApp }) => {
@@ -35,7 +40,7 @@ test('chats list', async ({ openDemoApp }) => {
 
 test('chats actions', async ({ openDemoApp }) => {
   const page = await openDemoApp('alex');
-  await getChatRow(page, 'Dara Okafor').click({ delay: 700 });
+  await openLongPressMenu(getChatRow(page, 'Dara Okafor'));
   await getButton(page, 'Mute').waitFor();
   await captureScreen(page, 'chats-menu');
 

@@ -151,7 +151,7 @@ test('a connection that is cut before the acknowledgement loses and repeats no m
   expect(uncutBodies.size).toBe(0);
 });
 
-test('a long outbox drains through the rate limit', async () => {
+test('a long outbox is delivered despite the rate limit', async () => {
   const server = await startServer({ RATE_LIMITS_ENABLED: 'true' });
   const chat = await startSenderAndRecipient(server.url);
   const errorCodes = recordErrorCodes(chat.sender);

@@ -59,11 +59,17 @@ test.each([
   await waitFor(() => expect(screen.queryByText('Copy')).toBeNull());
 });
 
-test('lists destructive rows last and skips false entries', () => {
+test('lists destructive rows last', () => {
   const deleteAction = { label: 'Delete', isDestructive: true, onPress: jest.fn() };
 
-  render(<Menu actions={[deleteAction, false, { label: 'Copy', onPress: jest.fn() }]} />);
+  render(<Menu actions={[deleteAction, { label: 'Copy', onPress: jest.fn() }]} />);
 
   const labels = screen.getAllByText(/Copy|Delete/).map((element) => element.props.children);
   expect(labels).toEqual(['Copy', 'Delete']);
+});
+
+test('skips a false entry', () => {
+  render(<Menu actions={[false, { label: 'Copy', onPress: jest.fn() }]} />);
+
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
 });
