@@ -7,8 +7,8 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.messages import Message, MessageKind
-from kinloop.repositories.message_reads import filter_readable, load_messages
-from kinloop.repositories.message_views import is_collapsed_for, is_hidden_from
+from kinloop.repositories.message_reads import load_messages
+from kinloop.repositories.message_views import filter_readable, is_collapsed_for, is_hidden_from
 from kinloop.repositories.pagination import RecordPage, fetch_page
 from kinloop.repositories.parameters import VIEWER_ID
 from kinloop.repositories.visibility import has_left_before

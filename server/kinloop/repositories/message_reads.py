@@ -8,7 +8,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     BigInteger,
-    ColumnElement,
     Integer,
     Select,
     any_,
@@ -25,13 +24,14 @@ from kinloop.models.conversations import Membership
 from kinloop.models.messages import Message
 from kinloop.repositories.message_views import (
     SHARED_COLUMNS,
+    filter_readable,
     is_hidden_from,
     list_viewer_columns,
     parse_message,
     select_readable_messages,
 )
 from kinloop.repositories.parameters import ANY_ID, CONVERSATION_ID, VIEWER_ID
-from kinloop.repositories.visibility import IdExpression, can_read_message, is_in_membership_range
+from kinloop.repositories.visibility import is_in_membership_range
 from kinloop.schemas.messages import MessageResponse
 
 IS_UPDATED = Message.change_sequence > Message.sequence_number
@@ -93,6 +93,8 @@ async def list_history(
     is_newest_first: bool,
 ) -> list[MessageResponse]:
     """Return messages between the two sequence numbers, inclusive, from one end."""
+    if first_sequence > last_sequence:
+        return []
     return await _fetch_messages(
         session,
         _select_history(is_newest_first=is_newest_first),
@@ -111,7 +113,7 @@ def _select_history(*, is_newest_first: bool) -> Select[*tuple[Any, ...]]:
         .where(
             Message.conversation_id == CONVERSATION_ID,
             Message.sequence_number.between(*_sequence_range),
-            ~is_hidden_from(VIEWER_ID),
+            is_hidden_from(VIEWER_ID).is_(False),  # Not a join, as in `filter_readable`.
         )
         .order_by(Message.sequence_number.desc() if is_newest_first else Message.sequence_number)
         .limit(_limit)
@@ -191,11 +193,6 @@ def _select_variants() -> Select[*tuple[Any, ...]]:
         .subquery()
     )
     return select(*SHARED_COLUMNS, variants).join_from(Message, variants, true()).where(is_message)
-
-
-def filter_readable(viewer_id: IdExpression) -> ColumnElement[bool]:
-    """IS TRUE keeps PostgreSQL from joining, which would read every message before the limit."""
-    return can_read_message(viewer_id).is_(True)
 
 
 async def _fetch_messages(

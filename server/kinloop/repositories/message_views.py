@@ -132,10 +132,15 @@ SHARED_COLUMNS: Sequence[SQLColumnExpression[Any]] = (
 )
 
 
+def filter_readable(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """IS TRUE keeps PostgreSQL from joining, which would read every message before the limit."""
+    return can_read_message(viewer_id).is_(True)
+
+
 def select_readable_messages(viewer_id: IdExpression) -> Select[*tuple[Any, ...]]:
     """Select rows for `parse_message`."""
     columns = [*SHARED_COLUMNS, *list_viewer_columns(viewer_id)]
-    return select(*columns).where(can_read_message(viewer_id))
+    return select(*columns).where(filter_readable(viewer_id))
 
 
 def parse_message(row: Row[*tuple[Any, ...]]) -> MessageResponse:
