@@ -1,14 +1,13 @@
 """The SQL that presents conversations to a viewer, whose row is Membership."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import datetime
 from functools import cache
-from typing import Any, TypeAlias
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Row,
     Select,
     SQLColumnExpression,
     Text,
@@ -32,23 +31,20 @@ from kinloop.repositories.conversations import MEMBER_COUNTER
 from kinloop.repositories.friendships import select_relation_key
 from kinloop.repositories.message_views import is_collapsed_for, is_hidden_from
 from kinloop.repositories.pagination import RecordPage, fetch_page
-from kinloop.repositories.parameters import ANY_ID, CURRENT_TIME, VIEWER_ID
+from kinloop.repositories.parameters import ANY_ID, CONVERSATION_ID, CURRENT_TIME, VIEWER_ID
+from kinloop.repositories.rows import Fields, list_fields
 from kinloop.repositories.send_permissions import (
     IS_PEER_MEMBERSHIP,
     SEND_RESTRICTION,
     peer_membership,
 )
 from kinloop.repositories.visibility import (
-    IdExpression,
     can_view_profile,
     is_blocked_between,
     is_in_membership_range,
 )
 from kinloop.schemas.conversations import MembershipState
 from kinloop.schemas.pagination import PageQuery
-
-# A row whose columns are named after the fields of a schema.
-FieldRow: TypeAlias = Row[*tuple[Any, ...]]
 
 _participant = aliased(Membership, name="participant")
 
@@ -63,6 +59,12 @@ IS_PARTICIPANT = and_(
         _participant.left_sequence.is_(None),
         _participant.left_sequence > Membership.joined_sequence,
     ),
+)
+# The participant is another user, whose read position the viewer may see.
+IS_OTHER_READER = and_(
+    IS_ACTIVE,
+    _participant.user_id != VIEWER_ID,
+    ~is_blocked_between(VIEWER_ID, _participant.user_id),
 )
 # A former member sees no roles, and no departure that followed their own.
 PARTICIPANT_ROLE = case((IS_ACTIVE, _participant.role), else_=MemberRole.MEMBER.value)
@@ -95,9 +97,9 @@ LAST_MESSAGE_AT: ColumnElement[datetime] = case(
 )
 
 
-async def list_sync_states(session: AsyncSession, viewer_id: UUID) -> Sequence[FieldRow]:
+async def list_sync_states(session: AsyncSession, viewer_id: UUID) -> list[Fields]:
     """Return rows with the fields of ConversationSyncState."""
-    return (await session.execute(_select_listed_states(), {"viewer_id": viewer_id})).all()
+    return list_fields(await session.execute(_select_listed_states(), {"viewer_id": viewer_id}))
 
 
 @cache
@@ -118,10 +120,10 @@ async def list_conversation_ids(
 
 async def list_conversation_rows(
     session: AsyncSession, conversation_ids: Collection[UUID], viewer_id: UUID
-) -> Sequence[FieldRow]:
+) -> list[Fields]:
     """Return, from one snapshot, the fields of ConversationResponse and the ids that it embeds."""
     parameters = {"ids": list(conversation_ids), "viewer_id": viewer_id}
-    return (await session.execute(_select_conversation_rows(), parameters)).all()
+    return list_fields(await session.execute(_select_conversation_rows(), parameters))
 
 
 @cache
@@ -160,29 +162,32 @@ def _select_conversation_rows() -> Select[*tuple[Any, ...]]:
 
 async def list_participant_rows(
     session: AsyncSession, conversation_id: UUID, viewer_id: UUID
-) -> Sequence[FieldRow]:
+) -> list[Fields]:
     """Return rows with the fields of Participant, and `user_id` in place of `user`."""
-    is_read_position_shown = or_(_participant.user_id == viewer_id, _is_other_reader(viewer_id))
-    result = await session.execute(
+    parameters = {"conversation_id": conversation_id, "viewer_id": viewer_id}
+    return list_fields(await session.execute(_select_participant_rows(), parameters))
+
+
+@cache
+def _select_participant_rows() -> Select[*tuple[Any, ...]]:
+    is_read_position_shown = or_(_participant.user_id == VIEWER_ID, IS_OTHER_READER)
+    read_sequence = case((is_read_position_shown, _participant.last_read_sequence), else_=0)
+    state = _get_membership_state(PARTICIPANT_LEFT_SEQUENCE, _participant.was_removed)
+    return (
         select(
             _participant.user_id,
             PARTICIPANT_ROLE.label("role"),
-            _get_membership_state(PARTICIPANT_LEFT_SEQUENCE, _participant.was_removed).label(
-                "membership_state"
-            ),
-            is_blocked_between(viewer_id, _participant.user_id).label("is_blocked"),
+            state.label("membership_state"),
+            is_blocked_between(VIEWER_ID, _participant.user_id).label("is_blocked"),
             _participant.joined_at,
             _participant.joined_sequence,
-            case((is_read_position_shown, _participant.last_read_sequence), else_=0).label(
-                "last_read_sequence"
-            ),
+            read_sequence.label("last_read_sequence"),
             case((is_read_position_shown, _participant.last_read_at)).label("last_read_at"),
         )
         .join_from(Membership, _participant, IS_PARTICIPANT)
-        .where(Membership.conversation_id == conversation_id, Membership.user_id == viewer_id)
+        .where(Membership.conversation_id == CONVERSATION_ID, Membership.user_id == VIEWER_ID)
         .order_by(_participant.joined_at, _participant.user_id)
     )
-    return result.all()
 
 
 def _select_sync_states() -> Select[*tuple[Any, ...]]:
@@ -228,8 +233,7 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
 
 
 def _summarize_participants() -> Select[*tuple[Any, ...]]:
-    is_other_reader = _is_other_reader(VIEWER_ID)
-    read_sequence = case((is_other_reader, _participant.last_read_sequence), else_=0)
+    read_sequence = case((IS_OTHER_READER, _participant.last_read_sequence), else_=0)
     participant_hash = _hash_values(
         _participant.user_id,
         PARTICIPANT_ROLE,
@@ -240,7 +244,7 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
         User.handle.is_(None),
         case((can_view_profile(VIEWER_ID), func.concat(User.handle, User.avatar_media_id))),
     )
-    has_read = and_(is_other_reader, _participant.last_read_sequence > _participant.joined_sequence)
+    has_read = and_(IS_OTHER_READER, _participant.last_read_sequence > _participant.joined_sequence)
     return (
         select(
             func.bit_xor(participant_hash).label("digest"),
@@ -253,15 +257,6 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
         .join_from(_participant, User, User.id == _participant.user_id)
         .where(IS_PARTICIPANT)
         .correlate(Membership)
-    )
-
-
-def _is_other_reader(viewer_id: IdExpression) -> ColumnElement[bool]:
-    """The participant is another user, whose read position the viewer may see."""
-    return and_(
-        IS_ACTIVE,
-        _participant.user_id != viewer_id,
-        ~is_blocked_between(viewer_id, _participant.user_id),
     )
 
 

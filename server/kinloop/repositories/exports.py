@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Any, TypeAlias
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, func, select, tuple_
@@ -19,11 +19,10 @@ from kinloop.models.stories import Story
 from kinloop.models.users import User
 from kinloop.repositories.message_views import is_hidden_from
 from kinloop.repositories.parameters import CONVERSATION_ID
+from kinloop.repositories.rows import Fields, list_fields
 from kinloop.repositories.visibility import can_interact, select_friend_ids
 
 BATCH_SIZE = 1000
-
-ExportRow: TypeAlias = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -33,15 +32,13 @@ class ExportQuery:
     statement: Select[*tuple[Any, ...]]
 
     async def fetch_batch(
-        self, session: AsyncSession, previous_row: ExportRow | None, **parameters: UUID
-    ) -> list[ExportRow]:
+        self, session: AsyncSession, previous_row: Fields | None, **parameters: UUID
+    ) -> list[Fields]:
         statement = self._first_batch
         if previous_row:
             last_key = tuple(previous_row.values())[:2]
             statement = statement.where(tuple_(*statement.selected_columns[:2]) > last_key)
-        result = await session.execute(statement, parameters)
-        names = list(result.keys())
-        return [dict(zip(names, row, strict=True)) for row in result]
+        return list_fields(await session.execute(statement, parameters))
 
     @cached_property
     def _first_batch(self) -> Select[*tuple[Any, ...]]:

@@ -31,6 +31,7 @@ from kinloop.repositories.message_views import (
     select_readable_messages,
 )
 from kinloop.repositories.parameters import ANY_ID, CONVERSATION_ID, VIEWER_ID
+from kinloop.repositories.rows import list_fields
 from kinloop.repositories.visibility import is_in_membership_range
 from kinloop.schemas.messages import MessageResponse
 
@@ -170,7 +171,7 @@ async def list_message_variants(
     """Group the message's readers, among the current members and the actor, by what they see."""
     parameters = {"message_id": message_id, "actor_id": actor_id}
     result = await session.execute(_select_variants(), parameters)
-    return [MessageVariant(parse_message(row), row.viewer_ids) for row in result]
+    return [MessageVariant(parse_message(row), row["viewer_ids"]) for row in list_fields(result)]
 
 
 @cache
@@ -198,4 +199,5 @@ def _select_variants() -> Select[*tuple[Any, ...]]:
 async def _fetch_messages(
     session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: object
 ) -> list[MessageResponse]:
-    return [parse_message(row) for row in await session.execute(statement, parameters)]
+    result = await session.execute(statement, parameters)
+    return [parse_message(row) for row in list_fields(result)]

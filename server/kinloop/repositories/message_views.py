@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Label,
-    Row,
     ScalarSelect,
     Select,
     SQLColumnExpression,
@@ -28,6 +27,7 @@ from kinloop.models.media import MediaObject
 from kinloop.models.messages import HiddenMessage, Message, MessageKind, MessageReaction
 from kinloop.models.stickers import Sticker
 from kinloop.models.users import User
+from kinloop.repositories.rows import Fields
 from kinloop.repositories.visibility import (
     IdExpression,
     can_read_message,
@@ -143,12 +143,12 @@ def select_readable_messages(viewer_id: IdExpression) -> Select[*tuple[Any, ...]
     return select(*columns).where(filter_readable(viewer_id))
 
 
-def parse_message(row: Row[*tuple[Any, ...]]) -> MessageResponse:
-    fields = row._asdict()
-    if row.body_at_leaving is not None:
-        fields |= {"body": row.body_at_leaving, "edited_at": None, "mentioned_user_ids": []}
-    if row.is_pinned_after_leaving:
+def parse_message(row: Fields) -> MessageResponse:
+    fields = dict(row)
+    if row["body_at_leaving"] is not None:
+        fields |= {"body": row["body_at_leaving"], "edited_at": None, "mentioned_user_ids": []}
+    if row["is_pinned_after_leaving"]:
         fields["pinned_at"] = None
-    if row.is_hidden:
+    if row["is_hidden"]:
         fields = {name: fields[name] for name in TOMBSTONE_FIELDS}
     return MessageResponse.model_validate(fields)

@@ -40,7 +40,7 @@ class ConversationService(Service):
 
     async def get_sync_state(self, viewer_id: UUID) -> SyncState:
         rows = await conversation_views.list_sync_states(self.session, viewer_id)
-        return SyncState.model_validate({"items": [row._asdict() for row in rows]})
+        return SyncState.model_validate({"items": rows})
 
     async def list_conversations(
         self, viewer_id: UUID, query: PageQuery
@@ -63,11 +63,10 @@ class ConversationService(Service):
             self.session, conversation_id, viewer_id
         )
         summaries = await UserService(self.work).load_summaries(
-            [row.user_id for row in rows], viewer_id
+            [row["user_id"] for row in rows], viewer_id
         )
         return [
-            Participant.model_validate({**row._asdict(), "user": summaries[row.user_id]})
-            for row in rows
+            Participant.model_validate({**row, "user": summaries[row["user_id"]]}) for row in rows
         ]
 
     async def open_direct_conversation(
@@ -136,9 +135,11 @@ class ConversationService(Service):
             self.session, conversation_ids, viewer_id
         )
         last_messages = await message_reads.load_messages(
-            self.session, [row.last_message_id for row in rows if row.last_message_id], viewer_id
+            self.session,
+            [row["last_message_id"] for row in rows if row["last_message_id"]],
+            viewer_id,
         )
-        peer_ids = [row.peer_id for row in rows if row.peer_id]
+        peer_ids = [row["peer_id"] for row in rows if row["peer_id"]]
         named_ids = [
             user_id for message in last_messages.values() for user_id in _list_user_ids(message)
         ]
@@ -148,16 +149,16 @@ class ConversationService(Service):
 
         responses = {}
         for row in rows:
-            message = last_messages.get(row.last_message_id)
-            has_mute_end = row.muted and row.muted_until != MUTED_ALWAYS
-            fields = row._asdict() | {
-                "peer": summaries.get(row.peer_id),
-                "relation": relations.get(row.peer_id),
-                "muted_until": row.muted_until if has_mute_end else None,
+            message = last_messages.get(row["last_message_id"])
+            has_mute_end = row["muted"] and row["muted_until"] != MUTED_ALWAYS
+            fields = row | {
+                "peer": summaries.get(row["peer_id"]),
+                "relation": relations.get(row["peer_id"]),
+                "muted_until": row["muted_until"] if has_mute_end else None,
                 "last_message": message,
                 "last_message_users": [summaries[user_id] for user_id in _list_user_ids(message)],
             }
-            responses[row.id] = ConversationResponse.model_validate(fields)
+            responses[row["id"]] = ConversationResponse.model_validate(fields)
         return responses
 
 

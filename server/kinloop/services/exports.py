@@ -17,7 +17,8 @@ from pydantic_core import to_json
 from kinloop.adapters.rate_limiter import RateLimit
 from kinloop.adapters.zip_stream import ZipEntry, stream_zip
 from kinloop.repositories import exports
-from kinloop.repositories.exports import ExportQuery, ExportRow
+from kinloop.repositories.exports import ExportQuery
+from kinloop.repositories.rows import Fields
 from kinloop.schemas.pagination import MAX_PAGE_SIZE, PageQuery
 from kinloop.services.account import AccountService
 from kinloop.services.conversations import ConversationService
@@ -108,7 +109,7 @@ class AccountArchive:
 
     async def _read_batches(
         self, query: ExportQuery, **parameters: UUID
-    ) -> AsyncIterator[Sequence[ExportRow]]:
+    ) -> AsyncIterator[Sequence[Fields]]:
         previous_row = None
         while True:
             async with self._runtime.open_unit_of_work() as work:
@@ -119,11 +120,11 @@ class AccountArchive:
             previous_row = rows[-1]
 
 
-def convert_row(row: ExportRow) -> dict[str, Any]:
+def convert_row(row: Fields) -> dict[str, Any]:
     return {convert_name(name): value for name, value in row.items() if value is not None}
 
 
-def build_media_path(row: ExportRow) -> str:
+def build_media_path(row: Fields) -> str:
     """Use only the extension of the uploaded name, so that it cannot leave the directory."""
     match = EXTENSION_PATTERN.search(row["file_name"] or "")
     extension = mimetypes.guess_extension(row["mime"], strict=False) or ""
@@ -132,7 +133,7 @@ def build_media_path(row: ExportRow) -> str:
     return f"media/{row['id']}{extension}"
 
 
-def describe_media(row: ExportRow) -> dict[str, Any]:
+def describe_media(row: Fields) -> dict[str, Any]:
     return {
         "id": row["id"],
         "createdAt": row["created_at"],
