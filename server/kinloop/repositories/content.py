@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kinloop.models.posts import Comment, Post
 from kinloop.models.stories import Story
 from kinloop.models.users import User
-from kinloop.repositories.parameters import ANY_ID, CURRENT_TIME, VIEWER_ID
+from kinloop.repositories.parameters import ANY_ID, VIEWER_ID
 from kinloop.repositories.visibility import (
     can_interact,
     can_view_comment,
@@ -22,9 +22,7 @@ VISIBLE_ID_STATEMENTS = {
     ContentKind.COMMENT: select(Comment.id)
     .join_from(Comment, Post)
     .where(Comment.id == ANY_ID, can_view_post(VIEWER_ID), can_view_comment(VIEWER_ID)),
-    ContentKind.STORY: select(Story.id).where(
-        Story.id == ANY_ID, can_view_story(VIEWER_ID, CURRENT_TIME)
-    ),
+    ContentKind.STORY: select(Story.id).where(Story.id == ANY_ID, can_view_story(VIEWER_ID)),
     ContentKind.PROFILE: select(User.id).where(User.id == ANY_ID, can_view_profile(VIEWER_ID)),
     ContentKind.USER: select(User.id).where(User.id == ANY_ID, can_interact(VIEWER_ID, User.id)),
 }

@@ -6,18 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinloop.models.notifications import NotificationPreferences, PushPlatform, PushToken
-from kinloop.models.sessions import DeviceSession
 from kinloop.repositories.parameters import ANY_ID
 
 
 async def get_preferences(session: AsyncSession, user_id: UUID) -> NotificationPreferences:
     return await session.get_one(NotificationPreferences, user_id)
-
-
-async def lock_device_session(session: AsyncSession, session_id: UUID) -> bool:
-    """Keep the row until the transaction ends. Return False if it is revoked."""
-    statement = select(DeviceSession.id).where(DeviceSession.id == session_id)
-    return await session.scalar(statement.with_for_update(key_share=True)) is not None
 
 
 async def replace_push_token(

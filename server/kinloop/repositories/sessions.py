@@ -36,6 +36,12 @@ async def find_active_user_id(session: AsyncSession, session_id: UUID) -> UUID |
     return await session.scalar(SELECT_ACTIVE_USER_ID, {"session_id": session_id})
 
 
+async def lock_device_session(session: AsyncSession, session_id: UUID) -> bool:
+    """Keep the row until the transaction ends. Return False if it is revoked."""
+    statement = select(DeviceSession.id).where(DeviceSession.id == session_id)
+    return await session.scalar(statement.with_for_update(key_share=True)) is not None
+
+
 async def update_refresh_time(session: AsyncSession, session_id: UUID) -> bool:
     """Return whether the session exists."""
     statement = (

@@ -26,7 +26,7 @@ class AccountDeletionService(Service):
         user.status = UserStatus.PENDING_DELETION
         user.deleted_at = get_current_time()
         await session_service.revoke_sessions(user.id)
-        await GroupMemberService(self.work).pass_on_ownership(user.id)
+        await GroupMemberService(self.work).transfer_owned_groups(user.id)
         await UserService(self.work).publish_user_update(user.id)
         email = create_deletion_email(user.email or "", user.deleted_at + ERASURE_DELAY)
         await EmailService(self.work).enqueue_email(email)

@@ -10,7 +10,6 @@ from kinloop.schemas.activities import ActivityResponse, UnreadActivityCount
 from kinloop.schemas.common import IdEvent
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.services.notification_queue import ActivityRecorded
-from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -36,7 +35,7 @@ class ActivityService(Service):
         )
         self.publish_update(recipient_id)
         if activity_id:
-            NotificationService(self.work).enqueue_event(ActivityRecorded(activity_id))
+            self.work.enqueue_notification(ActivityRecorded(activity_id))
 
     def publish_update(self, recipient_id: UUID) -> None:
         self.work.publish_event("activity:updated", IdEvent(id=recipient_id), [recipient_id])

@@ -16,8 +16,9 @@ from kinloop.repositories.message_batches import (
     MessageDraft,
 )
 from kinloop.schemas.messages import MessageResponse
+from kinloop.services.notification_queue import MessageStored
 from kinloop.services.send_queue import PendingSend
-from kinloop.services.unit_of_work import MessageDelivery, Runtime
+from kinloop.services.unit_of_work import Runtime
 
 logger = structlog.get_logger(__name__)
 
@@ -44,7 +45,7 @@ class BatchWriter:
                 await self.write_batch([send])
             return
 
-        deliveries = []
+        stored_count = 0
         stale_sends = []
         for send, result in zip(batch, results, strict=True):
             if result.rejection == Rejection.STALE_SNAPSHOT:
@@ -53,12 +54,11 @@ class BatchWriter:
             outcome = result.rejection or _create_message(send.draft, result, current_time)
             if isinstance(outcome, MessageResponse):
                 await self._publish_message(outcome, result, send.connection_id)
-                deliveries.append(MessageDelivery(outcome, result.member_ids))
+                self._runtime.enqueue_notification(MessageStored(outcome, result.member_ids))
+                stored_count += 1
             if not send.outcome.done():
                 send.outcome.set_result(outcome)
-        STORED_MESSAGES.inc(len(deliveries))
-        for observer in self._runtime.message_observers:
-            observer.observe_stored(deliveries)
+        STORED_MESSAGES.inc(stored_count)
         if stale_sends:
             await self.write_batch(stale_sends)
 

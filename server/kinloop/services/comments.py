@@ -14,7 +14,6 @@ from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.posts import CommentRequest, CommentResponse
 from kinloop.services.activities import ActivityService
 from kinloop.services.notification_queue import ContentDeleted
-from kinloop.services.notifications import NotificationService
 from kinloop.services.posts import PostService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
@@ -63,7 +62,7 @@ class CommentService(Service):
             )
         comment.deleted_at = get_current_time()
         ActivityService(self.work).publish_update(post.author_id)
-        NotificationService(self.work).enqueue_event(ContentDeleted(comment.id, [post.author_id]))
+        self.work.enqueue_notification(ContentDeleted(comment.id, [post.author_id]))
         await self._publish_update(post, actor_id)
 
     async def _get_repeated_comment(

@@ -42,7 +42,7 @@ class ErasureService(Service):
         await erasure.delete_user_rows(self.session, user_id)
         await erasure.redact_reports(self.session, user_id)
         await codes.delete_code(self.session, email.recipient)
-        clear_user(user)
+        _clear_user(user)
         media_ids = await erasure.list_media_ids(self.session, user_id)
         await MediaService(self.work).delete_unreferenced_media(media_ids)
         await EmailService(self.work).enqueue_email(email)
@@ -58,7 +58,7 @@ class ErasureService(Service):
             self.work.publish_event("conversation:updated", IdEvent(id=conversation_id), member_ids)
 
 
-def clear_user(user: User) -> None:
+def _clear_user(user: User) -> None:
     user.email = None
     user.email_confirmed_at = None
     user.password_hash = None

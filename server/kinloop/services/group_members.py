@@ -88,10 +88,10 @@ class GroupMemberService(Service):
         target.role = MemberRole.MEMBER
         target.was_removed = True
 
-    async def pass_on_ownership(self, user_id: UUID) -> None:
+    async def transfer_owned_groups(self, user_id: UUID) -> None:
         """Make the user a plain member of each group that they own and that has a successor."""
         for group, member in await self._lock_memberships(user_id):
-            await self._pass_to_successor(group, member)
+            await self._transfer_to_successor(group, member)
 
     async def leave_all_groups(self, user_id: UUID) -> None:
         for group, member in await self._lock_memberships(user_id):
@@ -117,7 +117,7 @@ class GroupMemberService(Service):
     async def _leave_group(self, group: Conversation, member: Membership) -> None:
         event = SimpleEvent(type="left")
         await self._end_membership(group, member, event, actor_id=member.user_id)
-        await self._pass_to_successor(group, member)
+        await self._transfer_to_successor(group, member)
         member.role = MemberRole.MEMBER
         if await groups.count_members(self.session, group.id) == 0:
             # Whoever joined an empty group would have no owner.
@@ -131,7 +131,7 @@ class GroupMemberService(Service):
         member.left_at = get_current_time()
         member.name_at_leaving = group.name
 
-    async def _pass_to_successor(self, group: Conversation, member: Membership) -> None:
+    async def _transfer_to_successor(self, group: Conversation, member: Membership) -> None:
         if member.role != MemberRole.OWNER:
             return
         successor = await groups.find_successor(self.session, member)

@@ -17,8 +17,9 @@ from kinloop.schemas.messages import MessageEdit, MessageResponse
 from kinloop.services.conversations import ConversationService
 from kinloop.services.media import MediaService
 from kinloop.services.message_history import MessageHistoryService
+from kinloop.services.notification_queue import ContentDeleted
 from kinloop.services.send_errors import create_send_error
-from kinloop.services.unit_of_work import MessageDelivery, Service
+from kinloop.services.unit_of_work import Service
 
 CHANGE_WINDOW = timedelta(seconds=MESSAGE_CHANGE_WINDOW_SECONDS)
 
@@ -127,15 +128,10 @@ class MessageService(Service):
             name: ServerEventName = "message:deleted" if is_tombstone else "message:updated"
             self.work.publish_event(name, variant.message, variant.viewer_ids)
             if is_tombstone:
-                self._notify_observers(MessageDelivery(variant.message, variant.viewer_ids))
+                recipient_ids = set(variant.viewer_ids) - {variant.message.sender_id}
+                deletion = ContentDeleted(message_id, recipient_ids, variant.message)
+                self.work.enqueue_notification(deletion)
         return next(variant.message for variant in variants if actor_id in variant.viewer_ids)
-
-    def _notify_observers(self, deletion: MessageDelivery) -> None:
-        async def notify() -> None:
-            for observer in self.work.runtime.message_observers:
-                observer.observe_deleted(deletion)
-
-        self.work.run_after_commit(notify)
 
 
 def _check_not_system(message: MessageResponse) -> None:

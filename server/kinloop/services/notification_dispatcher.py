@@ -8,9 +8,9 @@ import structlog
 
 from kinloop.adapters.push import PushSender
 from kinloop.repositories import notifications
-from kinloop.services.notification_queue import ContentDeleted, MessageStored, NotificationEvent
+from kinloop.services.notification_queue import NotificationEvent
 from kinloop.services.push_batches import PushBatchService
-from kinloop.services.unit_of_work import MessageDelivery, Runtime
+from kinloop.services.unit_of_work import Runtime
 
 BATCH_INTERVAL_SECONDS = 0.25
 MAX_BATCH_SIZE = 2_000
@@ -26,15 +26,6 @@ class NotificationDispatcher:
         self._runtime = runtime
         self._queue = runtime.notification_queue
         self._sender = sender
-
-    def observe_stored(self, deliveries: Sequence[MessageDelivery]) -> None:
-        for delivery in deliveries:
-            self._queue.add_event(MessageStored(delivery.message, delivery.recipient_ids))
-
-    def observe_deleted(self, delivery: MessageDelivery) -> None:
-        tombstone = delivery.message
-        recipient_ids = set(delivery.recipient_ids) - {tombstone.sender_id}
-        self._queue.add_event(ContentDeleted(tombstone.id, recipient_ids, tombstone))
 
     async def dispatch_events(self) -> None:
         while True:
@@ -60,7 +51,6 @@ class NotificationDispatcher:
 @asynccontextmanager
 async def run_notification_dispatcher(runtime: Runtime, sender: PushSender) -> AsyncIterator[None]:
     dispatcher = NotificationDispatcher(runtime, sender)
-    runtime.message_observers.append(dispatcher)
     task = asyncio.create_task(dispatcher.dispatch_events())
     try:
         yield

@@ -1,13 +1,12 @@
 from uuid import UUID
 
 from kinloop.exceptions import UnauthorizedError
-from kinloop.repositories import notifications
+from kinloop.repositories import notifications, sessions
 from kinloop.schemas.notifications import (
     NotificationSettings,
     NotificationSettingsUpdate,
     PushTokenRequest,
 )
-from kinloop.services.notification_queue import NotificationEvent
 from kinloop.services.sessions import AuthenticatedUser
 from kinloop.services.unit_of_work import Service
 
@@ -28,7 +27,7 @@ class NotificationService(Service):
     async def register_push_token(
         self, endpoint_id: str, request: PushTokenRequest, *, actor: AuthenticatedUser
     ) -> None:
-        if not await notifications.lock_device_session(self.session, actor.session_id):
+        if not await sessions.lock_device_session(self.session, actor.session_id):
             raise UnauthorizedError
         await notifications.replace_push_token(
             self.session,
@@ -41,12 +40,3 @@ class NotificationService(Service):
 
     async def delete_push_token(self, endpoint_id: str, *, actor_id: UUID) -> None:
         await notifications.delete_push_token(self.session, endpoint_id, actor_id)
-
-    def enqueue_event(self, event: NotificationEvent) -> None:
-        """Hand `event` to the dispatcher after the commit, unless push is off."""
-
-        async def add_event() -> None:
-            self.work.runtime.notification_queue.add_event(event)
-
-        if self.adapters.push_sender:
-            self.work.run_after_commit(add_event)

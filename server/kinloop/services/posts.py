@@ -17,7 +17,6 @@ from kinloop.schemas.users import UserSummary
 from kinloop.services.link_previews import LinkPreviewService
 from kinloop.services.media import MediaService
 from kinloop.services.notification_queue import ContentDeleted
-from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -94,7 +93,7 @@ class PostService(Service):
         for comment in page.records:
             if comment.author_id != post.author_id:
                 deletion = ContentDeleted(comment.id, [post.author_id])
-                NotificationService(self.work).enqueue_event(deletion)
+                self.work.enqueue_notification(deletion)
 
     async def _insert_post(self, request: PostRequest, author_id: UUID) -> None:
         await self.adapters.rate_limiter.enforce_limit(POST_LIMIT, author_id)

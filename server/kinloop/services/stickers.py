@@ -1,6 +1,5 @@
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
 
@@ -12,13 +11,8 @@ from kinloop.schemas.common import IdEvent
 from kinloop.schemas.messages import MessageSticker
 from kinloop.schemas.pagination import Page, PageQuery
 from kinloop.schemas.stickers import StickerPackResponse
+from kinloop.services.media import StoredFile
 from kinloop.services.unit_of_work import Service, UnitOfWork
-
-
-@dataclass(frozen=True)
-class StickerImage:
-    path: Path
-    mime: str
 
 
 def publish_pack_update(work: UnitOfWork, pack_id: UUID, user_id: UUID) -> None:
@@ -47,12 +41,12 @@ class StickerService(Service):
         publish_pack_update(self.work, pack_id, actor_id)
         return await self.get_pack(pack_id, actor_id)
 
-    async def get_image(self, sticker_id: UUID) -> StickerImage:
+    async def get_image(self, sticker_id: UUID) -> StoredFile:
         sticker = await stickers.find_sticker(self.session, sticker_id)
         path = get_sticker_path(self.settings.media_directory, sticker_id)
         if sticker is None or not path.is_file():
             raise NotFoundError("Sticker")
-        return StickerImage(path, MIME_TYPES[Path(sticker.file_name).suffix.lower()])
+        return StoredFile(path, MIME_TYPES[Path(sticker.file_name).suffix.lower()])
 
     async def _get_pack(self, pack_id: UUID, viewer_id: UUID) -> OwnedPack:
         owned_pack = await stickers.find_pack(self.session, pack_id, viewer_id)

@@ -13,7 +13,6 @@ from kinloop.schemas.stories import StoryEvent, StoryRequest, StoryResponse, Sto
 from kinloop.services.activities import ActivityService
 from kinloop.services.media import VISUAL_KINDS, MediaService
 from kinloop.services.notification_queue import ContentDeleted, StoryPublished
-from kinloop.services.notifications import NotificationService
 from kinloop.services.unit_of_work import Service
 from kinloop.services.users import UserService
 
@@ -58,7 +57,7 @@ class StoryService(Service):
         recipient_ids = await stories.list_recipient_ids(self.session, story)
         await stories.delete_story(self.session, story.id)
         await MediaService(self.work).delete_unreferenced_media([story.media_id])
-        NotificationService(self.work).enqueue_event(ContentDeleted(story.id, recipient_ids))
+        self.work.enqueue_notification(ContentDeleted(story.id, recipient_ids))
         self.work.publish_event(
             "story:deleted", StoryEvent.model_validate(story), [actor_id, *recipient_ids]
         )
@@ -116,7 +115,7 @@ class StoryService(Service):
         self.work.publish_event(
             "story:new", StoryEvent.model_validate(story), [author_id, *recipient_ids]
         )
-        NotificationService(self.work).enqueue_event(StoryPublished(story.id))
+        self.work.enqueue_notification(StoryPublished(story.id))
         return story
 
     async def _get_visible_story(self, story_id: UUID, viewer_id: UUID) -> Story:

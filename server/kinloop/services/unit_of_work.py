@@ -1,6 +1,6 @@
 """What a service works with: one transaction, the adapters, and effects that follow the commit."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Collection
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from typing import Protocol
@@ -13,8 +13,7 @@ from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.schemas.common import Schema
 from kinloop.schemas.events import ServerEventName
-from kinloop.schemas.messages import MessageResponse
-from kinloop.services.notification_queue import NotificationQueue
+from kinloop.services.notification_queue import NotificationEvent, NotificationQueue
 
 logger = structlog.get_logger(__name__)
 
@@ -35,24 +34,6 @@ class EventPublisher(Protocol):
 
 
 @dataclass(frozen=True)
-class MessageDelivery:
-    """A message, and the members whom its event concerns. They can include its sender."""
-
-    message: MessageResponse
-    recipient_ids: Collection[UUID]
-
-
-class MessageObserver(Protocol):
-    """Is called after the commit, on the delivery path: it only queues work, and never raises."""
-
-    def observe_stored(self, deliveries: Sequence[MessageDelivery]) -> None:
-        """Receive one batch of new messages, without repeated sends and system messages."""
-
-    def observe_deleted(self, delivery: MessageDelivery) -> None:
-        """Receive a tombstone, with the users for whom the message is now deleted."""
-
-
-@dataclass(frozen=True)
 class Runtime:
     """The objects that live as long as the process."""
 
@@ -60,8 +41,12 @@ class Runtime:
     adapters: Adapters
     engine: AsyncEngine
     events: EventPublisher
-    message_observers: list[MessageObserver] = field(default_factory=list)
     notification_queue: NotificationQueue = field(default_factory=NotificationQueue)
+
+    def enqueue_notification(self, event: NotificationEvent) -> None:
+        """Hand a committed event to the notification dispatcher, unless push is off."""
+        if self.adapters.push_sender:
+            self.notification_queue.add_event(event)
 
     @asynccontextmanager
     async def open_unit_of_work(self) -> AsyncIterator["UnitOfWork"]:
@@ -86,6 +71,12 @@ class UnitOfWork:
     ) -> None:
         """Publish after the commit, so that a recipient who fetches finds the change."""
         self.run_after_commit(lambda: self.runtime.events.publish_event(name, body, user_ids))
+
+    def enqueue_notification(self, event: NotificationEvent) -> None:
+        async def enqueue_event() -> None:
+            self.runtime.enqueue_notification(event)
+
+        self.run_after_commit(enqueue_event)
 
     async def commit(self) -> None:
         """Commit and release the connection. A service calls this itself before slow work."""

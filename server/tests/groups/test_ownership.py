@@ -75,7 +75,7 @@ async def test_succession_skips_a_suspended_admin(group, alice, bob, carol, data
     assert (await group.get_roles(carol))[carol.id] == "owner"
 
 
-async def test_deletion_request_passes_on_every_group(alice, bob, carol):
+async def test_deletion_request_transfers_every_owned_group(alice, bob, carol):
     first_group = await create_group(alice, [bob])
     second_group = await create_group(alice, [carol])
 
@@ -89,7 +89,7 @@ async def test_only_member_stays_owner_without_a_successor(alice, runtime):
     group = await create_group(alice)
 
     async with runtime.open_unit_of_work() as work:
-        await GroupMemberService(work).pass_on_ownership(UUID(alice.id))
+        await GroupMemberService(work).transfer_owned_groups(UUID(alice.id))
 
     assert await group.get_roles(alice) == {alice.id: "owner"}
 
