@@ -6,11 +6,11 @@ from dev.api_client import run_local_server
 from dev.demo.activities import backdate_activities
 from dev.demo.chats import create_chats
 from dev.demo.groups import create_groups
-from dev.demo.people import create_people
 from dev.demo.posts import create_posts
 from dev.demo.profiles import fill_profiles
 from dev.demo.stickers import acquire_packs
 from dev.demo.stories import create_stories
+from dev.demo.users import create_users
 from kinloop.adapters import Adapters
 from kinloop.config import Settings
 from kinloop.models.users import User
@@ -23,10 +23,10 @@ async def load_demo_data(settings: Settings, adapters: Adapters) -> None:
         async with server.app.state.runtime.open_unit_of_work() as work:
             if await work.session.scalar(select(exists().select_from(User))):
                 return
-        people = await create_people(server)
-        await fill_profiles(people)
-        await create_stories(people)
-        await create_posts(server, people)
-        await create_chats(people, await acquire_packs(people))
-        await create_groups(people)
-        await backdate_activities(server, people["alex"])
+        users = await create_users(server)
+        await fill_profiles(users)
+        await create_stories(users)
+        await create_posts(server, users)
+        await create_chats(users, await acquire_packs(users))
+        await create_groups(users)
+        await backdate_activities(server, users["alex"])

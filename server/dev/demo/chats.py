@@ -2,7 +2,7 @@
 
 from dev.api_client import ApiUser
 from dev.chat_client import open_direct_conversation
-from dev.demo.transcripts import DAY, HOUR, Line, play_transcript
+from dev.demo.transcripts import DAY, HOUR, Line, send_transcript
 
 TRAILS = ["Eagle Ridge", "Larch Valley", "Mirror Lake", "Three Sisters", "Fox Hollow", "Old Mill"]
 WEEKLY_EXCHANGE = [
@@ -91,7 +91,7 @@ def list_transcripts(sticker_ids: dict[str, str]) -> dict[str, list[Line]]:
     }
 
 
-async def create_chats(people: dict[str, ApiUser], sticker_ids: dict[str, str]) -> None:
+async def create_chats(users: dict[str, ApiUser], sticker_ids: dict[str, str]) -> None:
     for handle, lines in list_transcripts(sticker_ids).items():
-        conversation_id = await open_direct_conversation(people["alex"], people[handle])
-        await play_transcript(people, conversation_id, lines)
+        conversation_id = await open_direct_conversation(users["alex"], users[handle])
+        await send_transcript(users, conversation_id, lines)

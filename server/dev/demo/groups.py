@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import aliased
 
 from dev.api_client import ApiUser, LocalServer, read_json, sign_up_user
-from dev.demo.transcripts import DAY, HOUR, Line, play_transcript
+from dev.demo.transcripts import DAY, HOUR, Line, send_transcript
 from dev.uploads import DEMO_MEDIA_DIRECTORY, upload_demo_file, upload_media
 from kinloop.models.messages import Message, MessageKind
 
@@ -81,12 +81,12 @@ DRUM_LINES = [
 ]
 
 
-async def create_groups(people: dict[str, ApiUser]) -> None:
-    server = people["alex"].server
-    await create_walking_club(people, await create_walkers(server, people["alex"].password))
-    await create_lunch_group(people)
-    await create_drum_group(people)
-    await date_back_system_messages(server)
+async def create_groups(users: dict[str, ApiUser]) -> None:
+    server = users["alex"].server
+    await create_walking_club(users, await create_walkers(server, users["alex"].password))
+    await create_lunch_group(users)
+    await create_drum_group(users)
+    await backdate_system_messages(server)
 
 
 async def create_walkers(server: LocalServer, password: str) -> dict[str, ApiUser]:
@@ -117,13 +117,13 @@ async def update_settings(user: ApiUser, group_id: str, **settings: Any) -> None
     read_json(await user.patch(f"/conversations/{group_id}/settings", json=settings))
 
 
-async def create_walking_club(people: dict[str, ApiUser], walkers: dict[str, ApiUser]) -> None:
-    alex, tomas = people["alex"], people["tomas"]
-    founders = [people[handle] for handle in ["alex", "maya_l", "ines", "dara"]]
+async def create_walking_club(users: dict[str, ApiUser], walkers: dict[str, ApiUser]) -> None:
+    alex, tomas = users["alex"], users["tomas"]
+    founders = [users[handle] for handle in ["alex", "maya_l", "ines", "dara"]]
     group_id = await create_group(tomas, founders, "Ridge Walkers", "mountain-trail.jpg")
     group_url = f"/conversations/{group_id}"
     read_json(await tomas.patch(group_url, json={"rules": WALKER_RULES}))
-    for admin in [alex, people["maya_l"]]:
+    for admin in [alex, users["maya_l"]]:
         read_json(await tomas.patch(f"{group_url}/members/{admin.id}", json={"role": "admin"}))
     for founder in founders:
         await update_settings(founder, group_id, hasSeenRules=True)
@@ -131,33 +131,33 @@ async def create_walking_club(people: dict[str, ApiUser], walkers: dict[str, Api
     token = read_json(await tomas.post(f"{group_url}/invite-link"))["url"].rpartition("/")[2]
     for walker in walkers.values():
         read_json(await walker.post(f"/invites/{token}/join"))
-    await play_transcript(people | walkers, group_id, WALKER_LINES)
+    await send_transcript(users | walkers, group_id, WALKER_LINES)
 
-    read_json(await tomas.post(f"{group_url}/members", json={"userIds": [people["priya"].id]}))
-    await play_transcript(people | walkers, group_id, RECENT_WALKER_LINES)
+    read_json(await tomas.post(f"{group_url}/members", json={"userIds": [users["priya"].id]}))
+    await send_transcript(users | walkers, group_id, RECENT_WALKER_LINES)
     read_json(await alex.put(f"/blocks/{walkers['viktor'].id}"))
 
 
-async def create_lunch_group(people: dict[str, ApiUser]) -> None:
-    members = [people[handle] for handle in ["alex", "dara", "ines"]]
-    group_id = await create_group(people["nana"], members, "Sunday Lunch", "fig-bowl.jpg")
-    await play_transcript(people, group_id, LUNCH_LINES)
-    await update_settings(people["alex"], group_id, mute="always")
+async def create_lunch_group(users: dict[str, ApiUser]) -> None:
+    members = [users[handle] for handle in ["alex", "dara", "ines"]]
+    group_id = await create_group(users["nana"], members, "Sunday Lunch", "fig-bowl.jpg")
+    await send_transcript(users, group_id, LUNCH_LINES)
+    await update_settings(users["alex"], group_id, mute="always")
 
 
-async def create_drum_group(people: dict[str, ApiUser]) -> None:
-    alex = people["alex"]
-    members = [people[handle] for handle in ["kenji", "priya", "tomas"]]
+async def create_drum_group(users: dict[str, ApiUser]) -> None:
+    alex = users["alex"]
+    members = [users[handle] for handle in ["kenji", "priya", "tomas"]]
     group_id = await create_group(alex, members, "Drum Circle", "drum-corner.jpg")
     document = (DEMO_MEDIA_DIRECTORY / "Route notes.pdf").read_bytes()
     setlist = await upload_media(
         alex, "file", document, mime="application/pdf", fileName="Setlist.pdf"
     )
     setlist_line = Line(3 * DAY, "alex", fields={"kind": "file", "mediaId": setlist["id"]})
-    await play_transcript(people, group_id, [*DRUM_LINES, setlist_line])
+    await send_transcript(users, group_id, [*DRUM_LINES, setlist_line])
 
 
-async def date_back_system_messages(server: LocalServer) -> None:
+async def backdate_system_messages(server: LocalServer) -> None:
     """Move each system message to just before the next written one."""
     later = aliased(Message)
     next_time = select(func.min(later.created_at)).where(

@@ -86,9 +86,9 @@ DEMO_POSTS = [
 ]
 
 
-async def create_posts(server: LocalServer, people: dict[str, ApiUser]) -> None:
+async def create_posts(server: LocalServer, users: dict[str, ApiUser]) -> None:
     for demo_post in DEMO_POSTS:
-        author = people[demo_post.author]
+        author = users[demo_post.author]
         media_ids = [await upload_demo_file(author, name) for name in demo_post.photos]
         post = await create_post(
             author, demo_post.text, mediaIds=media_ids, linkUrl=demo_post.link_url
@@ -96,9 +96,9 @@ async def create_posts(server: LocalServer, people: dict[str, ApiUser]) -> None:
         age = timedelta(hours=demo_post.age_hours)
         await set_age(server, Post, post["id"], age)
         for handle in demo_post.likers:
-            await like_post(people[handle], post)
+            await like_post(users[handle], post)
         for position, (handle, text) in enumerate(demo_post.comments, start=1):
-            comment = await create_comment(people[handle], post, text)
+            comment = await create_comment(users[handle], post, text)
             await set_age(server, Comment, comment["id"], age - position * COMMENT_INTERVAL)
 
 

@@ -22,8 +22,8 @@ BACKGROUND_FILES = {
 }
 
 
-async def fill_profiles(people: dict[str, ApiUser]) -> None:
-    for handle, user in people.items():
+async def fill_profiles(users: dict[str, ApiUser]) -> None:
+    for handle, user in users.items():
         update = {"bio": BIOS.get(handle, "")}
         if handle in AVATAR_FILES:
             update["avatarMediaId"] = await upload_demo_file(user, AVATAR_FILES[handle])

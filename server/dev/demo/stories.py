@@ -22,17 +22,17 @@ async def post_story(author: ApiUser, file_name: str, *, age_hours: int) -> dict
     return story
 
 
-async def create_stories(people: dict[str, ApiUser]) -> None:
-    await post_story(people["maya_l"], "story-dandelion.jpg", age_hours=3)
-    await post_story(people["maya_l"], "story-dogs.jpg", age_hours=2)
-    await post_story(people["maya_l"], "mountain-pan.mp4", age_hours=1)
-    await post_story(people["ines"], "paint-brushes.jpg", age_hours=4)
-    await post_story(people["dara"], "story-mountain.jpg", age_hours=5)
+async def create_stories(users: dict[str, ApiUser]) -> None:
+    await post_story(users["maya_l"], "story-dandelion.jpg", age_hours=3)
+    await post_story(users["maya_l"], "story-dogs.jpg", age_hours=2)
+    await post_story(users["maya_l"], "mountain-pan.mp4", age_hours=1)
+    await post_story(users["ines"], "paint-brushes.jpg", age_hours=4)
+    await post_story(users["dara"], "story-mountain.jpg", age_hours=5)
 
-    seen_story = await post_story(people["kenji"], "forest-stream.jpg", age_hours=6)
-    await view_story(people["alex"], seen_story)
+    seen_story = await post_story(users["kenji"], "forest-stream.jpg", age_hours=6)
+    await view_story(users["alex"], seen_story)
 
-    own_story = await post_story(people["alex"], "story-sunset.jpg", age_hours=2)
-    await view_story(people["maya_l"], own_story, "🔥")
-    await view_story(people["ines"], own_story, "❤️")
-    await view_story(people["dara"], own_story)
+    own_story = await post_story(users["alex"], "story-sunset.jpg", age_hours=2)
+    await view_story(users["maya_l"], own_story, "🔥")
+    await view_story(users["ines"], own_story, "❤️")
+    await view_story(users["dara"], own_story)

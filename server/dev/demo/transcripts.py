@@ -1,4 +1,4 @@
-"""Plays a written conversation through the API, and then dates its messages back."""
+"""Sends a written conversation through the API, and then backdates its messages."""
 
 from collections.abc import Sequence
 from contextlib import AsyncExitStack
@@ -36,35 +36,35 @@ class Line:
     fields: dict[str, Any] = field(default_factory=dict)
 
 
-async def play_transcript(
-    people: dict[str, ApiUser], conversation_id: str, lines: Sequence[Line]
+async def send_transcript(
+    users: dict[str, ApiUser], conversation_id: str, lines: Sequence[Line]
 ) -> list[dict[str, Any]]:
     """Send `lines`, oldest first, and return the stored messages."""
     messages: list[dict[str, Any]] = []
     async with AsyncExitStack() as stack:
         sockets = {
-            handle: await stack.enter_async_context(open_chat_socket(people[handle]))
+            handle: await stack.enter_async_context(open_chat_socket(users[handle]))
             for handle in {handle for line in lines for handle in (line.sender, *line.seen_by)}
         }
         for line in lines:
             fields = dict(line.fields)
             if line.file_name:
                 fields["kind"] = get_demo_file_kind(line.file_name)
-                fields["mediaId"] = await upload_demo_file(people[line.sender], line.file_name)
+                fields["mediaId"] = await upload_demo_file(users[line.sender], line.file_name)
             if line.reply_to:
                 ids_by_body = {message["body"]: message["id"] for message in messages}
                 fields["replyToId"] = ids_by_body[line.reply_to]
             message = await sockets[line.sender].send_message(conversation_id, line.body, **fields)
             for handle, emoji in line.reactions.items():
-                await add_reaction(people[handle], message, emoji)
+                await add_reaction(users[handle], message, emoji)
             for handle in line.seen_by:
                 await sockets[handle].mark_seen(message)
             messages.append(message)
-    await _date_back_messages(people[lines[0].sender].server, lines, messages)
+    await _backdate_messages(users[lines[0].sender].server, lines, messages)
     return messages
 
 
-async def _date_back_messages(
+async def _backdate_messages(
     server: LocalServer, lines: Sequence[Line], messages: Sequence[dict[str, Any]]
 ) -> None:
     now = get_current_time()

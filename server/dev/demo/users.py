@@ -21,10 +21,10 @@ FRIEND_HANDLES = {
 PENDING_REQUESTS = [("noor", "alex"), ("mateo", "alex"), ("alex", "marit")]
 
 
-async def create_people(server: LocalServer) -> dict[str, ApiUser]:
+async def create_users(server: LocalServer) -> dict[str, ApiUser]:
     """Sign up the accounts of dev/accounts.json, connect them, and return them by handle."""
     accounts = json.loads((REPOSITORY_DIRECTORY / "dev" / "accounts.json").read_bytes())
-    people = {
+    users = {
         account["handle"]: await sign_up_user(
             server,
             handle=account["handle"],
@@ -38,7 +38,7 @@ async def create_people(server: LocalServer) -> dict[str, ApiUser]:
         await work.session.execute(update(User).values(email_confirmed_at=User.created_at))
     for handle, friend_handles in FRIEND_HANDLES.items():
         for friend_handle in friend_handles:
-            await create_friendship(people[handle], people[friend_handle])
+            await create_friendship(users[handle], users[friend_handle])
     for requester, addressee in PENDING_REQUESTS:
-        await send_friend_request(people[requester], people[addressee])
-    return people
+        await send_friend_request(users[requester], users[addressee])
+    return users

@@ -1,6 +1,7 @@
 """Who downloads media, and when it is deleted. Uses are written to the database directly."""
 
 from datetime import timedelta
+from pathlib import Path
 from unittest.mock import patch
 from uuid import UUID, uuid4
 
@@ -280,14 +281,36 @@ async def test_job_deletes_the_staging_files_of_a_killed_process(runtime, tmp_pa
     assert list_stored_files(tmp_path) == []
 
 
-async def test_shared_file_is_deleted_with_its_last_row(runtime, bob, media_id, tmp_path):
+async def test_job_skips_a_staging_area_that_ends_during_its_run(runtime, time_machine):
+    storage = runtime.adapters.media_storage
+    directories = [storage.create_staging_area().directory for _ in range(2)]
+    directories[0].rmdir()
+    advance_clock(time_machine, timedelta(hours=25))
+
+    with patch.object(Path, "glob", return_value=directories):
+        await run_named_job(runtime, "delete_unused_media")
+
+    assert not directories[1].exists()
+
+
+@pytest.fixture
+async def copy_id(runtime, bob, media_id):
+    """Bob's row on the file of `media_id`, as after a forward."""
     async with runtime.open_unit_of_work() as work:
-        copy = await MediaService(work).copy_media(media_id, owner_id=UUID(bob.id))
+        return (await MediaService(work).copy_media(media_id, owner_id=UUID(bob.id))).id
 
+
+async def test_shared_file_is_kept_for_its_other_row(runtime, bob, media_id, copy_id):
     await delete_unreferenced_media(runtime, media_id)
-    assert await can_download(bob, copy.id)
 
-    await delete_unreferenced_media(runtime, copy.id)
+    assert await can_download(bob, copy_id)
+
+
+async def test_shared_file_is_deleted_with_its_last_row(runtime, media_id, copy_id, tmp_path):
+    await delete_unreferenced_media(runtime, media_id)
+
+    await delete_unreferenced_media(runtime, copy_id)
+
     assert list_stored_files(tmp_path) == []
 
 

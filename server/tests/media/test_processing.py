@@ -103,12 +103,17 @@ async def test_16_bit_png_keeps_its_brightness(alice):
     assert stored.getpixel((0, 0)) == (128, 128, 128)
 
 
-async def test_photo_gets_a_thumbnail_and_a_small_placeholder(alice):
+async def test_photo_gets_a_thumbnail(alice):
     media = await upload_media(alice, "image", read_demo_file("mountain-trail.jpg"))
 
     response = await alice.get(f"/media/{media['id']}/thumbnail")
 
     assert max(Image.open(BytesIO(response.content)).size) == 480
+
+
+async def test_photo_gets_a_small_placeholder(alice):
+    media = await upload_media(alice, "image", read_demo_file("mountain-trail.jpg"))
+
     assert media["placeholder"].startswith("data:image/webp;base64,")
     assert len(media["placeholder"]) < 400
 

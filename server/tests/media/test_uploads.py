@@ -24,14 +24,20 @@ async def get_state(user, target):
     return (await user.get(f"/media/{target['id']}")).json()["state"]
 
 
-async def test_file_is_stored_unchanged_and_served_as_an_attachment(alice):
+async def test_file_of_unknown_type_is_stored_unchanged(alice):
     content = os.urandom(300_000)
+
     media = await upload_media(alice, "file", content, mime="", fileName="отчёт 報告.xyz")
+
+    assert await download_content(alice, media) == content
+    assert (media["fileName"], media["mime"]) == ("отчёт 報告.xyz", "application/octet-stream")
+
+
+async def test_file_is_served_as_an_attachment(alice):
+    media = await upload_media(alice, "file", b"text", fileName="отчёт 報告.xyz")
 
     response = await alice.get(f"/media/{media['id']}/content")
 
-    assert response.content == content
-    assert (media["fileName"], media["mime"]) == ("отчёт 報告.xyz", "application/octet-stream")
     expected_disposition = f"attachment; filename*=utf-8''{quote('отчёт 報告.xyz')}"
     assert response.headers["content-disposition"] == expected_disposition
     assert response.headers["x-content-type-options"] == "nosniff"

@@ -98,15 +98,23 @@ async def test_unread_count_omits_own_read_deleted_and_hidden_messages(chat, ali
     assert (await chat.get_detail(bob))["unreadCount"] == 1
 
 
-async def test_blocked_members_message_is_collapsed_and_not_unread(group, bob, carol, bob_socket):
+async def test_blocked_members_message_is_collapsed(group, bob, carol, bob_socket):
     await block_user(carol, bob)
 
     await group.send(carol)
 
-    detail = await group.get_detail(bob)
+    last_message = (await group.get_detail(bob))["lastMessage"]
     await bob_socket.flush_events()
-    assert (detail["unreadCount"], detail["lastMessage"]["isCollapsed"]) == (0, True)
-    assert bob_socket.list_events("message:new")[-1] == detail["lastMessage"]
+    assert last_message["isCollapsed"] is True
+    assert bob_socket.list_events("message:new")[-1] == last_message
+
+
+async def test_blocked_members_message_is_not_unread(group, bob, carol):
+    await block_user(carol, bob)
+
+    await group.send(carol)
+
+    assert (await group.get_detail(bob))["unreadCount"] == 0
 
 
 async def test_block_gives_each_side_its_send_restriction(chat, alice, bob):

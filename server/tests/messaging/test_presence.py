@@ -107,12 +107,15 @@ async def test_typing_skips_blocked_member(group, alice, bob, alice_socket, bob_
     assert await list_typing_events(group, alice_socket, bob_socket) == []
 
 
-async def test_removed_member_neither_shows_nor_sees_typing(
-    group, alice, bob, alice_socket, bob_socket
-):
+async def test_typing_skips_removed_member(group, alice, bob, alice_socket, bob_socket):
     await group.remove_member(alice, bob)
 
     assert await list_typing_events(group, alice_socket, bob_socket) == []
+
+
+async def test_removed_member_shows_no_typing(group, alice, bob, alice_socket, bob_socket):
+    await group.remove_member(alice, bob)
+
     assert await list_typing_events(group, bob_socket, alice_socket) == []
 
 

@@ -125,14 +125,32 @@ async def test_removed_comment_keeps_no_text(alice, bob, database, run_statement
     assert await database.scalar(select(Comment.text)) == ""
 
 
+CLEAR_GROUP_STATEMENTS = [
+    "UPDATE conversations SET name = 'Group', rules = NULL, photo_media_id = NULL, "
+    "invite_token = NULL WHERE id = :id",
+    "UPDATE memberships SET name_at_leaving = 'Group' "
+    "WHERE conversation_id = :id AND left_sequence IS NOT NULL",
+    "UPDATE messages SET system_event = jsonb_set(system_event, '{name}', '\"Group\"') "
+    "WHERE conversation_id = :id AND system_event ? 'name'",
+]
+
+
 async def test_cleared_group_changes_sync_state(alice, run_statement):
     group = await create_group(alice, name="Abuse")
     previous_state = await group.get_sync_state(alice)
 
-    await run_statement(
-        "UPDATE conversations SET name = 'Group', rules = NULL, photo_media_id = NULL, "
-        "invite_token = NULL WHERE id = :id",
-        group.id,
-    )
+    for statement in CLEAR_GROUP_STATEMENTS:
+        await run_statement(statement, group.id)
 
     assert (await group.get_sync_state(alice))["fingerprint"] != previous_state["fingerprint"]
+
+
+async def test_cleared_group_name_is_gone_for_former_member(alice, carol, run_statement):
+    group = await create_group(alice, [carol])
+    await group.update(alice, name="Abuse")
+    await group.leave(carol)
+
+    for statement in CLEAR_GROUP_STATEMENTS:
+        await run_statement(statement, group.id)
+
+    assert "Abuse" not in str([await group.get_detail(carol), await group.get_history(carol)])
