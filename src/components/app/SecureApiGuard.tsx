@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { i18n } from '@/locales';
 
 import { NoticeScreen } from './NoticeScreen';
 import { UiProviders } from './UiProviders';
@@ -13,15 +14,13 @@ interface SecureApiGuardProps {
 
 /** Keeps the app from starting, and so from sending anything, unless `apiUrl` uses HTTPS. */
 export function SecureApiGuard({ apiUrl, children }: SecureApiGuardProps) {
-  const { t } = useTranslation();
-
   if (HTTPS_URL_PATTERN.test(apiUrl)) return children;
   return (
     <UiProviders themePreference="system">
       <NoticeScreen
         artwork="lock"
-        title={t('common.insecureServerTitle')}
-        message={t('common.insecureServerMessage')}
+        title={i18n.t('common.insecureServerTitle')}
+        message={i18n.t('common.insecureServerMessage')}
       />
     </UiProviders>
   );
