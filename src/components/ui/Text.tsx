@@ -1,45 +1,62 @@
-import { clsx } from 'clsx';
 import { createContext, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-const WEIGHT_CLASSES = {
-  regular: 'font-regular',
-  medium: 'font-medium',
-  semibold: 'font-semibold',
-  bold: 'font-bold',
-} as const;
+import { FONT_FAMILIES } from '@/constants/fonts';
+import { useThemeColors } from '@/hooks/useTheme';
 
-const VARIANTS = {
-  micro: { className: 'text-micro', weight: 'regular' },
-  caption: { className: 'text-caption', weight: 'regular' },
-  footnote: { className: 'text-footnote', weight: 'regular' },
-  label: { className: 'text-label', weight: 'medium' },
-  subhead: { className: 'text-subhead', weight: 'regular' },
-  body: { className: 'text-body', weight: 'regular' },
-  headline: { className: 'text-headline', weight: 'semibold' },
-  title: { className: 'text-title tracking-[-0.3px]', weight: 'bold' },
-  heading: { className: 'text-heading tracking-[-0.4px]', weight: 'bold' },
-  largeTitle: { className: 'text-large-title tracking-[-0.6px]', weight: 'bold' },
-  display: { className: 'text-display tracking-[-0.8px]', weight: 'bold' },
-} as const;
+// Styles instead of classes: on a phone, resolving classes doubles the cost of mounting a text.
+const VARIANT_STYLES = StyleSheet.create({
+  micro: { fontSize: 11, lineHeight: 14 },
+  caption: { fontSize: 12, lineHeight: 16 },
+  footnote: { fontSize: 13, lineHeight: 18 },
+  label: { fontSize: 14, lineHeight: 20 },
+  subhead: { fontSize: 15, lineHeight: 20 },
+  body: { fontSize: 16, lineHeight: 22 },
+  headline: { fontSize: 17, lineHeight: 22 },
+  title: { fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  heading: { fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  largeTitle: { fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  display: { fontSize: 34, lineHeight: 41, letterSpacing: -0.8 },
+});
 
-const TONE_CLASSES = {
-  primary: 'text-primary',
-  secondary: 'text-secondary',
-  accent: 'text-accent',
-  accentFill: 'text-accent-fill',
-  danger: 'text-danger',
-  warning: 'text-warning',
-  online: 'text-online',
-  onFill: 'text-on-fill',
-  onFillMuted: 'text-on-fill-muted',
-  onMedia: 'text-on-media',
-  onMediaMuted: 'text-on-media-muted',
-} as const;
+const WEIGHT_STYLES = StyleSheet.create({
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+});
 
-export type TextVariant = keyof typeof VARIANTS;
-export type TextWeight = keyof typeof WEIGHT_CLASSES;
-export type TextTone = keyof typeof TONE_CLASSES;
+export type TextVariant = keyof typeof VARIANT_STYLES;
+export type TextWeight = keyof typeof WEIGHT_STYLES;
+export type TextTone =
+  | 'primary'
+  | 'secondary'
+  | 'accent'
+  | 'accentFill'
+  | 'danger'
+  | 'warning'
+  | 'online'
+  | 'onFill'
+  | 'onFillMuted'
+  | 'onMedia'
+  | 'onMediaMuted';
+
+const DEFAULT_WEIGHTS: Partial<Record<TextVariant, TextWeight>> = {
+  label: 'medium',
+  headline: 'semibold',
+  title: 'bold',
+  heading: 'bold',
+  largeTitle: 'bold',
+  display: 'bold',
+};
+
+// As on iOS, enlarged system text scales a title less than body text.
+const DEFAULT_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  title: 1.75,
+  heading: 1.5,
+  largeTitle: 1.5,
+  display: 1.5,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -58,11 +75,17 @@ function getScaleLimitTestId({ allowFontScaling, maxFontSizeMultiplier }: Native
 }
 
 /** Defaults to `body` in `primary`. A nested `Text` inherits the props that it omits. */
-export function Text({ variant, weight, tone, className, ...textProps }: TextProps) {
+export function Text({ variant, weight, tone, style, ...otherProps }: TextProps) {
+  const colors = useThemeColors();
   const parent = useContext(TextDefaultsContext);
   const resolvedVariant = variant ?? parent.variant ?? 'body';
-  const resolvedWeight = weight ?? parent.weight ?? VARIANTS[resolvedVariant].weight;
+  const resolvedWeight = weight ?? parent.weight ?? DEFAULT_WEIGHTS[resolvedVariant] ?? 'regular';
   const resolvedTone = tone ?? parent.tone ?? 'primary';
+  const textProps = {
+    ...otherProps,
+    maxFontSizeMultiplier:
+      otherProps.maxFontSizeMultiplier ?? (variant && DEFAULT_FONT_SCALE_LIMITS[variant]),
+  };
 
   return (
     <TextDefaultsContext
@@ -70,12 +93,13 @@ export function Text({ variant, weight, tone, className, ...textProps }: TextPro
     >
       <NativeText
         testID={getScaleLimitTestId(textProps)}
-        className={clsx(
-          VARIANTS[resolvedVariant].className,
-          WEIGHT_CLASSES[resolvedWeight],
-          TONE_CLASSES[resolvedTone],
-          className,
-        )}
+        cssInterop={textProps.className !== undefined}
+        style={[
+          VARIANT_STYLES[resolvedVariant],
+          WEIGHT_STYLES[resolvedWeight],
+          { color: colors[resolvedTone] },
+          style,
+        ]}
         {...textProps}
       />
     </TextDefaultsContext>
