@@ -23,14 +23,20 @@ const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 76;
 const RETURN_ANIMATION = { duration: 180 };
 
-/** The message under the finger. */
 interface SwipeTarget {
   messageId: string;
   onReply: () => void;
 }
 
+interface SwipeState {
+  /** The message under the finger, if it can be replied to. */
+  target: SwipeTarget | null;
+  /** The message that has the animated style, from the start of a swipe until it has returned. */
+  movingMessageId: string | null;
+}
+
 interface Swipe {
-  targetStore: StoreApi<{ target: SwipeTarget | null }>;
+  store: StoreApi<SwipeState>;
   distance: SharedValue<number>;
   contentStyle: AnimatedStyle<ViewStyle>;
 }
@@ -38,10 +44,45 @@ interface Swipe {
 const SwipeContext = createContext<Swipe | null>(null);
 
 /** Returns false, so that as a responder's capture handler it leaves the touch to the children. */
-function selectTarget({ targetStore, distance }: Swipe, target: SwipeTarget | null): false {
-  // A row that lost the animated style before it had returned would stay displaced.
-  if (distance.get() === 0) targetStore.setState({ target });
+function selectTarget({ store }: Swipe, target: SwipeTarget | null): false {
+  store.setState({ target });
   return false;
+}
+
+function createPanGesture({ store, distance }: Swipe) {
+  const signalReplyDistance = () => store.getState().target && triggerHaptic('selection');
+  const replyToTarget = () => store.getState().target?.onReply();
+
+  // A row that loses the animated style stays where it is, so it keeps the style while displaced.
+  const attachStyle = () => {
+    const { target, movingMessageId } = store.getState();
+    if (target && movingMessageId === null) store.setState({ movingMessageId: target.messageId });
+  };
+  const detachStyle = () => {
+    if (distance.get() === 0) store.setState({ movingMessageId: null });
+  };
+
+  return Gesture.Pan()
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetX(ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(attachStyle);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      const newDistance = clampNumber(-translationX, 0, MAX_DISTANCE);
+      if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE) {
+        scheduleOnRN(signalReplyDistance);
+      }
+      distance.set(newDistance);
+    })
+    .onEnd((_event, isCompleted) => {
+      'worklet';
+      if (isCompleted && distance.get() >= REPLY_DISTANCE) scheduleOnRN(replyToTarget);
+      distance.set(withTiming(0, RETURN_ANIMATION, () => scheduleOnRN(detachStyle)));
+    });
 }
 
 /** Detects a swipe on each `SwipeableMessage` among `children`. */
@@ -50,35 +91,11 @@ export function SwipeToReplyArea({ children }: { children: ReactNode }) {
   const distance = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -distance.get() }] }));
   const [swipe] = useState<Swipe>(() => ({
-    targetStore: createStore(() => ({ target: null })),
+    store: createStore<SwipeState>(() => ({ target: null, movingMessageId: null })),
     distance,
     contentStyle,
   }));
-
-  const pan = useMemo(() => {
-    const getTarget = () => swipe.targetStore.getState().target;
-    const signalReplyDistance = () => getTarget() && triggerHaptic('selection');
-    const replyToTarget = () => getTarget()?.onReply();
-
-    return Gesture.Pan()
-      .enabled(Boolean(canSend))
-      .activeOffsetX(-ACTIVATION_DISTANCE)
-      .failOffsetX(ACTIVATION_DISTANCE)
-      .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .onUpdate(({ translationX }) => {
-        'worklet';
-        const newDistance = clampNumber(-translationX, 0, MAX_DISTANCE);
-        if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE) {
-          scheduleOnRN(signalReplyDistance);
-        }
-        distance.set(newDistance);
-      })
-      .onEnd((_event, isCompleted) => {
-        'worklet';
-        if (isCompleted && distance.get() >= REPLY_DISTANCE) scheduleOnRN(replyToTarget);
-        distance.set(withTiming(0, RETURN_ANIMATION));
-      });
-  }, [canSend, distance, swipe]);
+  const pan = useMemo(() => createPanGesture(swipe).enabled(Boolean(canSend)), [swipe, canSend]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
@@ -105,17 +122,18 @@ export function SwipeableMessage(props: SwipeableMessageProps) {
   const { messageId, onReply, isEnabled, background, style, children } = props;
   const swipe = useContext(SwipeContext);
   if (!swipe) throw new Error('SwipeableMessage must be rendered inside SwipeToReplyArea');
-  const isTarget = useStore(swipe.targetStore, ({ target }) => target?.messageId === messageId);
+  const isMoving = useStore(swipe.store, ({ movingMessageId }) => movingMessageId === messageId);
 
   return (
     <View
+      cssInterop={false}
       onStartShouldSetResponderCapture={() =>
         isEnabled && selectTarget(swipe, { messageId, onReply })
       }
     >
       {background}
-      {isTarget && <ReplyIcon distance={swipe.distance} />}
-      <Animated.View style={isTarget ? [style, swipe.contentStyle] : style}>
+      {isMoving && <ReplyIcon distance={swipe.distance} />}
+      <Animated.View style={isMoving ? [style, swipe.contentStyle] : style}>
         {children}
       </Animated.View>
     </View>
