@@ -132,7 +132,11 @@ export class ChatCache {
       const isInvalidated = thread && thread.cacheVersion !== fetched.cacheVersion;
       if (isInvalidated && !this.isRetained(fetched.id)) this.removeThread(fetched.id);
     }
-    this.store.setState({ conversations });
+    // A new record would sort the chats list and compare it with storage again.
+    const hasChanged = fetchedConversations.some(
+      ({ id }) => conversations[id] !== this.getConversation(id),
+    );
+    if (hasChanged) this.store.setState({ conversations });
   }
 
   storeDetail({ participants, ...conversation }: ConversationDetail): void {

@@ -13,14 +13,14 @@ import { useTypingText } from '@/hooks/chats/useTypingText';
 import { useConversationView } from '@/hooks/conversation/useConversationView';
 import { useOtherMembers } from '@/hooks/conversation/useMembers';
 import { useHasBeenOpened } from '@/hooks/useHasBeenOpened';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { getConversationTitle } from '@/utils/messageText';
 
 import { ConversationMenu } from './sheets/ConversationMenu';
 
 export const HEADER_AVATAR_SIZE = 40;
 
-export function ConversationHeader({ conversation }: { conversation: Conversation }) {
+export function ConversationHeader({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { viewStore } = useConversationView();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -70,7 +70,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   );
 }
 
-function ConversationStatus({ conversation }: { conversation: Conversation }) {
+function ConversationStatus({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { peer, memberCount, membershipState } = conversation;
   const typingText = useTypingText(conversation);

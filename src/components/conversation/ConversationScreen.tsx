@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,6 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useOpenConversation } from '@/hooks/chats/useLoadedConversation';
+import { getConversationProfile } from '@/services/conversations';
 import { isUnavailableError } from '@/services/http';
 
 import { ConversationLoadingScreen } from './ConversationLoadingScreen';
@@ -26,6 +28,7 @@ interface ConversationLoaderProps {
 function ConversationLoader({ conversationId, linkedMessageId }: ConversationLoaderProps) {
   const { conversation, initialReadPosition, loadStatus, loadError, reload } =
     useOpenConversation(conversationId);
+  const getStableProfile = useShallow(getConversationProfile);
 
   if (!conversation || !initialReadPosition) {
     if (loadStatus !== 'error') return <ConversationLoadingScreen />;
@@ -40,7 +43,7 @@ function ConversationLoader({ conversationId, linkedMessageId }: ConversationLoa
   return (
     <ConversationViewProvider conversation={conversation} readPosition={initialReadPosition}>
       <OpenConversation
-        conversation={conversation}
+        conversation={getStableProfile(conversation)}
         readPosition={initialReadPosition}
         linkedMessageId={linkedMessageId}
         isLoading={loadStatus === 'loading'}
@@ -56,7 +59,7 @@ function ConversationError({ error, onRetry }: { error: Error | null; onRetry: (
   }
   return (
     <EmptyState
-      artwork="ghost"
+      artwork="unavailable"
       title={t('conversation.unavailableTitle')}
       message={t('conversation.unavailableMessage')}
       action={{

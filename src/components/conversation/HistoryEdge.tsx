@@ -13,14 +13,20 @@ interface HistoryEdgeProps extends HistoryPaging {
 }
 
 /**
- * The end of the loaded messages: a spinner, or a button after a failed load. It keeps its height
- * after the last page, because removing it would move the rows.
+ * The end of the loaded messages: a spinner during a load, or a button after a failed one. It keeps
+ * its height after the last page, because removing it would move the rows.
  */
-export function HistoryEdge({ direction, hasMore, hasFailed, loadPage }: HistoryEdgeProps) {
+export function HistoryEdge({
+  direction,
+  hasMore,
+  isLoading,
+  hasFailed,
+  loadPage,
+}: HistoryEdgeProps) {
   const { t } = useTranslation();
   return (
     <View className="items-center justify-center" style={{ minHeight: HISTORY_EDGE_HEIGHT }}>
-      {hasMore && !hasFailed && <Spinner />}
+      {hasMore && isLoading && <Spinner />}
       {hasMore && hasFailed && (
         <Button
           label={t(direction === 'older' ? 'conversation.loadOlder' : 'conversation.loadNewer')}

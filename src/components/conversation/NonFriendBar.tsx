@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { useBlockActions } from '@/hooks/friends/useBlockActions';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { getFirstName } from '@/utils/messageText';
 
 /** Offers Add friend, Block and Report above a direct chat with someone who is not a friend. */
-export function NonFriendBar({ conversation }: { conversation: Conversation }) {
+export function NonFriendBar({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { peer, relation, sendRestriction } = conversation;
   const { blockUser, isPending } = useBlockActions(peer?.id ?? '');

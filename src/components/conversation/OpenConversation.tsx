@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
 import { useViewState } from '@/hooks/conversation/useConversationView';
 import { useVoiceRecorder } from '@/hooks/voice/useVoiceRecorder';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import type { ReadPosition } from '@/utils/conversationRows';
 
 import { Composer } from './composer/Composer';
@@ -41,7 +41,7 @@ const ComposerHost = memo(function ComposerHost({
 });
 
 interface OpenConversationProps {
-  conversation: Conversation;
+  conversation: ConversationProfile;
   readPosition: ReadPosition;
   linkedMessageId: string | undefined;
   isLoading: boolean;

@@ -11,7 +11,7 @@ import { usePinnedMessages } from '@/hooks/chats/useMessages';
 import { useNameContext } from '@/hooks/conversation/useMembers';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
 import { useMessageNavigation } from '@/hooks/conversation/useMessageNavigation';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import type { Message } from '@/services/messages';
 import { canPinIn } from '@/utils/messagePermissions';
 import { getMessagePreview } from '@/utils/messageText';
@@ -19,7 +19,7 @@ import { getMessagePreview } from '@/utils/messageText';
 import { MessagePreviewText } from './MessagePreviewText';
 
 /** Shows one pinned message. A tap jumps to it, and the banner moves on to the next. */
-export function PinnedBanner({ conversation }: { conversation: Conversation }) {
+export function PinnedBanner({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { jumpToMessage } = useMessageNavigation();
   const messages = usePinnedMessages(conversation.id);

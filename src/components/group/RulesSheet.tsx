@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMarkRulesSeen } from '@/hooks/groups/useMarkRulesSeen';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { getConversationTitle } from '@/utils/messageText';
 
 import { GroupHeading } from './GroupHeading';
@@ -16,7 +16,7 @@ import { GroupHeading } from './GroupHeading';
 const AVATAR_SIZE = 64;
 
 /** Shows a group's rules once, on all of the member's devices together. */
-export function RulesSheet({ conversation }: { conversation: Conversation }) {
+export function RulesSheet({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { id, rules, hasSeenRules } = conversation;
   const markRulesSeen = useMarkRulesSeen(id);

@@ -42,12 +42,14 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
   const { userId } = useAccountScope();
   const { id, type, lastMessage, lastMessageUsers, othersReadSequence } = conversation;
   const typingText = useTypingText(conversation);
-  // The open chat covers its row, which therefore does not follow each keystroke.
+  // The open chat covers its row, which therefore does not follow each keystroke and send.
   const draft = useChatState((state) =>
     state.activeConversationId === id ? undefined : state.drafts[id],
   );
   const draftText = toSingleLine(draft?.text ?? '');
-  const entry = useChatState((state) => selectPreviewEntry(state.outbox[id]));
+  const entry = useChatState((state) =>
+    state.activeConversationId === id ? undefined : selectPreviewEntry(state.outbox[id]),
+  );
 
   function getDeliveryStatus({ sequenceNumber }: Message): DeliveryStatus {
     if (entry) return entry.errorCode ? 'failed' : 'pending';

@@ -7,6 +7,7 @@ import { useConversationView } from './useConversationView';
 
 export interface HistoryPaging {
   loadPage: () => void;
+  isLoading: boolean;
   hasFailed: boolean;
 }
 
@@ -14,7 +15,7 @@ export interface HistoryPaging {
 export function useHistoryPaging(direction: 'older' | 'newer'): HistoryPaging {
   const { chats, realtime } = useAccountScope();
   const { conversationId } = useConversationView();
-  const { mutate, isError } = useMutation({
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: () =>
       direction === 'older'
         ? chats.history.loadOlderMessages(conversationId)
@@ -29,5 +30,5 @@ export function useHistoryPaging(direction: 'older' | 'newer'): HistoryPaging {
     });
   }, [realtime, isError, mutate]);
 
-  return { loadPage: () => mutate(), hasFailed: isError };
+  return { loadPage: () => mutate(), isLoading: isPending, hasFailed: isError };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useBlockActions } from '@/hooks/friends/useBlockActions';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { getConversationTitle, getFirstName } from '@/utils/messageText';
 
 const RESTRICTION_TEXT_KEYS = {
@@ -15,7 +15,7 @@ const RESTRICTION_TEXT_KEYS = {
 } as const;
 
 /** Replaces the composer with the reason that the user cannot send, if there is one. */
-export function RestrictionNotice({ conversation }: { conversation: Conversation }) {
+export function RestrictionNotice({ conversation }: { conversation: ConversationProfile }) {
   const { t } = useTranslation();
   const { peer, sendRestriction } = conversation;
   const { unblockUser, isPending } = useBlockActions(peer?.id ?? '');

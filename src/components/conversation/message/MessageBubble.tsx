@@ -1,12 +1,12 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { StoryQuote } from '@/components/story/StoryQuote';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
+import { useThemeColors } from '@/hooks/useTheme';
 import type { Message } from '@/services/messages';
 import { calculateAttachmentWidth } from '@/utils/attachmentLayout';
 import type { MessageRowData } from '@/utils/conversationRows';
@@ -48,7 +48,13 @@ export function MessageBubble({
   ...row
 }: MessageBubbleProps) {
   const { message, isOwn } = row;
+  const colors = useThemeColors();
   const hasFrame = !isFrameless(message);
+  const frameStyle = hasFrame && [
+    styles.frame,
+    getCornerStyle(row, 0),
+    { backgroundColor: isOwn ? colors.accentFill : colors.bubbleIncoming },
+  ];
   const hasHeader = hasSenderName || message.isForwarded || message.replyToId !== null;
   const isEdgeToEdge = hasPicture(message) || message.kind === 'location';
 
@@ -76,13 +82,8 @@ export function MessageBubble({
       tabIndex={-1}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLongPress}
-      className={clsx(
-        'max-w-full active:opacity-80',
-        hasFrame && (isOwn ? 'bg-accent-fill' : 'bg-bubble-incoming'),
-      )}
-      style={
-        hasFrame && [getCornerStyle(row, 0), { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble }]
-      }
+      cssInterop={false}
+      style={({ pressed }) => [styles.bubble, frameStyle, pressed && styles.pressed]}
     >
       {isEdgeToEdge ? <ClippedContent row={row}>{content}</ClippedContent> : content}
     </Pressable>
@@ -113,3 +114,9 @@ function ForwardedLabel({ isOnFill }: { isOnFill: boolean }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '100%' },
+  frame: { padding: FRAME_WIDTH, boxShadow: SHADOWS.bubble },
+  pressed: { opacity: 0.8 },
+});

@@ -1,11 +1,11 @@
-import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DELIVERY_ICONS } from '@/components/chats/deliveryIcons';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useConversationField } from '@/hooks/conversation/useConversationView';
+import { useThemeColors } from '@/hooks/useTheme';
 import { i18n } from '@/locales';
 import type { Message } from '@/services/messages';
 import { isFrameless } from '@/utils/messageLayout';
@@ -45,12 +45,13 @@ interface MessageMetaProps extends MessageContentProps {
   /** `overlay` positions itself in the corner of the picture that contains it. */
   variant?: 'inline' | 'overlay';
   /** Layout only. */
-  className?: string;
+  style?: ViewStyle;
 }
 
 /** The time, the "edited" and pinned marks, and the delivery status. */
-export function MessageMeta({ variant = 'inline', className, ...props }: MessageMetaProps) {
+export function MessageMeta({ variant = 'inline', style, ...props }: MessageMetaProps) {
   const { message, isOwn, onLongPress } = props;
+  const colors = useThemeColors();
   const status = useDeliveryStatus(props);
   const timeText = getTimeText(message);
   const inlineTone = isOwn && !isFrameless(message) ? 'onFillMuted' : 'secondary';
@@ -69,22 +70,34 @@ export function MessageMeta({ variant = 'inline', className, ...props }: Message
       accessibilityHint={i18n.t('conversation.message.options')}
       onPress={onLongPress}
       onLongPress={onLongPress}
-      className={clsx(
-        'flex-row items-center gap-[3px]',
-        variant === 'overlay' &&
-          'absolute bottom-1.5 right-1.5 rounded-full bg-overlay px-2 py-0.5',
-        className,
-      )}
+      cssInterop={false}
+      style={[
+        styles.meta,
+        variant === 'overlay' && [styles.overlay, { backgroundColor: colors.overlay }],
+        style,
+      ]}
     >
       {message.pinnedAt && <Icon name="pushpin" size={ICON_SIZE} tone={tone} />}
       <Text variant="micro" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {timeText}
       </Text>
       {status && (
-        <View testID={`message-${status}`}>
+        <View cssInterop={false} testID={`message-${status}`}>
           <Icon name={DELIVERY_ICONS[status]} size={ICON_SIZE} tone={tone} />
         </View>
       )}
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  meta: { flexDirection: 'row', alignItems: 'center', gap: ICON_GAP },
+  overlay: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    borderRadius: 9999,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+});

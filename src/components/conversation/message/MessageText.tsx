@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LinkedText } from '@/components/ui/LinkedText';
 import { useViewState } from '@/hooks/conversation/useConversationView';
@@ -23,7 +23,7 @@ export function MessageText(props: MessageContentProps) {
   const isMetaInline = blocks.at(-1)?.direction === 'ltr';
 
   return (
-    <View testID="message-text" className="px-[9px] py-1">
+    <View testID="message-text" cssInterop={false} style={styles.container}>
       {blocks.map(({ text }, index) => (
         <LinkedText
           key={index}
@@ -40,14 +40,17 @@ export function MessageText(props: MessageContentProps) {
           }
         >
           {isMetaInline && index === blocks.length - 1 && (
-            <View style={{ width: metaWidth + META_GAP, height: 1 }} />
+            <View cssInterop={false} style={{ width: metaWidth + META_GAP, height: 1 }} />
           )}
         </LinkedText>
       ))}
-      <MessageMeta
-        {...props}
-        className={isMetaInline ? 'absolute bottom-1 right-[9px]' : 'self-end'}
-      />
+      <MessageMeta {...props} style={isMetaInline ? styles.inlineMeta : styles.metaLine} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: 9, paddingVertical: 4 },
+  inlineMeta: { position: 'absolute', right: 9, bottom: 4 },
+  metaLine: { alignSelf: 'flex-end' },
+});

@@ -7,11 +7,11 @@ import { ReportSheet } from '@/components/report/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useChatActions } from '@/hooks/chats/useChatActions';
 import { useBlockActions } from '@/hooks/friends/useBlockActions';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import type { ReportTarget } from '@/services/reports';
 
 interface ConversationMenuProps {
-  conversation: Conversation;
+  conversation: ConversationProfile;
   isOpen: boolean;
   onClose: () => void;
   onOpenDetails: () => void;

@@ -10,7 +10,7 @@ import { useNameContext, useReaders } from '@/hooks/conversation/useMembers';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { useSheetAction } from '@/hooks/useSheetAction';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { getMessagePermissions } from '@/utils/messagePermissions';
 import { getMessagePreview, getSenderLabel } from '@/utils/messageText';
 import { formatDayAndTime } from '@/utils/messageTime';
@@ -20,7 +20,7 @@ import { QuickReactions } from './QuickReactions';
 import type { MessageSheetProps } from './types';
 
 interface MessageMenuProps extends MessageSheetProps {
-  conversation: Conversation;
+  conversation: ConversationProfile;
 }
 
 export function MessageMenu({ message, conversation, isOpen, onClose }: MessageMenuProps) {

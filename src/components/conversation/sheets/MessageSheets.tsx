@@ -7,7 +7,7 @@ import { EmojiPicker } from '@/components/ui/EmojiPicker';
 import { useChatState } from '@/hooks/chats/useChatState';
 import { useConversationView, useViewState } from '@/hooks/conversation/useConversationView';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import type { Message } from '@/services/messages';
 import type { MessageSheetType } from '@/store/conversationView';
 import { findMessage } from '@/sync/thread';
@@ -27,7 +27,7 @@ function isSheetApplicable(type: MessageSheetType, message: Message, isUnsent: b
 }
 
 /** The sheets that act on one message. One at a time is open. */
-export function MessageSheets({ conversation }: { conversation: Conversation }) {
+export function MessageSheets({ conversation }: { conversation: ConversationProfile }) {
   const { viewStore } = useConversationView();
   const sheet = useViewState((state) => state.sheet);
   // The id outlives `sheet`, for the closing animation and the action that follows it.
@@ -67,7 +67,7 @@ export function MessageSheets({ conversation }: { conversation: Conversation }) 
 }
 
 interface SheetsForMessageProps {
-  conversation: Conversation;
+  conversation: ConversationProfile;
   message: Message;
   hasFailed: boolean;
   openType: MessageSheetType | undefined;

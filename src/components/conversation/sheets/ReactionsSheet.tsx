@@ -10,7 +10,7 @@ import { UserAvatar } from '@/components/user/UserAvatar';
 import { useUsers } from '@/hooks/conversation/useMembers';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import type { Conversation } from '@/services/conversations';
+import type { ConversationProfile } from '@/services/conversations';
 import { countReactions } from '@/utils/messageLayout';
 import { canReactIn } from '@/utils/messagePermissions';
 import { getUserName } from '@/utils/messageText';
@@ -18,7 +18,7 @@ import { getUserName } from '@/utils/messageText';
 import type { MessageSheetProps } from './types';
 
 interface ReactionsSheetProps extends MessageSheetProps {
-  conversation: Conversation;
+  conversation: ConversationProfile;
 }
 
 export function ReactionsSheet(props: ReactionsSheetProps) {
