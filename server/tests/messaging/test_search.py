@@ -1,7 +1,12 @@
+from datetime import timedelta
+
 import pytest
 
+from dev.api_client import read_json
 from dev.chat_client import open_direct_conversation
-from tests.support.chats import Chat, delete_message, edit_message, search_bodies
+from kinloop.repositories import message_search
+from tests.support.accounts import advance_clock
+from tests.support.chats import Chat, delete_message, edit_message, list_bodies, search_bodies
 from tests.support.users import block_user
 
 
@@ -86,3 +91,73 @@ async def test_edit_replaces_searchable_text(chat, alice):
 
     assert await search_bodies(alice, "monday") == []
     assert await search_bodies(alice, "tuesday") == ["Tuesday"]
+
+
+async def list_all_bodies(user, query):
+    """Read every page, of two results each."""
+    bodies, cursor = [], ""
+    while cursor is not None:
+        parameters = {"query": query, "limit": 2, "cursor": cursor}
+        page = read_json(await user.get("/messages/search", params=parameters))
+        bodies += list_bodies(page)
+        cursor = page["nextCursor"]
+    return bodies
+
+
+class TestRecentMessages:
+    """The newest conversation has its last 4 messages scanned, and the second its last 2."""
+
+    @pytest.fixture(autouse=True)
+    def shorten_scan(self, monkeypatch):
+        monkeypatch.setattr(message_search, "RECENT_MESSAGE_COUNT", 4)
+        message_search._select_recent_matches.cache_clear()
+        yield
+        message_search._select_recent_matches.cache_clear()
+
+    @pytest.fixture
+    def send_hourly(self, alice, time_machine):
+        """Send "Plan 0", "Plan 1", ... to the given chats, and return the bodies newest first."""
+
+        async def send(chats):
+            bodies = [f"Plan {index}" for index in range(len(chats))]
+            for chat, body in zip(chats, bodies, strict=True):
+                advance_clock(time_machine, timedelta(hours=1))
+                await chat.send(alice, body)
+            return bodies[::-1]
+
+        return send
+
+    async def test_pages_continue_past_the_scanned_messages(self, chat, alice, send_hourly):
+        expected_bodies = await send_hourly([chat] * 7)
+
+        assert await list_all_bodies(alice, "plan") == expected_bodies
+
+    async def test_scanned_match_does_not_precede_newer_unscanned_one(
+        self, chat, alice, carol, send_hourly
+    ):
+        busy_chat = Chat(await open_direct_conversation(alice, carol))
+
+        expected_bodies = await send_hourly([chat] * 3 + [busy_chat] * 4 + [chat])
+
+        assert await list_all_bodies(alice, "plan") == expected_bodies
+
+    async def test_frequent_term_needs_no_index(
+        self, chat, alice, send_hourly, executed_statements
+    ):
+        await send_hourly([chat] * 7)
+        executed_statements.clear()
+
+        await search_bodies(alice, "plan", limit=2)
+
+        assert sum("@@" in statement for statement in executed_statements) == 1
+
+    async def test_former_member_finds_edited_message_among_recent_ones(
+        self, group, alice, bob, send_hourly
+    ):
+        await send_hourly([group] * 3)
+        message = await group.send(alice, "Plan 3")
+        await group.remove_member(alice, bob)
+
+        await edit_message(alice, message, "Cancelled")
+
+        assert await search_bodies(bob, "plan", limit=1) == ["Plan 3"]
