@@ -20,7 +20,6 @@ const ARTWORK_CODE_POINTS = {
   feed: '1f3de-fe0f',
   folder: '1f4c2',
   friends: '1f917',
-  ghost: '1f47b',
   heart: '2764-fe0f',
   hourglass: '23f3',
   inbox: '1f4ed',
