@@ -133,7 +133,7 @@ test('the author sees who reacted', async ({ friends: { maya, dara }, openApp })
 
   await getMayasCard(daraPage).click();
 
-  await getButton(daraPage, 'React with 🔥').click();
+  await daraPage.getByRole('checkbox', { name: 'React with 🔥' }).click();
   await daraPage.getByText('You reacted 🔥').waitFor();
   const mayaPage = await openApp(maya, withoutPhotos(`/story/${maya.id}`));
   await getButton(mayaPage, '1 view').click();

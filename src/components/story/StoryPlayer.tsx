@@ -6,6 +6,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 import { MediaDownloadButton } from '@/components/media/MediaDownloadButton';
 import { MediaShade } from '@/components/media/MediaShade';
 import { Button } from '@/components/ui/Button';
+import { ReactionBar } from '@/components/ui/ReactionBar';
 import { useStoryActions } from '@/hooks/stories/useStoryActions';
 import { useStoryTimer } from '@/hooks/stories/useStoryTimer';
 import { useAccountScope, useConnection } from '@/hooks/useAccountScope';
@@ -16,10 +17,10 @@ import type { StoryGroup } from '@/utils/storyGroups';
 import { StoryHeader } from './StoryHeader';
 import { getStoryDownloadMode, StoryMedia } from './StoryMedia';
 import { StoryProgress } from './StoryProgress';
-import { StoryReactions } from './StoryReactions';
 import { StoryReplyField } from './StoryReplyField';
 import { StorySheets, type StorySheetName } from './StorySheets';
 
+const QUICK_REACTIONS = ['❤️', '😂', '😮', '😢', '👏', '🔥'];
 const HOLD_DELAY_MS = 200;
 // Longer than a sheet's closing animation, so that playback stays paused between two sheets.
 const SHEET_RESUME_DELAY_MS = 400;
@@ -94,10 +95,12 @@ export function StoryPlayer({ story, group, isPaused, onTogglePause, ...steps }:
           />
         </View>
         {!isOwn && (
-          <StoryReactions
+          <ReactionBar
+            variant="onMedia"
+            emojis={QUICK_REACTIONS}
             selectedEmoji={reaction.isPending ? reaction.variables : story.ownReaction}
             onSelect={reaction.mutate}
-            onOpenKeyboard={() => setOpenSheet('emoji')}
+            onOpenPicker={() => setOpenSheet('emoji')}
           />
         )}
       </View>

@@ -19,6 +19,8 @@ export const common = {
   tooLong: 'Use {{limit}} characters or fewer',
   done: 'Done',
   edit: 'Edit',
+  reactWith: 'React with {{emoji}}',
+  moreReactions: 'More reactions',
   emoji: 'Emoji',
   loading: 'Loading',
   more: 'More',

@@ -53,8 +53,7 @@ export const conversation = {
   },
   reactions: {
     title: 'Reactions',
-    react: 'React with {{emoji}}',
-    more: 'More reactions',
+
     summary: 'Reactions: {{summary}}',
     all: 'All {{count}}',
     tapToRemove: 'Tap to remove',

@@ -20,8 +20,7 @@ export const stories = {
   deleteStory: 'Delete story',
   deleteTitle: 'Delete this story?',
   deleteMessage: 'It disappears for everyone, with its views and reactions.',
-  reactWith: 'React with {{emoji}}',
-  moreReactions: 'More reactions',
+
   reactionSent: 'You reacted {{emoji}}',
   replyTo: 'Reply to {{name}}…',
   replySent: 'Reply added to your chat',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Divider } from '@/components/ui/Divider';
+import { ReactionBar } from '@/components/ui/ReactionBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
@@ -16,8 +17,9 @@ import { getMessagePreview, getSenderLabel } from '@/utils/messageText';
 import { formatDayAndTime } from '@/utils/messageTime';
 
 import { MessagePreviewText } from '../MessagePreviewText';
-import { QuickReactions } from './QuickReactions';
 import type { MessageSheetProps } from './types';
+
+const QUICK_REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏'];
 
 interface MessageMenuProps extends MessageSheetProps {
   conversation: ConversationProfile;
@@ -103,13 +105,15 @@ export function MessageMenu({ message, conversation, isOpen, onClose }: MessageM
         />
       </View>
       {permissions.canReact && (
-        <QuickReactions
+        <ReactionBar
+          variant="surface"
+          emojis={QUICK_REACTIONS}
           selectedEmoji={actions.ownEmoji}
           onSelect={(emoji) => {
             actions.toggleReaction(emoji);
             onClose();
           }}
-          onMore={() => closeThenRun(() => actions.openSheet('emojiPicker'))}
+          onOpenPicker={() => closeThenRun(() => actions.openSheet('emojiPicker'))}
         />
       )}
       <Divider />
