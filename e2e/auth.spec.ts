@@ -118,6 +118,21 @@ test('a code for a new address continues to the handle step', async ({
   await expect(getButton(page, 'Skip')).toBeVisible();
 });
 
+test('switching from the sign-up form to a code keeps the typed name', async ({
+  openApp,
+  readEmailCode,
+}) => {
+  const { email } = buildCredentials();
+  const page = await openApp(undefined, { path: '/sign-up' });
+  await getField(page, 'Display name').fill('Maya & Co 100% 🌻');
+
+  await getButton(page, 'Email me a code instead').click();
+  await submitEmail(page, email);
+  await getField(page, 'One-time code').fill(await readEmailCode(email));
+
+  await expect(getField(page, 'Display name')).toHaveValue('Maya & Co 100% 🌻');
+});
+
 test('a wrong and an expired code read differently', async ({
   openApp,
   readEmailCode,
