@@ -136,6 +136,36 @@ test('a draft shows in the list and survives a restart', async ({ chat, openApp 
   await expect(getChatRow(page, 'Maya')).toContainText('Draft: About the tickets');
 });
 
+test('a draft leaves the list when its chat loses the composer', async ({ chat, openApp }) => {
+  const page = await openApp(chat.alex, { path: chat.path });
+  await getField(page, 'Message').fill('About the tickets');
+  await getButton(page, 'Back').click();
+  await getChatRow(page, 'Maya').getByText('About the tickets').waitFor();
+
+  await chat.maya.api.put(`/blocks/${chat.alex.id}`);
+
+  await expect(getChatRow(page, 'Maya')).toContainText('Good morning');
+});
+
+test('a row with an unsent message shows the time of that message', async ({
+  chat,
+  database,
+  openApp,
+}) => {
+  await database.query('UPDATE conversations SET last_message_at = $1 WHERE id = $2', [
+    '2025-01-10T12:00:00Z',
+    chat.conversationId,
+  ]);
+  const page = await openApp(chat.alex, { path: chat.path });
+  await page.getByTestId('message').getByText('Good morning').waitFor();
+  await goOffline(page);
+
+  await sendText(page, 'Long time no see');
+  await getButton(page, 'Back').click();
+
+  await expect(getChatRow(page, 'Maya')).toContainText(/\d:\d\d/);
+});
+
 test('a reaction, an edit and a pin made while offline arrive on reconnect', async ({
   chat,
   openApp,

@@ -38,7 +38,7 @@ export function ChatRow({ conversation, isDisabled = false, onLongPress }: ChatR
   const storyRing = useStoryRing(conversation.peer?.id);
   const isEmphasized = unreadCount > 0 && !isMuted;
   const title = getConversationTitle(conversation);
-  const time = formatChatTime(conversation.lastMessageAt, useToday());
+  const time = formatChatTime(preview.queuedAt ?? conversation.lastMessageAt, useToday());
   const labelParts = [
     title,
     isOnline && t('common.online'),

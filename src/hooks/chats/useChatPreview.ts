@@ -23,6 +23,8 @@ export interface ChatPreview extends MessagePreview {
   /** "Draft: ", or the sender's name in a group. */
   prefix: string;
   deliveryStatus: DeliveryStatus | null;
+  /** Set when the preview shows an unsent message. */
+  queuedAt?: string;
 }
 
 const EMPTY_PREVIEW = { icon: null, prefix: '', deliveryStatus: null } as const;
@@ -47,6 +49,8 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
     state.activeConversationId === id ? undefined : state.drafts[id],
   );
   const draftText = toSingleLine(draft?.text ?? '');
+  // A chat without a composer offers no way to send or clear its draft.
+  const hasDraft = draftText !== '' && conversation.sendRestriction === null;
   const entry = useChatState((state) =>
     state.activeConversationId === id ? undefined : selectPreviewEntry(state.outbox[id]),
   );
@@ -57,7 +61,7 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
   }
 
   if (typingText) return { ...EMPTY_PREVIEW, variant: 'typing', text: typingText };
-  if (draftText !== '' && conversation.unreadCount === 0 && !entry?.errorCode) {
+  if (hasDraft && conversation.unreadCount === 0 && !entry?.errorCode) {
     return { ...EMPTY_PREVIEW, variant: 'draft', prefix: t('chats.draftPrefix'), text: draftText };
   }
   const message = entry ? describeEntry(entry) : lastMessage;
@@ -70,6 +74,7 @@ export function useChatPreview(conversation: Conversation): ChatPreview {
   return {
     ...getMessagePreview(message, context),
     variant: 'message',
+    queuedAt: entry?.message.createdAt,
     prefix: hasContent && type === 'group' ? senderPrefix : '',
     deliveryStatus:
       hasContent && isOwn && (entry || type === 'direct') ? getDeliveryStatus(message) : null,
