@@ -22,6 +22,8 @@ SERVER_SETTINGS = {
     "max_parallel_workers_per_gather": "0",
     # The default describes a rotating disk, and favours scans of whole tables.
     "random_page_cost": "1.1",
+    # A firewall can drop an idle connection silently, which `_check_connection` cannot see.
+    "tcp_keepalives_idle": "60",
 }
 
 logger = structlog.get_logger(__name__)
