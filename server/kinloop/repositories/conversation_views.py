@@ -24,7 +24,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from kinloop.limits import MAX_UNREAD_COUNT
-from kinloop.models.conversations import Conversation, MemberRole, Membership
+from kinloop.models.conversations import Conversation, ConversationType, MemberRole, Membership
 from kinloop.models.messages import Message, MessageKind
 from kinloop.models.users import User
 from kinloop.repositories.conversations import MEMBER_COUNTER
@@ -39,7 +39,9 @@ from kinloop.repositories.send_permissions import (
     peer_membership,
 )
 from kinloop.repositories.visibility import (
+    can_interact,
     can_view_profile,
+    has_blocked,
     is_blocked_between,
     is_in_membership_range,
 )
@@ -148,6 +150,7 @@ def _select_conversation_rows() -> Select[*tuple[Any, ...]]:
         Membership.role,
         Membership.last_read_message_id,
         peer_membership.user_id.label("peer_id"),
+        SEND_RESTRICTION.label("send_restriction"),
         *_list_setting_columns(),
         LAST_MESSAGE_AT.label("last_message_at"),
         last_message_id.scalar_subquery().label("last_message_id"),
@@ -157,7 +160,9 @@ def _select_conversation_rows() -> Select[*tuple[Any, ...]]:
             for name in ("member_count", "others_read_sequence", "others_read_at")
         ),
     )
-    return statement.where(Conversation.id == ANY_ID)
+    return statement.outerjoin_from(Membership, peer_membership, IS_PEER_MEMBERSHIP).where(
+        Conversation.id == ANY_ID
+    )
 
 
 async def list_participant_rows(
@@ -192,11 +197,7 @@ def _select_participant_rows() -> Select[*tuple[Any, ...]]:
 
 def _select_sync_states() -> Select[*tuple[Any, ...]]:
     participants = _summarize_participants().lateral("participants")
-    fingerprint = _hash_values(
-        participants.c.digest,
-        select_relation_key(VIEWER_ID, peer_membership.user_id),
-        *_list_setting_columns(),
-    )
+    fingerprint = _hash_values(participants.c.digest, *_list_setting_columns())
     return (
         select(
             Conversation.id,
@@ -209,7 +210,6 @@ def _select_sync_states() -> Select[*tuple[Any, ...]]:
             cast(fingerprint, Text).label("fingerprint"),
         )
         .join_from(Conversation, Membership)
-        .outerjoin(peer_membership, IS_PEER_MEMBERSHIP)
         .join(participants, true())
         .where(Membership.user_id == VIEWER_ID)
     )
@@ -223,7 +223,6 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
         case((IS_ACTIVE, Conversation.photo_media_id)).label("photo_media_id"),
         and_(IS_ACTIVE, Conversation.only_admins_send).label("only_admins_send"),
         RULES.label("rules"),
-        SEND_RESTRICTION.label("send_restriction"),
         Membership.has_seen_rules,
         Membership.pinned_at,
         Membership.is_archived,
@@ -234,6 +233,12 @@ def _list_setting_columns() -> list[SQLColumnExpression[Any]]:
 
 def _summarize_participants() -> Select[*tuple[Any, ...]]:
     read_sequence = case((IS_OTHER_READER, _participant.last_read_sequence), else_=0)
+    is_peer = and_(Conversation.type == ConversationType.DIRECT, User.id != VIEWER_ID)
+    # What `relation` and a direct conversation's `sendRestriction` depend on.
+    peer_key = case(
+        (can_interact(VIEWER_ID, User.id), func.concat(select_relation_key(VIEWER_ID, User.id))),
+        else_=cast(has_blocked(VIEWER_ID, User.id), Text),
+    )
     participant_hash = _hash_values(
         _participant.user_id,
         PARTICIPANT_ROLE,
@@ -243,6 +248,7 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
         User.display_name,
         User.handle.is_(None),
         case((can_view_profile(VIEWER_ID), func.concat(User.handle, User.avatar_media_id))),
+        case((is_peer, peer_key)),
     )
     has_read = and_(IS_OTHER_READER, _participant.last_read_sequence > _participant.joined_sequence)
     return (
@@ -256,7 +262,7 @@ def _summarize_participants() -> Select[*tuple[Any, ...]]:
         )
         .join_from(_participant, User, User.id == _participant.user_id)
         .where(IS_PARTICIPANT)
-        .correlate(Membership)
+        .correlate(Conversation, Membership)
     )
 
 

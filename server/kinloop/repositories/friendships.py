@@ -4,9 +4,9 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
     ScalarSelect,
     Select,
-    SQLColumnExpression,
     and_,
     case,
     delete,
@@ -89,32 +89,33 @@ async def list_friendships(
     )
 
 
-def select_relation_key(
-    viewer_id: IdExpression, other_id: SQLColumnExpression[UUID]
-) -> ScalarSelect[str]:
-    """A value that changes exactly when the viewer's relation to the other user does."""
+def select_relation_key(viewer_id: IdExpression, other_id: IdExpression) -> ScalarSelect[str]:
+    """A value that changes exactly when the relation of two users who can interact does."""
     return (
-        _select_visible_friendships(viewer_id)
-        .with_only_columns(func.concat(Friendship.id, Friendship.state == FriendshipState.ACCEPTED))
-        .where(is_friendship_between(Friendship, viewer_id, other_id))
+        select(func.concat(Friendship.id, Friendship.state == FriendshipState.ACCEPTED))
+        .where(is_friendship_between(Friendship, viewer_id, other_id), _is_state_shown(viewer_id))
         .correlate_except(Friendship)
         .scalar_subquery()
     )
 
 
 def _select_visible_friendships(viewer_id: IdExpression) -> Select[Friendship]:
-    """A declined request stays visible to its requester alone, until the cooldown ends."""
     is_requester = Friendship.requester_id == viewer_id
     other_id = case((is_requester, Friendship.addressee_id), else_=Friendship.requester_id)
     return select(Friendship).where(
         or_(is_requester, Friendship.addressee_id == viewer_id),
-        or_(
-            Friendship.state != FriendshipState.DECLINED,
-            and_(
-                is_requester,
-                ~Friendship.is_cancelled,
-                Friendship.declined_at > CURRENT_TIME - DECLINE_COOLDOWN,
-            ),
-        ),
+        _is_state_shown(viewer_id),
         can_interact(viewer_id, other_id),
+    )
+
+
+def _is_state_shown(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """A declined request stays visible to its requester alone, until the cooldown ends."""
+    return or_(
+        Friendship.state != FriendshipState.DECLINED,
+        and_(
+            Friendship.requester_id == viewer_id,
+            ~Friendship.is_cancelled,
+            Friendship.declined_at > CURRENT_TIME - DECLINE_COOLDOWN,
+        ),
     )

@@ -9,7 +9,7 @@ from dev.uploads import upload_image
 from kinloop.models.messages import Message
 from tests.support.accounts import request_deletion
 from tests.support.chats import Chat, delete_message, edit_message, list_bodies
-from tests.support.users import block_user, update_privacy
+from tests.support.users import block_user, suspend_user, update_privacy
 
 
 async def test_offline_user_gets_120_messages_and_older_deletion(chat, alice, bob):
@@ -124,6 +124,25 @@ async def test_sync_state_reveals_change(chat, alice, bob, change_name):
     await CHANGES[change_name](chat, alice, bob, message)
 
     assert await chat.get_sync_state(alice) != previous_state
+
+
+async def test_fingerprint_reveals_suspension_of_hidden_peer(alice, bob, database):
+    chat = Chat(await open_direct_conversation(alice, bob))
+    await update_privacy(bob, profileVis="onlyMe")
+    previous_state = await chat.get_sync_state(alice)
+
+    await suspend_user(database, bob)
+
+    assert (await chat.get_sync_state(alice))["fingerprint"] != previous_state["fingerprint"]
+
+
+async def test_fingerprint_reveals_own_block_of_unavailable_peer(chat, alice, bob):
+    await block_user(bob, alice)
+    previous_state = await chat.get_sync_state(alice)
+
+    await block_user(alice, bob)
+
+    assert (await chat.get_sync_state(alice))["fingerprint"] != previous_state["fingerprint"]
 
 
 async def test_sync_state_does_not_reveal_declined_request(alice, bob):
