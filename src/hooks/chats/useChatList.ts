@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 
 import type { LoadState } from '@/hooks/loadState';
 import { useAccountScope } from '@/hooks/useAccountScope';
@@ -31,7 +31,10 @@ function sortConversations(
     .map(({ conversation }) => conversation);
 }
 
-/** The store changes on each keystroke of a draft, which must not run `selector` again. */
+/**
+ * The store changes on each keystroke of a draft, which must not run `selector` again. An equal
+ * selection keeps its identity.
+ */
 function memoizeOrderSelector<Selection>(selector: (state: ChatState) => Selection) {
   let cached: { state: ChatState; selection: Selection } | undefined;
   return (state: ChatState): Selection => {
@@ -39,7 +42,11 @@ function memoizeOrderSelector<Selection>(selector: (state: ChatState) => Selecti
       state.conversations !== cached?.state.conversations ||
       state.outbox !== cached.state.outbox
     ) {
-      cached = { state, selection: selector(state) };
+      const selection = selector(state);
+      cached = {
+        state,
+        selection: cached && shallow(cached.selection, selection) ? cached.selection : selection,
+      };
     }
     return cached.selection;
   };
@@ -63,7 +70,7 @@ function useSortedIds(isArchived: boolean): string[] {
       return sortConversations(listed, outbox).map(({ id }) => id);
     }),
   );
-  return useChatState(useShallow(selectIds));
+  return useChatState(selectIds);
 }
 
 interface ChatList extends LoadState {
