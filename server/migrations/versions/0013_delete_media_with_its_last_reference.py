@@ -14,9 +14,11 @@ MEDIA_COLUMNS = [
     ("post_photos", "media_id"),
     ("posts", "link_media_id"),
 ]
-# Triggers apply these rules, so that they hold for the moderator console's writes too.
+# Triggers apply these rules, so that they hold for the moderator console's writes too. They run
+# as their owner, so that the console's role needs no further privileges.
 DELETE_MEDIA_FUNCTION = """
-CREATE FUNCTION delete_unreferenced_media() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION delete_unreferenced_media() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
 DECLARE
     detached_id uuid := to_jsonb(OLD) ->> TG_ARGV[0];
 BEGIN
@@ -28,7 +30,8 @@ BEGIN
 END $$
 """
 DETACH_MEDIA_FUNCTION = """
-CREATE FUNCTION detach_post_media() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION detach_post_media() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
 BEGIN
     NEW.link_media_id := NULL;
     DELETE FROM post_photos WHERE post_id = NEW.id;

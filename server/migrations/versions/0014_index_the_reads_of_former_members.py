@@ -8,7 +8,8 @@ down_revision = "0013"
 
 # A trigger, so that the moderator console's writes count too.
 RECORD_UPDATE_FUNCTION = """
-CREATE FUNCTION record_update_for_former_members() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION record_update_for_former_members() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
 BEGIN
     UPDATE memberships SET last_update_sequence = NEW.change_sequence
     WHERE conversation_id = NEW.conversation_id
