@@ -80,7 +80,7 @@ const config: ExpoConfig = {
   name: 'Kinloop',
   slug: 'kinloop',
   scheme: 'kinloop',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -88,7 +88,7 @@ const config: ExpoConfig = {
   extra: { isFirebaseLinked: hasFirebaseServiceFiles },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.ios : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -100,7 +100,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     googleServicesFile: hasFirebaseServiceFiles ? FIREBASE_SERVICE_FILES.android : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',

@@ -27,7 +27,7 @@ def create_api() -> FastAPI:
     """Create the HTTP routes alone, which is enough to write the OpenAPI document."""
     api = FastAPI(
         title="Kinloop API",
-        version="1.0.0",
+        version="1.1.0",
         openapi_url=None,
         lifespan=run_background_services,
         responses={"4XX": {"model": ErrorResponse, "description": "The request is refused"}},
