@@ -4,9 +4,9 @@ const MIN_CONTRAST_RATIO = 4.5;
 const NEUTRAL_BACKGROUNDS = ['page', 'surface', 'input', 'bubbleIncoming'];
 
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  primary: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint'],
-  secondary: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint'],
-  accent: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint'],
+  primary: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint', 'accentTintOnPage'],
+  secondary: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint', 'accentTintOnPage'],
+  accent: [...NEUTRAL_BACKGROUNDS, 'pressed', 'chip', 'accentTint', 'accentTintOnPage'],
   danger: [...NEUTRAL_BACKGROUNDS, 'dangerTint'],
   online: NEUTRAL_BACKGROUNDS,
   warning: ['warningTint'],

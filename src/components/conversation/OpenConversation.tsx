@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { AttachmentViewer } from '@/components/attachments/AttachmentViewer';
 import { RulesSheet } from '@/components/group/RulesSheet';
 import { StickerTray } from '@/components/stickers/StickerTray';
 import { Divider } from '@/components/ui/Divider';
+import { PageArea } from '@/components/ui/PageArea';
 import { Screen } from '@/components/ui/Screen';
 import { useConversationBackButton } from '@/hooks/conversation/useConversationBackButton';
 import { useViewState } from '@/hooks/conversation/useConversationView';
@@ -64,7 +64,7 @@ export const OpenConversation = memo(function OpenConversation({
       <ConnectionBanner />
       <NonFriendBar conversation={conversation} />
       <PinnedBanner conversation={conversation} />
-      <View className="flex-1 bg-page">
+      <PageArea>
         <SwipeToReplyArea>
           {isLoading ? (
             <ConversationSkeleton />
@@ -72,7 +72,7 @@ export const OpenConversation = memo(function OpenConversation({
             <MessageList readPosition={readPosition} linkedMessageId={linkedMessageId} />
           )}
         </SwipeToReplyArea>
-      </View>
+      </PageArea>
       <Divider />
       {isSearching ? <SearchResultsBar /> : <RestrictionNotice conversation={conversation} />}
       <ComposerHost conversationId={conversation.id} hasComposer={hasComposer} />

@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
-import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useThemeColors } from '@/hooks/useTheme';
+import { PageArea } from './PageArea';
 
 const BACKGROUND_CLASSES = { surface: 'bg-surface', page: 'bg-page', media: 'bg-media' } as const;
 
@@ -16,16 +15,6 @@ export interface ScreenProps {
   /** The safe-area edges to pad. A tab screen passes `['top']`: the tab bar pads the bottom. */
   edges?: readonly Edge[];
   testID?: string;
-}
-
-/** The light `accentTint` is as bright as `page`, so tinted controls take a deeper one there. */
-function PageContent({ children }: { children: ReactNode }) {
-  const { accentTintOnPage } = useThemeColors();
-  return (
-    <View className="flex-1" style={vars({ '--color-accentTint': accentTintOnPage })}>
-      {children}
-    </View>
-  );
 }
 
 export function Screen({
@@ -46,7 +35,7 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      {background === 'page' ? <PageContent>{children}</PageContent> : children}
+      {background === 'page' ? <PageArea>{children}</PageArea> : children}
     </View>
   );
 }
