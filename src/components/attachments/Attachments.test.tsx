@@ -95,6 +95,21 @@ test('a video over 3 minutes is refused with the limit', async () => {
   expect(await screen.findByText('Videos can be up to 3 minutes long')).toBeOnTheScreen();
 });
 
+test('the preview strip decodes at most 3 videos', async () => {
+  await openConversation();
+  const videoAssets = Array.from({ length: 5 }, () => ({
+    uri: files.addDemoFile('mountain-pan.mp4'),
+    type: 'video',
+    duration: 4_000,
+  }));
+
+  await attachFrom('Gallery', videoAssets);
+
+  const tabs = await screen.findAllByRole('tab', { name: /^Video/ });
+  const posterCounts = tabs.map((tab) => tab.findAllByType('VideoView').length);
+  expect(posterCounts).toEqual([1, 1, 1, 0, 0]);
+});
+
 test('the gallery may download an original that is only in iCloud', async () => {
   await openConversation();
 

@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { LocalImage } from '@/components/media/LocalImage';
+import { VideoPoster } from '@/components/media/VideoPoster';
 import { Icon } from '@/components/ui/Icon';
 import type { AttachmentDraft } from '@/hooks/attachments/useAttachmentDrafts';
+
+// Each poster holds one of the phone's few video decoders, and the preview's player needs another.
+const MAX_POSTER_COUNT = 3;
 
 interface DraftStripProps {
   drafts: AttachmentDraft[];
@@ -14,6 +18,11 @@ interface DraftStripProps {
 
 export function DraftStrip({ drafts, selectedIndex, onSelectIndex }: DraftStripProps) {
   const { t } = useTranslation();
+  const mediaWithPoster = drafts
+    .map(({ media }) => media)
+    .filter(({ kind }) => kind === 'video')
+    .slice(0, MAX_POSTER_COUNT);
+
   return (
     <ScrollView
       horizontal
@@ -39,7 +48,14 @@ export function DraftStrip({ drafts, selectedIndex, onSelectIndex }: DraftStripP
           )}
         >
           <View className="size-12 items-center justify-center overflow-hidden rounded-lg bg-input">
-            {media.kind === 'video' ? <Icon name="videocam" /> : <LocalImage uri={media.uri} />}
+            {mediaWithPoster.includes(media) && <VideoPoster uri={media.uri} />}
+            {media.kind === 'video' ? (
+              <View className="size-6 items-center justify-center rounded-full bg-overlay">
+                <Icon name="play" size={12} tone="onMedia" />
+              </View>
+            ) : (
+              <LocalImage uri={media.uri} />
+            )}
           </View>
         </Pressable>
       ))}

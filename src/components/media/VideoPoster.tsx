@@ -9,6 +9,8 @@ export function VideoPoster({ uri }: { uri: string }) {
       <VideoView
         player={player}
         nativeControls={false}
+        // iOS otherwise draws its Live Text button on a paused frame.
+        allowsVideoFrameAnalysis={false}
         contentFit="cover"
         // A SurfaceView ignores its parent's rounded corners on Android.
         surfaceType="textureView"
