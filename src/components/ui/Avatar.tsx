@@ -10,7 +10,8 @@ import { Text } from './Text';
 
 export const DEFAULT_AVATAR_SIZE = 48;
 
-const RING_WIDTH = 2.5;
+// Whole points: a fraction rounds to pixels differently on opposite sides of the ring.
+const RING_WIDTH = 2;
 const RING_GAP = 2;
 const INITIALS_SIZE_RATIO = 0.36;
 const ONLINE_DOT_SIZE_RATIO = 0.3;

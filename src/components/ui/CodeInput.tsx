@@ -89,6 +89,6 @@ export function CodeInput({
 }
 
 const styles = StyleSheet.create({
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02 },
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The cells draw the focus ring.
+  input: { opacity: 0.02, outlineStyle: 'solid', outlineWidth: 0 },
 });

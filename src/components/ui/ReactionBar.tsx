@@ -17,7 +17,7 @@ const VARIANTS = {
     buttonVariant: 'onMedia',
   },
 } as const;
-const EMOJI_STYLE = { fontSize: 26, lineHeight: 32 };
+const EMOJI_STYLE = { fontSize: 24, lineHeight: 30 };
 
 interface ReactionBarProps {
   variant: keyof typeof VARIANTS;
@@ -52,14 +52,18 @@ export function ReactionBar({
           aria-label={t('common.reactWith', { emoji })}
           aria-checked={emoji === selectedEmoji}
           onPress={() => onSelect(emoji)}
-          className={clsx(
-            'size-11 items-center justify-center rounded-full active:opacity-60',
-            emoji === selectedEmoji ? selectedClass : unselectedClass,
-          )}
+          className="size-11 items-center justify-center active:opacity-60"
         >
-          <Text allowFontScaling={false} style={EMOJI_STYLE}>
-            {emoji}
-          </Text>
+          <View
+            className={clsx(
+              'size-[38px] items-center justify-center rounded-full',
+              emoji === selectedEmoji ? selectedClass : unselectedClass,
+            )}
+          >
+            <Text allowFontScaling={false} style={EMOJI_STYLE}>
+              {emoji}
+            </Text>
+          </View>
         </Pressable>
       ))}
       <IconButton
