@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +8,11 @@ import type { IconName } from '@/components/ui/Icon';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { MAX_REPORT_TEXT_LENGTH } from '@/constants/limits.generated';
-import { REPORT_REASONS, useReportForm, type ReportReason } from '@/hooks/reports/useReportForm';
+import {
+  REPORT_REASONS,
+  type ReportFormState,
+  type ReportReason,
+} from '@/hooks/reports/useReportForm';
 import type { ReportTarget } from '@/services/reports';
 import { validateLength } from '@/utils/validation';
 
@@ -26,17 +29,13 @@ const REASON_ICONS: Record<ReportReason, IconName> = {
 
 interface ReportFormProps {
   target: ReportTarget;
-  onHasDetailsChange: (hasDetails: boolean) => void;
-  onSent: () => void;
+  form: ReportFormState;
 }
 
 /** Asks for a reason, then for optional details. */
-export function ReportForm({ target, onHasDetailsChange, onSent }: ReportFormProps) {
+export function ReportForm({ target, form }: ReportFormProps) {
   const { t } = useTranslation();
-  const [reason, setReason] = useState<ReportReason | null>(null);
-  const { control, hasDetails, isSending, errorText, sendReport } = useReportForm(target, onSent);
-
-  useEffect(() => onHasDetailsChange(hasDetails), [hasDetails, onHasDetailsChange]);
+  const { reason, setReason, control, isSending, errorText, sendReport } = form;
 
   if (reason === null) {
     return (
@@ -73,7 +72,7 @@ export function ReportForm({ target, onHasDetailsChange, onSent }: ReportFormPro
       <Button
         label={t('reports.submit')}
         isLoading={isSending}
-        onPress={() => sendReport(reason)}
+        onPress={() => sendReport(target, reason)}
         className="mt-2"
       />
       <Button label={t('reports.changeReason')} variant="text" onPress={() => setReason(null)} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Sheet } from '@/components/ui/Sheet';
+import { useReportForm } from '@/hooks/reports/useReportForm';
+import { useHasBeenOpened } from '@/hooks/useHasBeenOpened';
 import type { ReportTarget } from '@/services/reports';
 
 import { ReportForm } from './ReportForm';
@@ -13,19 +15,25 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-export function ReportSheet({ target, onClose }: ReportSheetProps) {
+export function ReportSheet(props: ReportSheetProps) {
+  return useHasBeenOpened(props.target !== null) && <ReportFormSheet {...props} />;
+}
+
+/** Holds the form's state, because a sheet's content unmounts while another screen covers it. */
+function ReportFormSheet({ target, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
-  const [hasDetails, setHasDetails] = useState(false);
+  const form = useReportForm(onClose);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   return (
     <Sheet
       isOpen={target !== null}
-      onClose={hasDetails ? () => setIsConfirmingDiscard(true) : onClose}
-      isSwipeDisabled={hasDetails}
+      onClose={form.hasDetails ? () => setIsConfirmingDiscard(true) : onClose}
+      onDismiss={form.resetForm}
+      isSwipeDisabled={form.hasDetails}
       title={target ? t(`reports.titles.${target.type}`) : undefined}
     >
-      {target && <ReportForm target={target} onHasDetailsChange={setHasDetails} onSent={onClose} />}
+      {target && <ReportForm target={target} form={form} />}
       <DiscardSheet
         isOpen={isConfirmingDiscard}
         title={t('reports.discardTitle')}

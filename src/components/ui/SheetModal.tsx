@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
 import { useThemeColors, useThemeScheme } from '@/hooks/useTheme';
 
 import { SheetContent } from './SheetContent';
@@ -54,6 +55,8 @@ export function SheetModal({
   const colors = useThemeColors();
   const scheme = useThemeScheme();
   const insets = useSafeAreaInsets();
+  // A link or a notification can open another screen. The content unmounts until the user returns.
+  const isScreenCovered = useIsScreenCovered();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -75,6 +78,7 @@ export function SheetModal({
 
   return (
     <Modal
+      visible={!isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

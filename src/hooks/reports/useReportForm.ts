@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,23 +21,41 @@ export const REPORT_REASONS = [
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export function useReportForm(target: ReportTarget, onSent: () => void) {
+interface ReportValues {
+  target: ReportTarget;
+  reason: ReportReason;
+  details: string;
+}
+
+export function useReportForm(onSent: () => void) {
   const { t } = useTranslation();
   const { http } = useAccountScope();
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { details: '' } });
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (values: { reason: ReportReason; details: string }) =>
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const form = useForm({ defaultValues: { details: '' } });
+  const mutation = useMutation({
+    mutationFn: ({ target, ...values }: ReportValues) =>
       createReport(http, { targetType: target.type, targetId: target.id, ...values }),
     onSuccess: () => showToast(t('reports.sent')),
     meta: { isErrorInline: true },
   });
 
   return {
-    control,
-    hasDetails: formState.isDirty,
-    isSending: isPending,
-    errorText: error && getErrorText(error),
-    sendReport: (reason: ReportReason) =>
-      void handleSubmit(({ details }) => mutate({ reason, details }, { onSuccess: onSent }))(),
+    reason,
+    setReason,
+    control: form.control,
+    hasDetails: form.formState.isDirty,
+    isSending: mutation.isPending,
+    errorText: mutation.error && getErrorText(mutation.error),
+    sendReport: (target: ReportTarget, reason: ReportReason) =>
+      void form.handleSubmit(({ details }) =>
+        mutation.mutate({ target, reason, details }, { onSuccess: onSent }),
+      )(),
+    resetForm(): void {
+      setReason(null);
+      form.reset();
+      mutation.reset();
+    },
   };
 }
+
+export type ReportFormState = ReturnType<typeof useReportForm>;

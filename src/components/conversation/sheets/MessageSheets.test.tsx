@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
 import { createChat, markAsSeen } from '@test/chat/conversations';
@@ -72,6 +73,12 @@ describe('a report', () => {
     await chooseAction('Buy my tent', 'Report');
     await pressButton('Spam or scam');
     await userEvent.paste(screen.getByLabelText('Details (optional)'), 'Third time today');
+    return user;
+  }
+
+  async function openOtherChat(user) {
+    const groupId = await createGroup(user, [await createUser()]);
+    await act(async () => router.navigate(`/chat/${groupId}`));
   }
 
   test("is sent from a message's menu", async () => {
@@ -98,6 +105,35 @@ describe('a report', () => {
     await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByText('Report message')).not.toBeOnTheScreen());
+  });
+
+  test('starts empty after a discarded one', async () => {
+    await startReport();
+    await pressButton('Close');
+    await pressButton('Discard');
+    await waitFor(() => expect(screen.queryByText('Report message')).not.toBeOnTheScreen());
+
+    await chooseAction('Buy my tent', 'Report');
+    await pressButton('Spam or scam');
+
+    expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('');
+  });
+
+  test('is hidden while a link covers its screen', async () => {
+    const user = await startReport();
+
+    await openOtherChat(user);
+
+    // A phone shows a modal even if the screen that contains it is hidden.
+    expect(screen.queryByText('Report message', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('keeps its details while a link covers its screen', async () => {
+    await openOtherChat(await startReport());
+
+    await act(async () => router.back());
+
+    expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Third time today');
   });
 });
 
