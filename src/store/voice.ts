@@ -14,12 +14,14 @@ export type VoiceDrafts = Record<string, Attachment | undefined>;
 
 export interface Voice {
   player: VoicePlayer;
+  recording: StoreApi<{ isActive: boolean }>;
   drafts: StoreApi<VoiceDrafts>;
   setDraft: (conversationId: string, attachment: Attachment | undefined) => Promise<void>;
 }
 
 export async function openVoice(core: AccountCore, chatCache: ChatCache): Promise<Voice> {
   const player = new VoicePlayer();
+  const recording = createStore(() => ({ isActive: false }));
   const storedDrafts = await core.storage.readValue<VoiceDrafts>(STORAGE_KEY);
   const drafts = createStore<VoiceDrafts>(() => storedDrafts ?? {});
 
@@ -35,5 +37,5 @@ export async function openVoice(core: AccountCore, chatCache: ChatCache): Promis
       if (isTombstone(message)) player.stopPlayback(message.id);
     }),
   );
-  return { player, drafts, setDraft };
+  return { player, recording, drafts, setDraft };
 }

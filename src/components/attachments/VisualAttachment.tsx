@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { describeDownload } from '@/components/media/describeDownload';
 import { LocalImage } from '@/components/media/LocalImage';
@@ -67,8 +69,16 @@ export function PendingVisualAttachment({ entry, attachment }: PendingVisualAtta
     <View className="overflow-hidden rounded-md bg-muted-fill" style={size}>
       {uri && !isVideo && <LocalImage uri={uri} />}
       {/* A phone has few video decoders, so queued videos get none. */}
-      {uri && isVideo && upload.status === 'uploading' && <VideoPoster uri={uri} />}
+      {uri && isVideo && upload.status === 'uploading' && <DeferredVideoPoster uri={uri} />}
       <TransferButton control={describeUpload(attachment, upload)} />
     </View>
   );
+}
+
+/** Mounts after a voice recording, which iOS would end: a new video view sets the audio session. */
+function DeferredVideoPoster({ uri }: { uri: string }) {
+  const isRecording = useStore(useAccountScope().voice.recording, ({ isActive }) => isActive);
+  const [isMounted, setIsMounted] = useState(!isRecording);
+  if (!isRecording && !isMounted) setIsMounted(true);
+  return isMounted && <VideoPoster uri={uri} />;
 }

@@ -92,7 +92,14 @@ export function useVoiceRecorder(conversationId: string, hasComposer: boolean): 
   usePreventRemove(session !== null, ({ data }) => {
     void finishRecording('keep').then(() => navigation.dispatch(data.action));
   });
-  useEffect(() => () => session?.stopSampling(), [session]);
+  useEffect(() => {
+    if (!session) return;
+    voice.recording.setState({ isActive: true });
+    return () => {
+      session.stopSampling();
+      voice.recording.setState({ isActive: false });
+    };
+  }, [session, voice]);
 
   // No other screen has a control for a playing note.
   useEffect(() => {
