@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 import { createBodies, sendTexts } from '../test/chat/conversations';
 import { test } from './directChatFixture';
@@ -88,6 +88,52 @@ test('the button returns from an old message to the newest', async ({ chat, open
 
   await expect(getMessage(page, 'Note 200')).toBeInViewport();
   await expect(page.getByRole('button', NEWEST_BUTTON)).toBeHidden();
+});
+
+test('the button reaches the newest message on a slow device', async ({ chat, openApp }) => {
+  const bodies = createBodies(48, 'Note').map((note, index) =>
+    index % 4 === 0 ? note + '\nmore'.repeat(3) : note,
+  );
+  const notes = await sendTexts(chat.alex, chat.id, bodies);
+  const page = await openApp(chat.alex, { path: `${chat.path}?messageId=${notes[1]!.id}` });
+  await expect(getMessage(page, 'Note 2')).toBeInViewport();
+  await sendTexts(chat.maya, chat.id, createBodies(13, 'Reply'));
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toHaveAccessibleName(/13 new messages$/);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  await page.getByRole('button', NEWEST_BUTTON).click();
+
+  await expect(getMessage(page, 'Reply 13')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the button counts unread messages that are not loaded', async ({ chat, openApp }) => {
+  await sendTexts(chat.maya, chat.id, createBodies(140, 'Note'));
+
+  const page = await openApp(chat.alex, chat);
+
+  await expect(getMessage(page, 'Note 1')).toBeInViewport();
+  // The first view shows between 11 and 20 of the 140 messages.
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toHaveAccessibleName(/12\d new messages$/);
+});
+
+test('the button counts the rows displayed while the first unread message loads', async ({
+  chat,
+  openApp,
+}) => {
+  await sendTexts(chat.maya, chat.id, createBodies(90, 'Note'));
+  const pendingRoutes: Route[] = [];
+  const page = await openApp(chat.alex, {
+    path: chat.path,
+    beforeLoad: (page) => page.route(/afterSequence/, (route) => void pendingRoutes.push(route)),
+  });
+  // The first view shows between 11 and 20 messages: of the newest 50, and then of all 90.
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toHaveAccessibleName(/3\d new messages$/);
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
+
+  await pendingRoutes[0]!.continue();
+
+  await expect(page.getByRole('button', NEWEST_BUTTON)).toHaveAccessibleName(/7\d new messages$/);
 });
 
 test('a message that arrives below the view is counted', async ({ chat, openApp }) => {

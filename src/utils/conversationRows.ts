@@ -25,6 +25,8 @@ export type ConversationRow =
 export interface ReadPosition {
   lastReadSequence: number;
   unreadCount: number;
+  /** `unreadCount` includes no message with a higher `sequenceNumber`. */
+  changeSequence: number;
 }
 
 interface RowSources {

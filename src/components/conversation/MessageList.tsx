@@ -21,7 +21,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   return (
     <>
       <AnchoredList key={anchor.generation} anchorKey={anchor.key} {...range} />
-      <ScrollToNewestButton hasNewer={range.hasNewer} />
+      <ScrollToNewestButton hasNewer={range.hasNewer} readPosition={props.readPosition} />
     </>
   );
 });

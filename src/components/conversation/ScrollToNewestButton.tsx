@@ -9,27 +9,40 @@ import { useChatState } from '@/hooks/chats/useChatState';
 import { useConversationView, useViewState } from '@/hooks/conversation/useConversationView';
 import { useMessageNavigation } from '@/hooks/conversation/useMessageNavigation';
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { isUnreadAfter } from '@/utils/conversationRows';
+import { isUnreadAfter, type ReadPosition } from '@/utils/conversationRows';
 
 /** The number of incoming messages below the lowest one that has been displayed. */
-function useUnviewedCount(): number {
+function useUnviewedCount({ lastReadSequence, unreadCount, changeSequence }: ReadPosition): number {
   const { userId } = useAccountScope();
   const { conversationId } = useConversationView();
   const viewedSequence = useViewState((state) => state.viewedSequence);
   const thread = useChatState((state) => state.threads[conversationId]);
   const messages = [...(thread?.detachedRange?.messages ?? []), ...(thread?.messages ?? [])];
-  return messages.filter((message) => isUnreadAfter(message, viewedSequence, userId)).length;
+  const countUnreadAfter = (sequence: number) =>
+    messages.filter((message) => isUnreadAfter(message, sequence, userId)).length;
+
+  // Unread messages between the detached range and the newest range are not loaded.
+  const isAboveGap =
+    thread?.detachedRange && viewedSequence < (thread.messages[0]?.sequenceNumber ?? 0);
+  const loadedUnreadCount = countUnreadAfter(lastReadSequence) - countUnreadAfter(changeSequence);
+  const gapCount = isAboveGap ? Math.max(unreadCount - loadedUnreadCount, 0) : 0;
+  return countUnreadAfter(viewedSequence) + gapCount;
 }
 
-export function ScrollToNewestButton({ hasNewer }: { hasNewer: boolean }) {
+interface ScrollToNewestButtonProps {
+  hasNewer: boolean;
+  readPosition: ReadPosition;
+}
+
+export function ScrollToNewestButton({ hasNewer, readPosition }: ScrollToNewestButtonProps) {
   const isAtEnd = useViewState((state) => state.isAtEnd);
-  return isAtEnd && !hasNewer ? null : <FloatingButton />;
+  return isAtEnd && !hasNewer ? null : <FloatingButton readPosition={readPosition} />;
 }
 
-function FloatingButton() {
+function FloatingButton({ readPosition }: { readPosition: ReadPosition }) {
   const { t } = useTranslation();
   const { scrollToNewest } = useMessageNavigation();
-  const count = useUnviewedCount();
+  const count = useUnviewedCount(readPosition);
   const label = t('conversation.scrollToNewest');
   const value = t('conversation.unreadMarker', { count });
 

@@ -5,6 +5,7 @@ import type { LoadState } from '@/hooks/loadState';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import type { Conversation } from '@/services/conversations';
 import { hasFirstPage } from '@/sync/historyLoader';
+import type { ReadPosition } from '@/utils/conversationRows';
 
 import { useChatState, useConversation } from './useChatState';
 
@@ -42,8 +43,7 @@ export function useLoadedConversation(conversationId: string): LoadedConversatio
 
 interface OpenConversation extends LoadedConversation {
   /** The read position before this screen advanced it, which places the first-unread marker. */
-  initialReadPosition:
-    Pick<Conversation, 'lastReadSequence' | 'lastReadMessageId' | 'unreadCount'> | undefined;
+  initialReadPosition: ReadPosition | undefined;
 }
 
 /** Loads a conversation for its screen, and marks messages as seen while that has the focus. */

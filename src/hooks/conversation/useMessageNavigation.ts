@@ -34,6 +34,11 @@ export function useMessageNavigation(): MessageNavigation {
       );
     }
 
+    function isEndRendered(): boolean {
+      const list = listRef.current?.getState();
+      return list !== undefined && list.endBuffered >= list.data.length - 1;
+    }
+
     return {
       async jumpToMessage(messageId) {
         viewStore.setState({ hasNavigated: true });
@@ -54,7 +59,10 @@ export function useMessageNavigation(): MessageNavigation {
         const shouldShow = () => !viewStore.getState().hasNavigated;
         return history.showMessagesAfter(conversationId, lastReadSequence, shouldShow).then(
           () => {
-            if (shouldShow()) openListAt(UNREAD_MARKER_KEY);
+            if (!shouldShow()) return;
+            // The newer rows that the list displayed during the fetch do not count as viewed.
+            viewStore.setState({ viewedSequence: lastReadSequence });
+            openListAt(UNREAD_MARKER_KEY);
           },
           // The list already shows the oldest unread message that the cache has.
           () => undefined,
@@ -66,8 +74,10 @@ export function useMessageNavigation(): MessageNavigation {
         if (cache.getThread(conversationId)?.detachedRange) {
           history.showNewestMessages(conversationId);
           openListAt(null);
-        } else {
+        } else if (viewStore.getState().isAtEnd || isEndRendered()) {
           void listRef.current?.scrollToEnd({ animated: true });
+        } else {
+          openListAt(null);
         }
       },
     };
