@@ -31,7 +31,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/test/setup/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/native.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/storage.ts',
+      '<rootDir>/test/setup/network.ts',
+      '<rootDir>/test/setup/native.ts',
+    ],
     transformIgnorePatterns: [
       expoIgnorePattern.replace('(?!(', `(?!(${TRANSPILED_PACKAGES.join('|')}|`),
       ...otherIgnorePatterns,
