@@ -1,5 +1,6 @@
 import itertools
 import math
+import time
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import partial
@@ -9,7 +10,6 @@ from limits import RateLimitItem
 from redis.asyncio import Redis
 
 from kinloop.adapters.shared_redis import SharedRedis
-from kinloop.clock import get_current_time
 from kinloop.config import Settings
 from kinloop.exceptions import RateLimitedError
 
@@ -52,13 +52,9 @@ class RateLimiter:
     def _count_local_use(self, limit: RateLimit, key: object) -> int:
         window_seconds = limit.rate.get_expiry()
         if window_seconds not in self._counters:
-            self._counters[window_seconds] = TTLCache(math.inf, window_seconds, _get_timestamp)
+            self._counters[window_seconds] = TTLCache(math.inf, window_seconds, time.time)
         counters = self._counters[window_seconds]
         return next(counters.setdefault((limit.name, str(key)), itertools.count(1)))
-
-
-def _get_timestamp() -> float:
-    return get_current_time().timestamp()
 
 
 async def _count_shared_uses(limit: RateLimit, keys: Sequence[object], client: Redis) -> list[bool]:

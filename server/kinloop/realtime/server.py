@@ -1,5 +1,6 @@
 """The Socket.IO server, with a serializer and a send path that cost less per event."""
 
+import json
 from collections.abc import Iterable
 
 import engineio
@@ -18,10 +19,10 @@ def _encode_schema(body: Schema) -> orjson.Fragment:
 
 
 class PacketJson:
-    """Writes with orjson. Reads with the default, because orjson refuses unpaired surrogates,
+    """Writes with orjson. Reads with `json`, because orjson refuses unpaired surrogates,
     and a packet that cannot be read gets no error acknowledgement."""
 
-    loads = staticmethod(engineio.json.loads)
+    loads = staticmethod(json.loads)
 
     @staticmethod
     def dumps(data: object, **_options: object) -> str:
