@@ -64,7 +64,7 @@ export const OpenConversation = memo(function OpenConversation({
       <ConnectionBanner />
       <NonFriendBar conversation={conversation} />
       <PinnedBanner conversation={conversation} />
-      <PageArea>
+      <PageArea className="bg-page">
         <SwipeToReplyArea>
           {isLoading ? (
             <ConversationSkeleton />
